@@ -1,10 +1,13 @@
-import { flattenObject } from 'es-toolkit';
+import { flattenObject, isString, pickBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { createTranslations, LANGUAGES, translatorFor } from './translations';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const textsOf = (language) =>
-  flattenObject(createTranslations(language).getResourceBundle(language, 'translation'));
+  pickBy(
+    flattenObject(createTranslations(language).getResourceBundle(language, 'translation')),
+    isString,
+  );
 const placeholdersOf = (text) =>
   new Set(
     [...text.matchAll(/{{(\w+)/g)].map(([, name]) => name).filter((name) => name !== 'count'),
