@@ -1,0 +1,42 @@
+import { memoize } from 'es-toolkit';
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { palettes, type Palette, type Tone } from './tokens';
+
+/** Gives everything inside it one palette, whatever the system's scheme. */
+export const FixedPalette = createContext<Palette | null>(null);
+
+export function usePalette(): Palette {
+  const scheme = useColorScheme();
+  return use(FixedPalette) ?? (scheme === 'dark' ? palettes.dark : palettes.light);
+}
+
+/** Makes a hook for styles that depend on the palette. They are built once for each. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (palette: Palette) => Styles,
+): () => Styles {
+  const stylesFor = memoize((palette: Palette) => StyleSheet.create(describe(palette)));
+  return function useStyles() {
+    return stylesFor(usePalette());
+  };
+}
+
+export type ColorRole = 'primary' | 'secondary' | 'accent' | 'onAccent' | 'inverse' | Tone;
+
+export function useColor(role: ColorRole): string {
+  const palette = usePalette();
+  switch (role) {
+    case 'primary':
+      return palette.text;
+    case 'secondary':
+      return palette.textSecondary;
+    case 'accent':
+      return palette.accentText;
+    case 'onAccent':
+      return palette.onAccent;
+    case 'inverse':
+      return palette.page;
+    default:
+      return palette.tones[role].text;
+  }
+}
