@@ -1,0 +1,74 @@
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+import type { MapColors } from '../map-tokens';
+
+const IS_SELECTED: ExpressionSpecification = ['get', 'selected'];
+const CROWD = 60;
+
+export function routeLayers(colors: MapColors): LayerSpecification[] {
+  const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
+  return [
+    {
+      id: 'onward',
+      source: 'onward',
+      type: 'line',
+      layout,
+      paint: { 'line-color': colors.route, 'line-width': 2.5, 'line-dasharray': [1, 2.4] },
+    },
+    {
+      id: 'trail',
+      source: 'trail',
+      type: 'line',
+      layout,
+      paint: { 'line-color': colors.route, 'line-width': 4 },
+    },
+  ];
+}
+
+function markers(source: string, layout?: SymbolLayerSpecification['layout']): LayerSpecification {
+  return {
+    id: source,
+    source,
+    type: 'symbol',
+    layout: {
+      'icon-image': ['get', 'image'],
+      'icon-allow-overlap': true,
+      'icon-padding': 0,
+      'symbol-sort-key': ['get', 'stacking'],
+      ...layout,
+    },
+  };
+}
+
+export function markerLayers(truckCount: number): LayerSpecification[] {
+  /** Seen from afar, the trucks of a large fleet shrink so that they don't hide each other. */
+  const truckSize = (
+    size: Record<'crowded' | 'normal' | 'selected', number>,
+  ): ExpressionSpecification => [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    4,
+    ['case', IS_SELECTED, size.selected, truckCount > CROWD ? size.crowded : size.normal],
+    7,
+    ['case', IS_SELECTED, size.selected, size.normal],
+  ];
+  return [
+    {
+      id: 'truck-halos',
+      source: 'trucks',
+      type: 'circle',
+      paint: {
+        'circle-color': ['get', 'color'],
+        'circle-opacity': ['case', IS_SELECTED, 0.35, 0.2],
+        'circle-radius': truckSize({ crowded: 0, normal: 21, selected: 28 }),
+      },
+    },
+    markers('stops'),
+    markers('trucks', { 'icon-size': truckSize({ crowded: 0.5, normal: 1, selected: 1.25 }) }),
+    markers('pin', { 'icon-anchor': 'bottom' }),
+  ];
+}

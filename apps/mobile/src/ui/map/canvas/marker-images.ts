@@ -1,0 +1,78 @@
+import type { MapStop, TruckTone } from '../map-content';
+import { markerColors } from '../map-tokens';
+
+type StopMarker = { shape: 'stop'; kind: MapStop['kind']; number: number; done: boolean };
+type Marker = StopMarker | { shape: 'truck'; tone: TruckTone } | { shape: 'pin' };
+type Pen = CanvasRenderingContext2D;
+
+export const MARKER_PIXEL_RATIO = 2;
+const SIZES = { stop: 30, truck: 28, pin: 40 };
+
+// Each path is drawn around the marker's centre.
+const TRUCK =
+  'M-6.5-4.5h8v7h-8zM1.5-2h2.8l2.2 2.2v2.3h-5M-2.6 4a1.4 1.4 0 1 0 0 .01M5.2 4a1.4 1.4 0 1 0 0 .01';
+const TICK = 'M6.6-9l1.7 1.7 3-3.4';
+const PIN = 'M0 19C-4 13-14 5-14-5a14 14 0 0 1 28 0C14 5 4 13 0 19z';
+
+/** An image's id describes it, so that it can be drawn when the map first asks for it. */
+export function markerId(marker: Marker): string {
+  return JSON.stringify(marker);
+}
+
+function circle(radius: number, x = 0, y = 0): Path2D {
+  const path = new Path2D();
+  path.arc(x, y, radius, 0, 2 * Math.PI);
+  return path;
+}
+
+function fill(pen: Pen, path: Path2D, color: string): void {
+  pen.fillStyle = color;
+  pen.fill(path);
+}
+
+function outline(pen: Pen, path: Path2D, lineWidth: number): void {
+  Object.assign(pen, {
+    strokeStyle: markerColors.glyph,
+    lineWidth,
+    lineCap: 'round',
+    lineJoin: 'round',
+  });
+  pen.stroke(path);
+}
+
+/** A stop that is done turns hollow and gets a tick. */
+function drawStop(pen: Pen, { kind, number, done }: StopMarker): void {
+  const ink = done ? markerColors[kind] : markerColors.glyph;
+  fill(pen, circle(done ? 13 : 14), ink);
+  fill(pen, circle(done ? 11 : 12), done ? markerColors.glyph : markerColors[kind]);
+  Object.assign(pen, { fillStyle: ink, font: '700 13px system-ui', textAlign: 'center' });
+  pen.fillText(String(number), 0, 4.5);
+  if (!done) return;
+  fill(pen, circle(5.5, 9, -9), ink);
+  outline(pen, new Path2D(TICK), 1.4);
+}
+
+function drawTruck(pen: Pen, tone: TruckTone): void {
+  fill(pen, circle(14), markerColors.glyph);
+  fill(pen, circle(12), markerColors[tone]);
+  outline(pen, new Path2D(TRUCK), 1.2);
+}
+
+function drawPin(pen: Pen): void {
+  fill(pen, new Path2D(PIN), markerColors.pin);
+  outline(pen, new Path2D(PIN), 2);
+  fill(pen, circle(5, 0, -5), markerColors.glyph);
+}
+
+export function drawMarker(id: string): ImageData {
+  const marker = JSON.parse(id) as Marker;
+  const side = SIZES[marker.shape] * MARKER_PIXEL_RATIO;
+  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
+  const pen = canvas.getContext('2d', { willReadFrequently: true });
+  if (!pen) throw new Error('The canvas has no 2D context.');
+  pen.setTransform(MARKER_PIXEL_RATIO, 0, 0, MARKER_PIXEL_RATIO, side / 2, side / 2);
+  if (marker.shape === 'stop') drawStop(pen, marker);
+  else if (marker.shape === 'truck') drawTruck(pen, marker.tone);
+  else drawPin(pen);
+  return pen.getImageData(0, 0, side, side);
+}
