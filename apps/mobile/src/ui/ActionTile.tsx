@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
+import { useUnreadLabel } from './use-unread-label';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  badge?: number;
+  disabled?: boolean;
+  testID?: string;
+}
+
+/** A grey tile large enough for a gloved hand. Tiles share their row evenly. */
+export function ActionTile({ icon, label, badge, ...tappable }: ActionTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable {...tappable} aria-label={useUnreadLabel(label, badge)} style={styles.tile}>
+      <Icon name={icon} size={26} />
+      <Text variant="subtitle" align="center" style={styles.label}>
+        {label}
+      </Text>
+      <CountBadge count={badge} style={styles.badge} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '40%',
+    alignSelf: 'stretch',
+    minHeight: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: palette.fill,
+  },
+  label: { alignSelf: 'stretch' },
+  badge: { position: 'absolute', top: space.sm, right: space.sm },
+}));

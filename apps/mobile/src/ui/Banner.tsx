@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { usePalette } from './theme';
+import { radius, space, TOUCH_TARGET, type Tone } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+const TONE_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  testID?: string;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  testID,
+}: BannerProps): ReactElement {
+  const { fill } = usePalette().tones[tone];
+  useAnnouncement(title ?? message);
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      testID={testID}
+      style={[styles.banner, { backgroundColor: fill }]}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={tone} />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="small" weight="bold" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small" weight={title ? 'regular' : 'medium'} color={tone}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Tappable onPress={action.onPress} style={styles.action}>
+          <Text variant="small" weight="bold" color={tone} align="right" style={styles.underlined}>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  words: { flex: 1, paddingVertical: space.md },
+  action: {
+    minWidth: TOUCH_TARGET,
+    maxWidth: '40%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+  },
+  underlined: { textDecorationLine: 'underline' },
+});

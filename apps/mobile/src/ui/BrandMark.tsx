@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import Svg, { Path, Rect } from 'react-native-svg';
+import mark from '../../assets/brand/mark.json';
+import { usePalette } from './theme';
+
+interface BrandMarkProps {
+  size?: number;
+  /** Red on white, for a red ground. */
+  inverted?: boolean;
+}
+
+/** Two chevrons: the broad one is the load, the slim one the way ahead of it. */
+export function BrandMark({ size = 56, inverted }: BrandMarkProps): ReactElement {
+  const { accent, onAccent } = usePalette();
+  const [tile, chevrons] = inverted ? [onAccent, accent] : [accent, onAccent];
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="-8 -8 64 64">
+      <Rect x={-8} y={-8} width={64} height={64} rx={17} fill={tile} />
+      <Path
+        d={mark.path}
+        fill={chevrons}
+        stroke={chevrons}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

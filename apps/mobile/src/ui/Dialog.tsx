@@ -1,0 +1,147 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ButtonRow, ButtonWidth } from './ButtonRow';
+import { flex, InRow } from './flex';
+import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
+import { Text } from './Text';
+import { FixedPalette, themedStyles } from './theme';
+import { radius, space, widths } from './tokens';
+import { useIsDesk } from './use-is-desk';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** The main buttons. */
+  footer?: ReactNode;
+  /** False where the content brings its own scroller, or is a map. */
+  scroll?: boolean;
+  width?: 'narrow' | 'regular';
+}
+
+interface DialogProps extends SheetProps {
+  /** Drawn above the panel, inside the same modal. */
+  overlay?: ReactNode;
+}
+
+/** The modal frame that sheets and questions share. */
+export function Dialog({ visible, overlay, ...panel }: DialogProps): ReactElement {
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      {/* A dialog looks the same wherever it is opened from. */}
+      <FixedPalette value={null}>
+        <ButtonWidth value={null}>
+          <InRow value={false}>
+            <Panel {...panel} />
+            {overlay}
+          </InRow>
+        </ButtonWidth>
+      </FixedPalette>
+    </Modal>
+  );
+}
+
+function Panel({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  width = 'narrow',
+}: Omit<SheetProps, 'visible'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const placement = isDesk
+    ? [styles.floating, { maxWidth: widths[width] }]
+    : { marginTop: insets.top + space.xl, paddingBottom: insets.bottom };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, isDesk && styles.centred]}
+    >
+      {/* Not a Pressable, which would take the dialog's first focus. */}
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          event.preventDefault();
+          onClose();
+        }}
+      />
+      <View onAccessibilityEscape={onClose} style={[styles.panel, placement]}>
+        <View style={styles.header}>
+          <View style={flex.grow}>
+            <Text variant="title" heading={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </View>
+        {scroll ? (
+          <Scroller contentStyle={styles.part}>{children}</Scroller>
+        ) : (
+          <View style={[styles.part, flex.shrink]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.part}>
+            <ButtonRow>{footer}</ButtonRow>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const GUTTER = 20;
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: widths.regular,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.surface,
+  },
+  floating: { marginVertical: space.xxl, borderRadius: radius.xl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  part: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: GUTTER },
+}));

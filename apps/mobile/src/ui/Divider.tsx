@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from './theme';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: { height: 1, alignSelf: 'stretch', backgroundColor: palette.border },
+}));

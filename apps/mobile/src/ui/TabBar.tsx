@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import type { NavigationItem } from './navigation-item';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { space, TOUCH_TARGET } from './tokens';
+import { useUnreadLabel } from './use-unread-label';
+
+export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('ui.mainNavigation')}
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {items.map((item) => (
+          <Tab key={item.key} item={item} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Tab({ item }: { item: NavigationItem }): ReactElement {
+  const styles = useStyles();
+  const { label, icon, badge, selected, onPress } = item;
+  const color = selected ? 'accent' : 'secondary';
+  return (
+    <Tappable
+      role="tab"
+      aria-label={useUnreadLabel(label, badge)}
+      aria-selected={selected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <Text
+        variant="micro"
+        weight={selected ? 'bold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+      <CountBadge count={badge} style={styles.badge} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.page },
+  tabs: { flexDirection: 'row' },
+  // Tabs start from their label's width, so that a long word takes room from a short one.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.sm,
+    outlineOffset: -3,
+  },
+  badge: { position: 'absolute', top: space.xxs, left: '50%', marginLeft: space.xxs },
+}));
