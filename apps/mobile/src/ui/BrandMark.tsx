@@ -14,8 +14,8 @@ export function BrandMark({ size = 56, inverted }: BrandMarkProps): ReactElement
   const { accent, onAccent } = usePalette();
   const [tile, chevrons] = inverted ? [onAccent, accent] : [accent, onAccent];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-8 -8 64 64">
-      <Rect x={-8} y={-8} width={64} height={64} rx={17} fill={tile} />
+    <Svg aria-hidden width={size} height={size} viewBox="-4 -4 56 56">
+      <Rect x={-4} y={-4} width={56} height={56} rx={15} fill={tile} />
       <Path
         d={mark.path}
         fill={chevrons}
