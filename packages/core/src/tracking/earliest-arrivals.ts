@@ -1,0 +1,40 @@
+import { restedAt, waysToArrive, waysToWait, workOnSite, type DriverClock } from './driving-hours';
+
+interface Leg {
+  drivingMs: number;
+  opensAt: number;
+}
+
+/**
+ * How soon a fully rested driver could be served at each stop. Whether a wait is worth stretching
+ * into a pause shows only later, so each choice is followed for as long as no other beats it.
+ */
+export function earliestArrivals(legs: readonly Leg[], departsAt: number): number[] {
+  let drivers = [restedAt(departsAt)];
+
+  return legs.map(({ drivingMs, opensAt }, index) => {
+    const arrivals = drivers.flatMap((driver) => waysToArrive(driver, drivingMs));
+    if (index < legs.length - 1) {
+      drivers = unbeaten(arrivals.flatMap((driver) => waysToWait(driver, opensAt))).map(workOnSite);
+    }
+    return Math.max(opensAt, Math.min(...arrivals.map(({ at }) => at)));
+  });
+}
+
+function unbeaten(drivers: DriverClock[]): DriverClock[] {
+  let best: DriverClock[] = [];
+  for (const driver of drivers) {
+    if (best.some((rival) => isNoWorse(rival, driver))) continue;
+    best = [...best.filter((rival) => !isNoWorse(driver, rival)), driver];
+  }
+  return best;
+}
+
+function isNoWorse(a: DriverClock, b: DriverClock): boolean {
+  return (
+    a.at <= b.at &&
+    a.drivenSinceBreak <= b.drivenSinceBreak &&
+    a.drivenToday <= b.drivenToday &&
+    a.onDutyToday <= b.onDutyToday
+  );
+}

@@ -1,0 +1,10 @@
+export * from './arrivals';
+export * from './forecast';
+export * from './ping';
+export * from './ping-filter';
+export { roadKm, roadKmToGo } from './road';
+export * from './route-stop';
+export * from './standing';
+export * from './trail';
+export { planTrip, type TripPlan } from './trip-plan';
+export * from './windows';

@@ -1,0 +1,64 @@
+import { maxBy } from 'es-toolkit';
+import type { Coordinates } from '../values/geo';
+
+/** A run of points drawn as one straight line, and the point that this wrongs most. */
+interface Stretch {
+  from: number;
+  to: number;
+  farthest: number;
+  deviation: number;
+}
+
+/**
+ * At most `max` of a trail's points (oldest first), always with the first and the newest.
+ * Douglas–Peucker, largest deviation first, so corners survive and a night's parking costs little.
+ */
+export function thinTrail<Point extends Coordinates>(
+  points: readonly Point[],
+  max: number,
+): Point[] {
+  if (points.length <= max) return [...points];
+
+  const stretches = [stretchOf(points, 0, points.length - 1)];
+  while (stretches.length + 1 < max) {
+    const worst = maxBy(stretches, ({ deviation }) => deviation);
+    if (!worst?.deviation) break;
+    stretches.splice(
+      stretches.indexOf(worst),
+      1,
+      stretchOf(points, worst.from, worst.farthest),
+      stretchOf(points, worst.farthest, worst.to),
+    );
+  }
+  return [0, ...stretches.map(({ to }) => to)].flatMap((index) => points[index] ?? []);
+}
+
+function stretchOf(points: readonly Coordinates[], from: number, to: number): Stretch {
+  const stretch = { from, to, farthest: from, deviation: 0 };
+  const [start, end] = [points[from], points[to]];
+  if (!start || !end) return stretch;
+
+  const deviationOf = squaredDistanceToLine(start, end);
+  points.slice(from + 1, to).forEach((point, offset) => {
+    const deviation = deviationOf(point);
+    if (deviation <= stretch.deviation) return;
+    stretch.deviation = deviation;
+    stretch.farthest = from + 1 + offset;
+  });
+  return stretch;
+}
+
+/** On a flat map, in degrees of latitude: close enough to rank points. */
+function squaredDistanceToLine(start: Coordinates, end: Coordinates) {
+  const lngScale = Math.cos((start.lat * Math.PI) / 180);
+  const lineX = (end.lng - start.lng) * lngScale;
+  const lineY = end.lat - start.lat;
+  const squaredLength = lineX ** 2 + lineY ** 2 || 1;
+
+  return ({ lat, lng }: Coordinates): number => {
+    const x = (lng - start.lng) * lngScale;
+    const y = lat - start.lat;
+    const along = Math.min(1, Math.max(0, (x * lineX + y * lineY) / squaredLength));
+    return (x - along * lineX) ** 2 + (y - along * lineY) ** 2;
+  };
+}
