@@ -12,7 +12,7 @@ const DAILY_DUTY_MS = 24 * HOUR_MS - DAILY_REST_MS;
 export const OVERRUN_MS = 90 * MINUTE_MS;
 export const TIME_ON_SITE_MS = 45 * MINUTE_MS;
 
-/** A driver's hours at one moment, all in milliseconds. */
+/** A driver's hours at one moment, in milliseconds. Hot paths build it without spreads. */
 export interface DriverClock {
   at: number;
   drivenSinceBreak: number;
@@ -68,9 +68,14 @@ export function waysToArrive(driver: DriverClock, drivingMs: number): DriverCloc
 /** A wait that is long enough counts as the break, or as the daily rest. */
 export function waitUntil(driver: DriverClock, until: number): DriverClock {
   const waitMs = until - driver.at;
+  if (waitMs <= 0) return driver;
   if (waitMs >= REDUCED_DAILY_REST_MS) return restedAt(until);
-  if (waitMs >= BREAK_MS) return { ...driver, at: until, drivenSinceBreak: 0 };
-  return waitMs > 0 ? { ...driver, at: until } : driver;
+  return {
+    at: until,
+    drivenSinceBreak: waitMs >= BREAK_MS ? 0 : driver.drivenSinceBreak,
+    drivenToday: driver.drivenToday,
+    onDutyToday: driver.onDutyToday,
+  };
 }
 
 /** A driver who has to wait anyway may stay on until the wait makes a break or a rest. */
@@ -84,8 +89,9 @@ export function waysToWait(driver: DriverClock, until: number): DriverClock[] {
 /** Loading and unloading are work, and never count as a break. */
 export function workOnSite(driver: DriverClock): DriverClock {
   return {
-    ...driver,
     at: driver.at + TIME_ON_SITE_MS,
+    drivenSinceBreak: driver.drivenSinceBreak,
+    drivenToday: driver.drivenToday,
     onDutyToday: driver.onDutyToday + TIME_ON_SITE_MS,
   };
 }
@@ -124,7 +130,9 @@ function afterStint(driver: DriverClock, stintMs: number): DriverClock {
 
 function afterDuePause(driver: DriverClock): DriverClock {
   const afterBreak = {
-    ...waitUntil(driver, driver.at + BREAK_MS),
+    at: driver.at + BREAK_MS,
+    drivenSinceBreak: 0,
+    drivenToday: driver.drivenToday,
     onDutyToday: driver.onDutyToday + BREAK_MS,
   };
   return lawfulStintMs(afterBreak) > 0 ? afterBreak : restedAt(driver.at + DAILY_REST_MS);

@@ -5,6 +5,9 @@ interface Leg {
   opensAt: number;
 }
 
+/** Bounds the work for each position on a trip with dozens of stops. */
+const MOST_CHOICES = 8;
+
 /**
  * How soon a fully rested driver could be served at each stop. Whether a wait is worth stretching
  * into a pause shows only later, so each choice is followed for as long as no other beats it.
@@ -27,7 +30,11 @@ function unbeaten(drivers: DriverClock[]): DriverClock[] {
     if (best.some((rival) => isNoWorse(rival, driver))) continue;
     best = [...best.filter((rival) => !isNoWorse(driver, rival)), driver];
   }
-  return best;
+  if (best.length <= MOST_CHOICES) return best;
+
+  // Among the unbeaten, later means fresher, so the two ends are the ones worth keeping.
+  best.sort((a, b) => a.at - b.at);
+  return [...best.slice(0, MOST_CHOICES / 2), ...best.slice(-MOST_CHOICES / 2)];
 }
 
 function isNoWorse(a: DriverClock, b: DriverClock): boolean {
