@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import mark from '../../assets/brand/mark.json';
 import { usePalette } from './theme';
@@ -14,15 +15,17 @@ export function BrandMark({ size = 56, inverted }: BrandMarkProps): ReactElement
   const { accent, onAccent } = usePalette();
   const [tile, chevrons] = inverted ? [onAccent, accent] : [accent, onAccent];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-4 -4 56 56">
-      <Rect x={-4} y={-4} width={56} height={56} rx={15} fill={tile} />
-      <Path
-        d={mark.path}
-        fill={chevrons}
-        stroke={chevrons}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-4 -4 56 56">
+        <Rect x={-4} y={-4} width={56} height={56} rx={15} fill={tile} />
+        <Path
+          d={mark.path}
+          fill={chevrons}
+          stroke={chevrons}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 }

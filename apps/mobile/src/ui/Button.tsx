@@ -81,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
     outlineOffset: 2,
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg, gap: 6 },
-  regular: { minHeight: 48, paddingHorizontal: 20 },
+  regular: { minHeight: 48, paddingHorizontal: 18 },
   large: { minHeight: 68, paddingHorizontal: space.xl },
   primary: { backgroundColor: palette.accent },
   outline: { borderWidth: 2, borderColor: palette.text },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow, ButtonWidth } from './ButtonRow';
 import { flex, InRow } from './flex';
@@ -9,6 +9,7 @@ import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { FixedPalette, themedStyles } from './theme';
 import { radius, space, widths } from './tokens';
+import { createUseIsTopmost } from './topmost';
 import { useIsDesk } from './use-is-desk';
 
 export interface SheetProps {
@@ -29,15 +30,21 @@ interface DialogProps extends SheetProps {
   overlay?: ReactNode;
 }
 
+const useIsTopmost = createUseIsTopmost();
+
 /** The modal frame that sheets and questions share. */
 export function Dialog({ visible, overlay, ...panel }: DialogProps): ReactElement {
+  const isTopmost = useIsTopmost(visible);
+  const inBrowser = Platform.OS === 'web';
   return (
     <Modal
       visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // A browser's dialog would neither hold the focus nor hear Escape while it fades in.
+      animationType={inBrowser ? 'none' : 'fade'}
+      aria-hidden={inBrowser && !isTopmost}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={panel.title}
       onRequestClose={panel.onClose}

@@ -38,6 +38,7 @@ interface FrameProps extends FieldProps {
   control?: RefObject<FieldHandle | null>;
   /** For the control's `aria-describedby`. */
   noteId?: string;
+  minWidth?: number;
 }
 
 function noteOf({
@@ -52,7 +53,14 @@ function noteOf({
   return hint ? { text: hint, color: 'secondary' } : null;
 }
 
-export function Field({ children, control, noteId, ref, ...field }: FrameProps): ReactElement {
+export function Field({
+  children,
+  control,
+  noteId,
+  minWidth,
+  ref,
+  ...field
+}: FrameProps): ReactElement {
   const { t } = useTranslation();
   const frame = useRef<View>(null);
   const reveal = useReveal();
@@ -71,7 +79,11 @@ export function Field({ children, control, noteId, ref, ...field }: FrameProps):
   );
 
   return (
-    <View ref={frame} collapsable={false} style={[styles.field, useFlexStyle(field.grow)]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[styles.field, useFlexStyle(field.grow), { minWidth }]}
+    >
       <InRow value={false}>
         {!field.hideLabel && (
           <Text variant="label">

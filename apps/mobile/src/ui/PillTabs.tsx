@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useFlexStyle } from './flex';
@@ -34,8 +34,14 @@ export function PillTabs<Key extends string>({
   const [trackWidth, setTrackWidth] = useState(Infinity);
   const [tabsWidth, setTabsWidth] = useState(0);
   const [offset, setOffset] = useState(0);
+  const [lefts, setLefts] = useState<Partial<Record<Key, number>>>({});
   const visibleWidth = trackWidth - TOUCH_TARGET;
   const atEnd = offset + visibleWidth >= tabsWidth - space.xs;
+  const selectedLeft = lefts[value] ?? 0;
+
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, selectedLeft - visibleWidth / 3) });
+  }, [selectedLeft, visibleWidth]);
 
   return (
     <View
@@ -59,6 +65,7 @@ export function PillTabs<Key extends string>({
               tab={tab}
               selected={tab.key === value}
               onPress={() => onChange(tab.key)}
+              onPlaced={(left) => setLefts((others) => ({ ...others, [tab.key]: left }))}
             />
           ))}
         </View>
@@ -79,12 +86,19 @@ interface PillProps {
   tab: PillTab<string>;
   selected: boolean;
   onPress: () => void;
+  onPlaced: (left: number) => void;
 }
 
-function Pill({ tab: { label, count }, selected, onPress }: PillProps): ReactElement {
+function Pill({ tab: { label, count }, selected, onPress, onPlaced }: PillProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable role="tab" aria-selected={selected} onPress={onPress} style={styles.target}>
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.x)}
+      style={styles.target}
+    >
       <View style={[styles.pill, selected && styles.selected]}>
         <Text
           variant="small"
@@ -119,7 +133,7 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: palette.text },

@@ -43,7 +43,10 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const gutter = useIsDesk() ? space.xl : space.lg;
+  const isDesk = useIsDesk();
+  // On a tall window, a short form keeps its buttons right beneath it.
+  const compact = isDesk && width === 'narrow' && !!footer;
+  const gutter = isDesk ? space.xl : space.lg;
   const column = [
     styles.column,
     { paddingHorizontal: gutter },
@@ -71,6 +74,7 @@ export function Screen({
         {scroll ? (
           <Scroller
             key={scrollKey}
+            style={compact && styles.hugging}
             onRefresh={onRefresh}
             refreshing={refreshing}
             contentStyle={[column, styles.body, styles.scrolled]}
@@ -81,7 +85,7 @@ export function Screen({
           <View style={[column, styles.body, flex.grow]}>{children}</View>
         )}
         {footer || dock ? (
-          <View style={styles.foot}>
+          <View style={[styles.foot, !compact && styles.ruled]}>
             <View style={column}>
               {dock}
               {footer ? <ButtonRow fill={width === 'narrow'}>{footer}</ButtonRow> : null}
@@ -99,5 +103,7 @@ const useStyles = themedStyles((palette) => ({
   head: { paddingBottom: space.sm },
   body: { paddingTop: space.xs },
   scrolled: { paddingBottom: space.xl },
-  foot: { paddingVertical: space.md, borderTopWidth: 1, borderColor: palette.border },
+  hugging: { flexGrow: 0 },
+  foot: { paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderColor: palette.border },
 }));

@@ -21,6 +21,7 @@ export function useReveal(): Reveal {
 
 interface ScrollerProps {
   children: ReactNode;
+  style?: StyleProp<ViewStyle>;
   contentStyle: StyleProp<ViewStyle>;
   onRefresh?: () => void;
   refreshing?: boolean;
@@ -28,6 +29,7 @@ interface ScrollerProps {
 
 export function Scroller({
   children,
+  style,
   contentStyle,
   onRefresh,
   refreshing = false,
@@ -49,7 +51,7 @@ export function Scroller({
       // A page of plain text must scroll by keyboard too.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, style]}
       contentContainerStyle={styles.filling}
       refreshControl={
         onRefresh && (
@@ -69,4 +71,8 @@ export function Scroller({
   );
 }
 
-const styles = StyleSheet.create({ scroller: { outlineOffset: -2 }, filling: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // In a browser the refresh control wraps the scroller and has only this style, so it must flex.
+  scroller: { flexGrow: 1, flexShrink: 1, outlineOffset: -2 },
+  filling: { flexGrow: 1 },
+});

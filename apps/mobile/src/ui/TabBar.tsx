@@ -8,7 +8,7 @@ import type { NavigationItem } from './navigation-item';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { space, TOUCH_TARGET } from './tokens';
+import { space } from './tokens';
 import { useUnreadLabel } from './use-unread-label';
 
 export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactElement {
@@ -64,7 +64,7 @@ const useStyles = themedStyles((palette) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: TOUCH_TARGET,
+    minWidth: '18%',
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: space.xxs,

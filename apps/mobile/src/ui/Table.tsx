@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
-import { flex } from './flex';
 import type { TableColumn } from './TableCell';
 import { TableHeader } from './TableHeader';
+import { space } from './tokens';
 
 interface TableProps {
   columns: readonly TableColumn[];
@@ -12,9 +13,11 @@ interface TableProps {
 
 export function Table({ columns, children }: TableProps): ReactElement {
   return (
-    <Card padding="none" gap="none" style={flex.shrink}>
+    <Card padding="none" gap="none" style={styles.table}>
       <TableHeader columns={columns} />
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ table: { flexShrink: 1, marginBottom: space.lg } });

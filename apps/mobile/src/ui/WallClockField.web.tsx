@@ -12,6 +12,9 @@ const INPUTS = {
   datetime: { type: 'datetime-local', max: '9999-12-31T23:59' },
 } as const;
 
+// The browser cuts off what does not fit, so fields side by side must wrap before that.
+const MIN_WIDTHS = { date: 160, datetime: 240 };
+
 export function WallClockField({
   mode,
   value,
@@ -27,7 +30,7 @@ export function WallClockField({
   const [focused, setFocused] = useState(false);
 
   return (
-    <Field {...field} control={control} noteId={noteId}>
+    <Field {...field} control={control} noteId={noteId} minWidth={MIN_WIDTHS[mode]}>
       <View style={[styles.box, focused && styles.focused, !!field.error && styles.invalid]}>
         <input
           {...INPUTS[mode]}

@@ -35,4 +35,8 @@ export function useFlexStyle(grow = false): { flex?: number; flexShrink?: number
   return inRow ? flex.shrink : undefined;
 }
 
-export const flex = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+// Without `minWidth`, a browser keeps a text as wide as its longest word.
+export const flex = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+});

@@ -2,17 +2,18 @@ import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 /**
- * Makes a hook that is true in the last mounted of its callers. The app and each open sheet have a
+ * Makes a hook that is true in the newest of its callers. The app and each open sheet have a
  * host for questions and toasts, as nothing outside a sheet can be shown above it on iOS.
  */
-export function createUseIsTopmost(): () => boolean {
+export function createUseIsTopmost(): (present?: boolean) => boolean {
   const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
-  return function useIsTopmost() {
+  return function useIsTopmost(present = true) {
     const id = useId();
     useEffect(() => {
+      if (!present) return;
       useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
       return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-    }, [id]);
+    }, [id, present]);
     return useHosts(({ ids }) => ids.at(-1) === id);
   };
 }
