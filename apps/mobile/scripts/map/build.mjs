@@ -3,15 +3,18 @@ import { packArchive } from './archive.mjs';
 import { borders, countries, land } from './countries.mjs';
 import { readDataset } from './geometry.mjs';
 import { cutTiles } from './tiles.mjs';
-import { towns } from './towns.mjs';
+import { europeTowns, worldTowns } from './towns.mjs';
 import { lakes, rivers, sea } from './waters.mjs';
 
 const OUTPUT = new URL('../../assets/map/', import.meta.url);
 const coverage = readDataset('../../src/ui/map/coverage.json');
 
-const layers = { sea, land, lakes, rivers, borders, towns };
+const ground = { sea, land, lakes, rivers, borders };
 const archive = packArchive(
-  [...cutTiles(coverage.world, { ...layers, countries }), ...cutTiles(coverage.europe, layers)],
+  [
+    ...cutTiles(coverage.world, { ...ground, countries, towns: worldTowns }),
+    ...cutTiles(coverage.europe, { ...ground, towns: europeTowns }),
+  ],
   { attribution: 'Natural Earth (public domain), GeoNames (CC BY 4.0)' },
 );
 const worker = new URL(import.meta.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));

@@ -11,6 +11,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
         scrollEnabled: false,
         nestedScrollEnabled: true,
         contentInsetAdjustmentBehavior: 'never',
+        testID: 'map-web-view',
       }}
     />
   );

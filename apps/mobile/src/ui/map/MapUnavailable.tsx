@@ -1,28 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text } from 'react-native';
-import { themedStyles } from '../theme';
-import { space, typeScale } from '../tokens';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 
 export function MapUnavailable({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Pressable role="button" onPress={onRetry} style={styles.panel}>
-      <Text style={styles.message}>{t('map.unavailable')}</Text>
-      <Text style={styles.retry}>{t('common.retry')}</Text>
-    </Pressable>
+    <Stack grow align="center" justify="center" gap="sm" padding="lg">
+      <Icon name="map" size={24} color="secondary" />
+      <Text variant="small" color="secondary" align="center">
+        {t('map.unavailable')}
+      </Text>
+      <Button label={t('common.retry')} variant="outline" size="small" onPress={onRetry} />
+    </Stack>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  panel: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.lg,
-  },
-  message: { ...typeScale.small, color: palette.textSecondary, textAlign: 'center' },
-  retry: { ...typeScale.label, color: palette.accentText },
-}));

@@ -7,7 +7,6 @@ const light = {
   border: '#B4B0C0',
   country: '#6F6A82',
   town: '#374151',
-  townDot: '#8B909B',
   route: '#D62828',
   control: '#FFFFFF',
   controlPressed: '#E5E7EB',
@@ -24,7 +23,6 @@ const dark: MapColors = {
   border: '#555668',
   country: '#9694A8',
   town: '#D1D5DB',
-  townDot: '#7C808C',
   route: '#F05252',
   control: '#34353E',
   controlPressed: '#4A4B57',
@@ -46,4 +44,5 @@ export const markerColors = {
   moving: markers.truck,
   late: tones.danger.text,
   silent: '#6B7280',
+  town: '#8B909B',
 };

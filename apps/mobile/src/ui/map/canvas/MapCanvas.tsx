@@ -1,15 +1,16 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map-canvas.css';
 import { useRef, type CSSProperties, type ReactElement } from 'react';
+import { fonts } from '../../tokens';
 import type { MapSurfaceProps } from '../map-content';
-import { mapColors, type MapColors } from '../map-tokens';
+import { mapColors } from '../map-tokens';
 import type { MapSetup } from './create-map';
 import { MapButton } from './MapButton';
 import { useMap } from './use-map';
 import { useMapActions } from './use-map-actions';
 
-function cssVariables(colors: MapColors): CSSProperties {
-  return Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color]));
+function cssVariables(tokens: Record<string, string>): CSSProperties {
+  return Object.fromEntries(Object.entries(tokens).map(([name, value]) => [`--${name}`, value]));
 }
 
 /** The map itself, in plain DOM: the same code runs in a browser and in a phone's web view. */
@@ -23,7 +24,7 @@ export function MapCanvas(props: MapSurfaceProps & MapSetup): ReactElement {
     <div
       className={onPick ? 'map map-picking' : 'map'}
       lang={language}
-      style={cssVariables(mapColors[scheme])}
+      style={cssVariables({ ...mapColors[scheme], font: fonts.medium })}
     >
       <div ref={container} className="map-drawing" data-testid="map-drawing" />
       {onPick && (

@@ -1,11 +1,13 @@
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import { fonts } from '../../tokens';
 import coverage from '../coverage.json';
 import type { MapColors } from '../map-tokens';
+import { markerId } from './marker-images';
 
 export type Region = keyof typeof coverage;
 
-/** The style names no glyph server, so labels are drawn with the device's own font. */
-const FONT = ['system-ui'];
+/** The style names no glyph server, so labels take the page's font or, on phones, the system's. */
+const FONT = [fonts.medium, 'system-ui'];
 /** The zoom from which a label shows also ranks it: the larger the place, the lower. */
 const RANK: ExpressionSpecification = ['get', 'minZoom'];
 const IS_DUE: ExpressionSpecification = ['<=', RANK, ['zoom']];
@@ -57,34 +59,26 @@ function townFilter(source: Region): ExpressionSpecification {
   ];
 }
 
-export function townLayers(source: Region, colors: MapColors): LayerSpecification[] {
-  const towns = { source, 'source-layer': 'towns', filter: townFilter(source) };
-  return [
-    {
-      ...towns,
-      id: `${source}-town-dots`,
-      type: 'circle',
-      paint: { 'circle-color': colors.townDot, 'circle-radius': ['step', RANK, 2.5, 5, 1.75] },
+export function townLayer(source: Region, colors: MapColors): LayerSpecification {
+  return {
+    id: `${source}-towns`,
+    type: 'symbol',
+    source,
+    'source-layer': 'towns',
+    filter: townFilter(source),
+    layout: {
+      'icon-image': ['image', markerId({ shape: 'town' })],
+      'icon-size': ['step', RANK, 1, 5, 0.7],
+      'text-field': ['get', 'name'],
+      'text-font': FONT,
+      'text-size': ['step', RANK, 12.5, 5, 11.5, 7, 11],
+      'text-padding': 6,
+      'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
+      'text-radial-offset': 0.45,
+      'symbol-sort-key': RANK,
     },
-    {
-      ...towns,
-      id: `${source}-towns`,
-      type: 'symbol',
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': FONT,
-        'text-size': ['step', RANK, 13, 5, 12, 7, 11],
-        'text-padding': 5,
-        'symbol-sort-key': RANK,
-        // Beside its dot if there is room, or else far enough away to clear a marker on the town.
-        'text-variable-anchor-offset': [
-          'literal',
-          ['bottom', [0, -0.3], 'top', [0, 0.3], 'top', [0, 2], 'bottom', [0, -2]],
-        ],
-      },
-      paint: { 'text-color': colors.town, 'text-halo-color': colors.land, 'text-halo-width': 1.5 },
-    },
-  ];
+    paint: { 'text-color': colors.town, 'text-halo-color': colors.land, 'text-halo-width': 1.5 },
+  };
 }
 
 export function countryLayer(language: string, colors: MapColors): LayerSpecification {

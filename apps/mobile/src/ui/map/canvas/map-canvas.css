@@ -1,10 +1,12 @@
 .map {
   position: absolute;
   inset: 0;
+  border-radius: inherit;
   container-type: size;
   color: var(--onControl);
   font:
-    500 13px/1.3 system-ui,
+    500 13px/1.3 var(--font),
+    system-ui,
     sans-serif;
   -webkit-user-select: none;
   user-select: none;
@@ -16,9 +18,17 @@
   font: inherit;
 }
 
-.map canvas:focus-visible {
-  outline: 3px solid var(--focus);
-  outline-offset: -3px;
+.map canvas {
+  outline: none;
+}
+
+.map:has(canvas:focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 2px solid var(--focus);
+  border-radius: inherit;
+  pointer-events: none;
 }
 
 .map-picking canvas {

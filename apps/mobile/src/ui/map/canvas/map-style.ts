@@ -3,7 +3,7 @@ import type { Source } from 'pmtiles';
 import coverage from '../coverage.json';
 import type { MapSurfaceProps } from '../map-content';
 import { mapColors } from '../map-tokens';
-import { countryLayer, groundLayers, townLayers, type Region } from './base-layers';
+import { countryLayer, groundLayers, townLayer, type Region } from './base-layers';
 import { markerLayers, routeLayers } from './freight-layers';
 import { freightSources } from './freight-sources';
 
@@ -30,8 +30,8 @@ export function mapStyle(
       ...groundLayers('world', colors),
       ...groundLayers('europe', colors),
       ...routeLayers(colors),
-      ...townLayers('world', colors),
-      ...townLayers('europe', colors),
+      townLayer('world', colors),
+      townLayer('europe', colors),
       countryLayer(language, colors),
       ...markerLayers(content.trucks?.length ?? 0),
     ],

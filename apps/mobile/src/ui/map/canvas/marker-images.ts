@@ -1,12 +1,13 @@
+import { fonts } from '../../tokens';
 import type { MapStop, TruckTone } from '../map-content';
 import { markerColors } from '../map-tokens';
 
 type StopMarker = { shape: 'stop'; kind: MapStop['kind']; number: number; done: boolean };
-type Marker = StopMarker | { shape: 'truck'; tone: TruckTone } | { shape: 'pin' };
+type Marker = StopMarker | { shape: 'truck'; tone: TruckTone } | { shape: 'pin' | 'town' };
 type Pen = CanvasRenderingContext2D;
 
-export const MARKER_PIXEL_RATIO = 2;
-const SIZES = { stop: 30, truck: 28, pin: 40 };
+export const MARKER_PIXEL_RATIO = Math.max(2, Math.ceil(window.devicePixelRatio));
+const SIZES = { stop: 30, truck: 28, pin: 40, town: 6 };
 
 // Each path is drawn around the marker's centre.
 const TRUCK =
@@ -45,7 +46,11 @@ function drawStop(pen: Pen, { kind, number, done }: StopMarker): void {
   const ink = done ? markerColors[kind] : markerColors.glyph;
   fill(pen, circle(done ? 13 : 14), ink);
   fill(pen, circle(done ? 11 : 12), done ? markerColors.glyph : markerColors[kind]);
-  Object.assign(pen, { fillStyle: ink, font: '700 13px system-ui', textAlign: 'center' });
+  Object.assign(pen, {
+    fillStyle: ink,
+    font: `700 13px ${fonts.medium}, system-ui`,
+    textAlign: 'center',
+  });
   pen.fillText(String(number), 0, 4.5);
   if (!done) return;
   fill(pen, circle(5.5, 9, -9), ink);
@@ -73,6 +78,7 @@ export function drawMarker(id: string): ImageData {
   pen.setTransform(MARKER_PIXEL_RATIO, 0, 0, MARKER_PIXEL_RATIO, side / 2, side / 2);
   if (marker.shape === 'stop') drawStop(pen, marker);
   else if (marker.shape === 'truck') drawTruck(pen, marker.tone);
-  else drawPin(pen);
+  else if (marker.shape === 'pin') drawPin(pen);
+  else fill(pen, circle(2.5), markerColors.town);
   return pen.getImageData(0, 0, side, side);
 }

@@ -1,11 +1,11 @@
 import type { MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
-import coverage from '../coverage.json';
 import type { MapSurfaceProps } from '../map-content';
 import { Camera } from './camera';
 import { createMap, type MapSetup } from './create-map';
 import { reflectDrawing } from './drawn';
 import { mapStyle } from './map-style';
+import { handleTileErrors } from './tile-errors';
 
 interface OpenMap {
   map: MapLibreMap;
@@ -29,20 +29,14 @@ export function useMap(
     map.on('style.load', () =>
       setOpened((current) => (current?.map === map ? current : { map, camera })),
     );
-    // Once there is a picture, a missing tile is no reason to take it away.
-    const earlyErrors = map.on('error', () => props.onFailure());
-    map.on('load', () => earlyErrors.unsubscribe());
+    handleTileErrors(map, props.onFailure);
     return map;
   });
 
   useEffect(() => {
     if (!container.current) return;
     const map = open(container.current);
-    const refetchTiles = (): void =>
-      Object.keys(coverage).forEach((region) => map.refreshTiles(region));
-    window.addEventListener('online', refetchTiles);
     return () => {
-      window.removeEventListener('online', refetchTiles);
       setOpened(undefined);
       map.remove();
     };
