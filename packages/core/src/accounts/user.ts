@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { LANGUAGES } from '../i18n/translations';
+import { NOTIFICATION_TYPES } from '../notifications/notification-types';
+
+export const ROLES = ['admin', 'booker', 'dispatcher', 'driver'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const WORKSPACE_KINDS = ['shipper', 'carrier', 'forwarder'] as const;
+export type WorkspaceKind = (typeof WORKSPACE_KINDS)[number];
+
+export const workspaceSchema = z.object({
+  id: z.guid(),
+  name: z.string(),
+  kind: z.enum(WORKSPACE_KINDS),
+  address: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+});
+
+export type Workspace = z.infer<typeof workspaceSchema>;
+
+/** A toggle that was never touched is absent, and counts as on. */
+export const notifyPrefsSchema = z.partialRecord(
+  z.enum([...NOTIFICATION_TYPES, 'email']),
+  z.boolean(),
+);
+
+export const userSchema = z.object({
+  id: z.guid(),
+  email: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  language: z.enum(LANGUAGES),
+  role: z.enum(ROLES).nullable(),
+  workspaceId: z.guid().nullable(),
+  workspace: workspaceSchema.nullable(),
+  /** True for drivers, and for office staff who have assigned themselves a trip. */
+  drives: z.boolean(),
+  pushToken: z.string().nullable(),
+  notifyPrefs: notifyPrefsSchema,
+});
+
+export type User = z.infer<typeof userSchema>;
+
+/** All that the rules need to know of someone who belongs to a workspace. */
+export interface Member {
+  id: string;
+  role: Role;
+  workspaceId: string;
+}

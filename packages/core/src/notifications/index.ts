@@ -1,0 +1,3 @@
+export * from './endpoints';
+export * from './notice';
+export * from './notification-types';

@@ -1,0 +1,10 @@
+export const NOTIFICATION_TYPES = [
+  'status_change',
+  'amendment',
+  'assignment',
+  'issue',
+  'eta_slip',
+  'message',
+] as const;
+
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];

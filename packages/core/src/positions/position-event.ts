@@ -1,0 +1,7 @@
+import type { Shipment } from '../shipments/shipment';
+
+/** The one live event that carries values, since refetching for every position would not scale. */
+export interface PositionEvent extends Pick<Shipment, 'id' | 'position' | 'eta'> {
+  topic: 'position';
+  stopEtas: Record<string, string>;
+}

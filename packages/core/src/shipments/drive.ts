@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { happenedAt } from '../api/device-clock';
+import { instantField } from '../api/fields';
+import { found, Refusal } from '../api/problems';
+import { withEntry, type Act } from './act';
+import { statusAfter } from './lifecycle';
+import type { Shipment } from './shipment';
+import type { Proof, Stop, StopEvent } from './stop';
+
+export const tripStartSchema = z.object({ at: instantField.optional() });
+
+export function startTrip(
+  shipment: Shipment,
+  { at }: z.output<typeof tripStartSchema>,
+  act: Act,
+): Shipment {
+  const status = statusAfter('start', act.viewer, shipment);
+  return withEntry(shipment, { type: 'started', status, at: happenedAt(at, act) }, act);
+}
+
+/** Telling of the same event twice is harmless: the office and the driver may both report it. */
+export function recordStopEvent(
+  shipment: Shipment,
+  stopId: string,
+  event: StopEvent,
+  act: Act,
+): Shipment {
+  const stop = found(shipment.stops.find(({ id }) => id === stopId));
+  if (stop.status === 'done' && event.proof) return addLateProof(shipment, stop, event.proof, act);
+
+  const status = statusAfter('recordStop', act.viewer, shipment);
+  if (stop.status === 'done' || stop.status === event.type) return shipment;
+  if (!isReachable(stop, shipment.stops)) {
+    throw new Refusal('illegal_transition', { reason: { key: 'problems.nothingLoaded' } });
+  }
+
+  const at = happenedAt(event.at, act);
+  const onBehalfOf = shipment.driverId === act.viewer.id ? null : shipment.driverId;
+  const recorded = withEntry(
+    withStop(shipment, advance(stop, event, at)),
+    { type: event.type, status, at, stopId, driverId: onBehalfOf ?? undefined },
+    act,
+  );
+  if (recorded.stops.some((each) => each.status !== 'done')) return recorded;
+
+  return withEntry(
+    recorded,
+    { type: 'delivered', status: statusAfter('deliver', act.viewer, recorded), at },
+    act,
+  );
+}
+
+/** Drivers may take stops in any order, as long as there is something on board to deliver. */
+export function isReachable(stop: Stop, stops: readonly Stop[]): boolean {
+  return (
+    stop.kind === 'pickup' ||
+    stops.some(({ kind, status }) => kind === 'pickup' && status === 'done')
+  );
+}
+
+function advance(stop: Stop, { type, proof }: StopEvent, at: string): Stop {
+  if (type === 'arrived') return { ...stop, status: 'arrived', arrivedAt: at };
+
+  const arrivedAt = stop.arrivedAt && stop.arrivedAt < at ? stop.arrivedAt : at;
+  const done: Stop = { ...stop, status: 'done', arrivedAt, doneAt: at, outcome: 'complete' };
+  return proof ? withProof(done, proof) : done;
+}
+
+/** A signature from a phone that was offline still counts after the office has closed its stop. */
+function addLateProof(shipment: Shipment, stop: Stop, proof: Proof, act: Act): Shipment {
+  statusAfter('addProof', act.viewer, shipment);
+  if (stop.proof || stop.outcome === 'not_carried_out') throw new Refusal('illegal_transition');
+  return { ...withStop(shipment, withProof(stop, proof)), updatedAt: act.now };
+}
+
+function withProof(stop: Stop, { outcome, ...proof }: Proof): Stop {
+  return { ...stop, outcome, proof };
+}
+
+function withStop(shipment: Shipment, changed: Stop): Shipment {
+  return {
+    ...shipment,
+    stops: shipment.stops.map((stop) => (stop.id === changed.id ? changed : stop)),
+  };
+}

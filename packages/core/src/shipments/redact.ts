@@ -1,0 +1,38 @@
+import type { Member } from '../accounts/user';
+import { actsAs } from './permissions';
+import type { Amendment, Shipment } from './shipment';
+
+const RELEASE_REF = 'container.releaseRef';
+
+/** The shipment less what this viewer may not see. Everything that leaves the server passes here. */
+export function shipmentAsSeenBy(viewer: Member, shipment: Shipment): Shipment {
+  const people = shipment.people.map((person) =>
+    person.workspaceId === viewer.workspaceId
+      ? person
+      : { ...person, phone: null, workspaceId: null },
+  );
+  if (!shipment.container || seesReleaseRef(viewer, shipment)) return { ...shipment, people };
+
+  return {
+    ...shipment,
+    people,
+    container: { ...shipment.container, releaseRef: null },
+    amendments: shipment.amendments.map(withoutReleaseRef),
+  };
+}
+
+/** Whoever knows the release reference can collect the container, so a carrier must accept first. */
+function seesReleaseRef(viewer: Member, shipment: Shipment): boolean {
+  return (
+    actsAs(['ownerOffice'], viewer, shipment) ||
+    shipment.timeline.some(({ type }) => type === 'accepted')
+  );
+}
+
+function withoutReleaseRef(amendment: Amendment): Amendment {
+  if (!(RELEASE_REF in amendment.changes)) return amendment;
+  return {
+    ...amendment,
+    changes: { ...amendment.changes, [RELEASE_REF]: { from: null, to: null } },
+  };
+}

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { instantField, noteField, optionalText } from '../api/fields';
+import { stopTermsSchema } from './booking';
+
+export const HANDOVER_OUTCOMES = ['complete', 'partial', 'refused'] as const;
+
+/** The outcomes that need attention, the worst first. */
+export const STOP_EXCEPTIONS = ['not_carried_out', 'refused', 'partial'] as const;
+
+export const MAX_SIGNATURE_LENGTH = 20_000;
+
+export const proofSchema = z.object({
+  outcome: z.enum(HANDOVER_OUTCOMES).default('complete'),
+  signerName: optionalText,
+  /** An SVG path of moves and lines, so that it draws sharply on a screen and on paper. */
+  signature: z
+    .string()
+    .max(MAX_SIGNATURE_LENGTH)
+    .regex(/^M\d{1,4} \d{1,4}([ML]\d{1,4} \d{1,4})*$/)
+    .nullable()
+    .default(null),
+  remarks: noteField,
+});
+
+export const stopEventSchema = z.object({
+  type: z.enum(['arrived', 'done']),
+  at: instantField.optional(),
+  proof: proofSchema.optional(),
+});
+
+export const stopSchema = stopTermsSchema.extend({
+  id: z.guid(),
+  shipmentId: z.guid(),
+  seq: z.int(),
+  timeZone: z.string(),
+  status: z.enum(['pending', 'arrived', 'done']),
+  arrivedAt: z.iso.datetime().nullable(),
+  doneAt: z.iso.datetime().nullable(),
+  eta: z.iso.datetime().nullable(),
+  outcome: z.enum([...HANDOVER_OUTCOMES, 'not_carried_out']).nullable(),
+  proof: proofSchema.omit({ outcome: true }).nullable(),
+  photoUrls: z.array(z.string()),
+});
+
+export type Stop = z.output<typeof stopSchema>;
+export type StopEvent = z.output<typeof stopEventSchema>;
+export type Proof = z.output<typeof proofSchema>;
+export type StopException = (typeof STOP_EXCEPTIONS)[number];
+
+/** Where the truck stands, or else where it goes next. */
+export function currentStopOf(stops: readonly Stop[]): Stop | undefined {
+  return (
+    stops.find((stop) => stop.status === 'arrived') ??
+    stops.find((stop) => stop.status === 'pending')
+  );
+}
+
+export function exceptionOf(stops: readonly Stop[]): StopException | null {
+  return STOP_EXCEPTIONS.find((outcome) => stops.some((stop) => stop.outcome === outcome)) ?? null;
+}
+
+export function townOf({ town, address }: Pick<Stop, 'town' | 'address'>): string {
+  return town ?? address;
+}

@@ -1,0 +1,3 @@
+export * from './colleague';
+export * from './endpoints';
+export * from './partnership';
