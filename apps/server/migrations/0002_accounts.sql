@@ -1,0 +1,47 @@
+create table workspaces (
+  id uuid primary key default gen_random_uuid(),
+  name text not null check (name <> ''),
+  kind text not null check (kind in ('shipper', 'carrier', 'forwarder')),
+  address text,
+  created_at timestamptz not null default now()
+);
+
+create domain member_role as text check (value in ('admin', 'booker', 'dispatcher', 'driver'));
+
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  serial bigint generated always as identity,
+  email text unique,
+  name text not null default '',
+  phone text,
+  language text not null default 'en' check (language in ('en', 'de', 'pl')),
+  workspace_id uuid references workspaces,
+  role member_role,
+  push_token text,
+  notify_prefs jsonb not null default '{}',
+  created_at timestamptz not null default now(),
+  deleted_at timestamptz,
+  check ((workspace_id is null) = (role is null)),
+  check ((email is null) = (deleted_at is not null))
+);
+
+create index on users (workspace_id, role);
+
+create table sessions (
+  token_hash text primary key,
+  user_id uuid not null references users,
+  last_used_at timestamptz not null
+);
+
+create index on sessions (user_id);
+
+create table idempotency_keys (
+  user_id uuid not null,
+  key text not null,
+  request_hash text not null,
+  record_id uuid,
+  created_at timestamptz not null,
+  primary key (user_id, key)
+);
+
+create index on idempotency_keys using brin (created_at);

@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import { dependencies } from '../package.json';
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // Core is TypeScript source, which Node cannot load, so it alone goes into the bundle.
+  external: Object.keys(dependencies).filter((name) => name !== '@wayload/core'),
+});

@@ -1,0 +1,74 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS, Refusal } from '@wayload/core';
+import DataLoader from 'dataloader';
+import { keyBy } from 'es-toolkit';
+import type { Context, Viewer } from '../platform/context';
+import type { Database } from '../platform/database';
+
+const IDLE_LIMIT_MS = 60 * DAY_MS;
+
+interface Session extends Viewer {
+  tokenHash: string;
+  lastUsedAt: string;
+}
+
+const hashOf = (token: string): string => hash('sha256', token, 'base64url');
+
+export async function startSession(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db.rows('insert into sessions (token_hash, user_id, last_used_at) values ($1, $2, $3)', [
+    hashOf(token),
+    userId,
+    now,
+  ]);
+  return token;
+}
+
+export async function endSession({ db }: Context, token: string): Promise<void> {
+  await db.rows('delete from sessions where token_hash = $1', [hashOf(token)]);
+}
+
+export async function authenticate({ db, now }: Context, token: string): Promise<Viewer> {
+  const session = token && (await sessionsIn(db).load(hashOf(token)));
+  if (!session) throw new Refusal('unauthenticated');
+
+  const { tokenHash, lastUsedAt, ...viewer } = session;
+  const idleMs = Date.parse(now) - Date.parse(lastUsedAt);
+  if (idleMs > IDLE_LIMIT_MS) throw new Refusal('unauthenticated');
+  if (idleMs > HOUR_MS) {
+    await db.rows('update sessions set last_used_at = $2 where token_hash = $1', [tokenHash, now]);
+  }
+  return viewer;
+}
+
+const loaders = new WeakMap<Database, DataLoader<string, Session | undefined>>();
+
+/** Requests that arrive together share one query. Nothing is cached, so a session ends at once. */
+function sessionsIn(db: Database): DataLoader<string, Session | undefined> {
+  const loader =
+    loaders.get(db) ??
+    new DataLoader((hashes: readonly string[]) => findSessions(db, hashes), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    });
+  loaders.set(db, loader);
+  return loader;
+}
+
+async function findSessions(
+  db: Database,
+  hashes: readonly string[],
+): Promise<(Session | undefined)[]> {
+  const sessions = await db.rows<Session>(
+    `select token_hash as "tokenHash", last_used_at as "lastUsedAt",
+            id, role, workspace_id as "workspaceId", language
+     from sessions join users on users.id = user_id
+     where token_hash = any($1)`,
+    [hashes],
+  );
+  const byHash = keyBy(sessions, (session) => session.tokenHash);
+  return hashes.map((tokenHash) => byHash[tokenHash]);
+}

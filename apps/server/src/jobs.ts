@@ -1,0 +1,14 @@
+import { accountJobs } from './accounts/jobs';
+import { notificationJobs } from './notifications/jobs';
+import { forgetOldKeys } from './platform/idempotency';
+import type { Job } from './platform/jobs';
+import { positionJobs } from './positions/jobs';
+import { workspaceJobs } from './workspaces/jobs';
+
+export const JOBS: Job[] = [
+  ...accountJobs,
+  ...notificationJobs,
+  ...positionJobs,
+  ...workspaceJobs,
+  forgetOldKeys,
+];

@@ -1,0 +1,4 @@
+import type { liveEndpoints } from '@wayload/core';
+import type { Routes } from '../platform/call';
+
+export const liveRoutes: Routes<typeof liveEndpoints> = {};

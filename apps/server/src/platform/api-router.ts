@@ -1,0 +1,96 @@
+import {
+  API_HEADER,
+  clockLagMs,
+  DEVICE_TIME_HEADER,
+  endpoints,
+  LANGUAGES,
+  Refusal,
+  worksIn,
+  type Access,
+  type Endpoint,
+  type EndpointName,
+  type Endpoints,
+  type Language,
+} from '@wayload/core';
+import { Router, type ErrorRequestHandler, type Request, type RequestHandler } from 'express';
+import { bearerTokenOf, type Reply, type Routes } from './call';
+import { contextOf, type Context, type Services, type Viewer } from './context';
+import { answerWithProblem } from './problem-reply';
+import { readRequest } from './request-input';
+
+type Authenticate = (context: Context, token: string) => Promise<Viewer>;
+
+/** Serves the endpoint table. Every request takes the same steps: admit, read, run, answer, log. */
+export function apiRouter(
+  services: Services,
+  routes: Routes<Endpoints>,
+  authenticate: Authenticate,
+): Router {
+  async function admit(access: Access, context: Context, request: Request): Promise<Viewer | null> {
+    return access === 'public' ? null : authenticate(context, bearerTokenOf(request));
+  }
+
+  function serve(endpoint: Endpoint, route: (call: never) => Promise<unknown>): RequestHandler {
+    return async (request, response) => {
+      const began = performance.now();
+      const context = contextOf(services);
+      let viewer: Viewer | null = null;
+      try {
+        viewer = await admit(endpoint.access, context, request);
+        requireRole(endpoint.access, viewer);
+        const call = {
+          ...context,
+          ...(await readRequest(endpoint, request, response)),
+          viewer,
+          language: viewer?.language ?? languageAskedFor(request),
+          clockLagMs: clockLagMs(request.get(DEVICE_TIME_HEADER), context.now),
+          request,
+        };
+        // The checks above came from the same table entry that types this route's call.
+        const answer = await route(call as never);
+
+        if (typeof answer === 'function') await (answer as Reply)(response);
+        else if (endpoint.output) response.status(endpoint.creates ? 201 : 200).json(answer);
+        else response.status(204).end();
+      } catch (error) {
+        answerWithProblem(
+          response,
+          error,
+          viewer?.language ?? languageAskedFor(request),
+          services.log,
+        );
+      }
+      // The route's pattern, never its URL: that holds ids, search terms and secrets.
+      const ms = Math.round(performance.now() - began);
+      services.log.info({
+        method: endpoint.method,
+        route: endpoint.path,
+        status: response.statusCode,
+        ms,
+      });
+    };
+  }
+
+  const refuse: ErrorRequestHandler = (error, request, response, _next) =>
+    answerWithProblem(response, error, languageAskedFor(request), services.log);
+
+  const router = Router().use((_request, response, next) => {
+    response.setHeader(API_HEADER, '1').setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
+    const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
+    router[method](endpoint.path, serve(endpoint, routes[name as EndpointName]));
+  }
+  return router.use((_request, _response, next) => next(new Refusal('not_found'))).use(refuse);
+}
+
+function requireRole(access: Access, viewer: Viewer | null): void {
+  if (access === 'public' || access === 'signedIn') return;
+  if (!viewer || !worksIn(access, viewer)) throw new Refusal('forbidden');
+}
+
+function languageAskedFor(request: Request): Language {
+  const best = request.acceptsLanguages(...LANGUAGES);
+  return LANGUAGES.find((language) => language === best) ?? 'en';
+}

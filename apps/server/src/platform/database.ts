@@ -1,0 +1,121 @@
+import { hash } from 'node:crypto';
+import { Refusal } from '@wayload/core';
+import { invariant, mapKeys, memoize, noop, snakeCase } from 'es-toolkit';
+import pg from 'pg';
+
+export interface Database {
+  /** Prepared once for each connection, so the text must never hold a value. */
+  rows<Row extends object>(sql: string, values?: unknown[]): Promise<Row[]>;
+  row<Row extends object>(sql: string, values?: unknown[]): Promise<Row | undefined>;
+  /** For statements that always yield a row. */
+  one<Row extends object>(sql: string, values?: unknown[]): Promise<Row>;
+  /** Inside a transaction, this joins it. Statements sent together share one round trip. */
+  transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, keepAlive: true, ...config });
+  // A cut connection also fails the query that needed it, and is reported there.
+  return pool.on('error', noop).on('connect', (client) => client.on('error', noop));
+}
+
+export function openDatabase(config: pg.PoolConfig): Database & { close(): Promise<void> } {
+  const pool = createPool({ ...config, types, pipeline: true });
+
+  async function withClient<Result>(
+    use: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch(refuseAsUnavailable);
+    try {
+      return await use(client);
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    ...readingWith((sql, values) => withClient((client) => run(client, sql, values))),
+    transaction: (work) => withClient((client) => inTransaction(client, work)),
+    close: () => pool.end(),
+  };
+}
+
+async function inTransaction<Result>(
+  client: pg.PoolClient,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  let open = true;
+  const db: Database = {
+    ...readingWith(async (sql, values) => {
+      // Work that outlives a failed transaction must not write outside it.
+      invariant(open, 'The transaction has ended');
+      return run(client, sql, values);
+    }),
+    transaction: (nested) => nested(db),
+  };
+
+  try {
+    const [, result] = await Promise.all([run(client, 'begin'), work(db)]);
+    open = false;
+    const { command } = await client.query('commit').catch(explainFailure);
+    invariant(command === 'COMMIT', 'A failed statement went unnoticed');
+    return result;
+  } catch (error) {
+    open = false;
+    await client.query('rollback').catch(noop);
+    throw error;
+  }
+}
+
+function readingWith(rows: Database['rows']): Omit<Database, 'transaction'> {
+  return {
+    rows,
+    row: async <Row extends object>(sql: string, values?: unknown[]) =>
+      (await rows<Row>(sql, values))[0],
+    async one<Row extends object>(sql: string, values?: unknown[]) {
+      const [row] = await rows<Row>(sql, values);
+      invariant(row, 'The statement yielded no row');
+      return row;
+    },
+  };
+}
+
+const statementName = memoize((sql: string) => hash('sha1', sql, 'base64url'));
+
+async function run<Row extends object>(
+  client: pg.PoolClient,
+  text: string,
+  values?: unknown[],
+): Promise<Row[]> {
+  const result = await client
+    .query<Row>({ name: statementName(text), text, values })
+    .catch(explainFailure);
+  return result.rows;
+}
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const OUTAGE = /^(08|53|57)/;
+
+function explainFailure(error: unknown): never {
+  if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '')) throw error;
+  refuseAsUnavailable(error);
+}
+
+function refuseAsUnavailable(cause: unknown): never {
+  throw Object.assign(new Refusal('unavailable'), { cause });
+}
+
+const columnName = memoize((field: string) => snakeCase(field));
+
+/** Records as JSON under their columns' names, for `json_populate_recordset`. */
+export function asColumns(records: readonly object[]): string {
+  return JSON.stringify(
+    records.map((record) => mapKeys(record, (_, field: string) => columnName(field))),
+  );
+}

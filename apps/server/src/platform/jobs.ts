@@ -1,0 +1,56 @@
+import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import type pg from 'pg';
+import { contextOf, type Context, type Services } from './context';
+import { createPool, type Database } from './database';
+
+export interface Job<Payload = unknown> {
+  name: string;
+  /** Runs by itself on this schedule, in UTC, in one server process. */
+  cron?: string;
+  /** Throwing makes it run again later. */
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+/** The job exists once the transaction commits. Its payload names people by id only. */
+export async function enqueue<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await db.rows('select from graphile_worker.add_job($1, $2)', [job.name, JSON.stringify(payload)]);
+}
+
+export const quietWorker = new Logger(() => () => undefined);
+
+export async function startJobs(
+  jobs: Job[],
+  services: Services,
+  database: pg.PoolConfig,
+): Promise<() => Promise<void>> {
+  const taskOf = (job: Job): [string, Task] => [
+    job.name,
+    (payload) => job.run(contextOf(services), payload),
+  ];
+  const pgPool = createPool({ ...database, max: 4 });
+  const runner = await run({
+    pgPool,
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: quietWorker,
+    taskList: Object.fromEntries(jobs.map(taskOf)),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
+    ),
+  });
+  runner.events.on('job:error', ({ job, error }) =>
+    services.log.warn(
+      { job: job.task_identifier, attempts: job.attempts, err: error },
+      'job failed',
+    ),
+  );
+
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
+}

@@ -1,0 +1,17 @@
+import { destination, pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Lines are written off the request's path: a synchronous log costs a third of the throughput. */
+export function createLog(
+  level: LevelWithSilent,
+  stream: DestinationStream = destination({ sync: false }),
+): Logger {
+  return pino({ level, base: { pid: process.pid }, serializers: { err: withoutWording } }, stream);
+}
+
+/** PostgreSQL and SMTP quote people's data in their messages, so only kind and place are kept. */
+function withoutWording(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { code, constraint } = error as { code?: string; constraint?: string };
+  const stack = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
+  return { type: error.constructor.name, code, constraint, stack };
+}

@@ -1,0 +1,7 @@
+import type { searchEndpoints } from '@wayload/core';
+import type { Routes } from '../platform/call';
+import { listShipments } from './list-shipments';
+
+export const searchRoutes: Routes<typeof searchEndpoints> = {
+  listShipments: (call) => listShipments(call, call.input),
+};

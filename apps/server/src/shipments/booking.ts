@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import {
+  amend,
+  book,
+  invalidField,
+  type AmendedBooking,
+  type Booking,
+  type Registration,
+  type Shipment,
+} from '@wayload/core';
+import type { MemberContext } from '../platform/context';
+import { changeShipment, recordChange } from './change-shipment';
+
+export function bookShipment(caller: MemberContext, booking: Booking): Promise<Shipment> {
+  return caller.db.transaction(async (db) => {
+    const context = { ...caller, db, newId: randomUUID };
+    const shipment = book(booking, await register(context, booking), context);
+    await recordChange(context, null, shipment);
+    return shipment;
+  });
+}
+
+export function amendShipment(
+  context: MemberContext,
+  id: string,
+  booking: AmendedBooking,
+): Promise<Shipment> {
+  return changeShipment(context, id, (shipment) =>
+    amend(shipment, booking, { ...context, newId: randomUUID }),
+  );
+}
+
+/** Draws a reference, provided that the carrier is the own fleet or an active partner. */
+async function register(
+  { db, viewer, now }: MemberContext,
+  booking: Booking,
+): Promise<Registration> {
+  const registration = await db.row<Registration>(
+    `select next_reference($4) as ref, owner.name as "ownerName", carrier.name as "carrierName",
+            json_build_array(json_build_object(
+              'id', booker.id, 'name', booker.name, 'phone', booker.phone, 'workspaceId', owner.id
+            )) as people
+     from workspaces owner, workspaces carrier, users booker
+     where owner.id = $1 and carrier.id = $2 and booker.id = $3 and ($1 = $2 or exists (
+       select from partnerships
+       where status = 'active' and least(workspace_a, workspace_b) = least($1, $2)
+         and greatest(workspace_a, workspace_b) = greatest($1, $2)
+     ))`,
+    [viewer.workspaceId, booking.carrierWorkspaceId, viewer.id, now],
+  );
+  if (!registration) throw invalidField('carrierWorkspaceId', { key: 'fields.notAPartner' });
+  return registration;
+}

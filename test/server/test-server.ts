@@ -1,0 +1,52 @@
+import { openMailbox } from '@wayload/dev-server/mailbox';
+import { JOBS } from '@wayload/server/jobs';
+import { contextOf } from '@wayload/server/platform/context';
+import { smtpMailer } from '@wayload/server/platform/mail';
+import { startServer } from '@wayload/server/server';
+import { pino } from 'pino';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { createDatabase } from '../databases';
+import { worldOn } from '../world';
+
+/**
+ * The real server for one test file, on a database and an SMTP mailbox of its own:
+ * `const server = await testServer();` at the top of the file.
+ */
+export async function testServer(overrides = {}) {
+  const database = await createDatabase(inject('templateDatabase'));
+  const mailbox = await openMailbox();
+  let clockAheadMs = 0;
+
+  const options = {
+    database: { connectionString: database.url },
+    mailer: smtpMailer(mailbox.smtpUrl, 'Wayload <no-reply@wayload.example>'),
+    log: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+    publicUrl: 'https://wayload.example',
+    host: '127.0.0.1',
+    port: 0,
+    clock: () => new Date(Date.now() + clockAheadMs),
+    // A scheduled job runs when a test says so, not when the minute turns.
+    jobs: JOBS.map((job) => ({ ...job, cron: undefined })),
+    ...overrides,
+  };
+  const { port, services, stop } = await startServer(options);
+  const url = `http://127.0.0.1:${port}`;
+
+  beforeEach(() => void (clockAheadMs = 0));
+  afterAll(async () => {
+    await stop();
+    await Promise.all([mailbox.close(), database.drop()]);
+  });
+
+  return {
+    ...worldOn({ url, ...services }),
+    url,
+    options,
+    db: services.db,
+    mailsTo: (address) => mailbox.mails.filter((mail) => mail.to === address),
+    now: () => services.clock().toISOString(),
+    /** Moves the server's clock on, until the test ends. */
+    skipAhead: (ms: number) => void (clockAheadMs += ms),
+    runJob: (job, payload?) => job.run(contextOf(services), payload),
+  };
+}
