@@ -5,6 +5,27 @@ export function dayAt(daysFromToday: number, utcTime: string) {
   return `${day}T${utcTime}:00.000Z`;
 }
 
+export const STAFF = {
+  shipper: {
+    admin: 'Anouk de Vries',
+    booker: 'Bram Jansen',
+    dispatcher: 'Daan Smit',
+    driver: 'Ruud Bakker',
+  },
+  carrier: {
+    admin: 'Agata Nowak',
+    booker: 'Basia Wójcik',
+    dispatcher: 'Dorota Zielińska',
+    driver: 'Piotr Kowalski',
+  },
+  forwarder: {
+    admin: 'Anke Vogel',
+    booker: 'Bernd Krüger',
+    dispatcher: 'Dirk Lehmann',
+    driver: 'Ralf Brandt',
+  },
+};
+
 export const ROTTERDAM = {
   siteName: 'Maasdal Cold Store',
   address: 'Waalhaven Zuidzijde 19, 3089 JH Rotterdam',

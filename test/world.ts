@@ -1,27 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { startSession } from '@wayload/server/accounts/sessions';
-import { aBooking } from './freight';
-
-const STAFF = {
-  shipper: {
-    admin: 'Anouk de Vries',
-    booker: 'Bram Jansen',
-    dispatcher: 'Daan Smit',
-    driver: 'Ruud Bakker',
-  },
-  carrier: {
-    admin: 'Agata Nowak',
-    booker: 'Basia Wójcik',
-    dispatcher: 'Dorota Zielińska',
-    driver: 'Piotr Kowalski',
-  },
-  forwarder: {
-    admin: 'Anke Vogel',
-    booker: 'Bernd Krüger',
-    dispatcher: 'Dirk Lehmann',
-    driver: 'Ralf Brandt',
-  },
-};
+import { aBooking, STAFF } from './freight';
 
 /** Companies, people and shipments of a test's own, on a running server. */
 export function worldOn({ url, db, clock = () => new Date() }) {

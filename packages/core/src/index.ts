@@ -12,6 +12,7 @@ export * from './positions';
 export * from './search';
 export * from './shipments';
 export * from './system';
+export * from './tracking';
 export * from './trips';
 export * from './values';
 export * from './workspaces';

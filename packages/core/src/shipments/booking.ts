@@ -10,6 +10,7 @@ import {
 } from '../api/fields';
 import { because } from '../api/validation';
 import { readContainerNumber } from '../values/container-number';
+import { isNullIsland } from '../values/geo';
 
 export const SHIPMENT_TYPES = ['road', 'container'] as const;
 export const STOP_KINDS = ['pickup', 'delivery'] as const;
@@ -85,7 +86,7 @@ const bookedStopSchema = stopTermsSchema
     path: ['windowTo'],
     when: ({ value, issues }) => issues.length === 0 || windowSchema.safeParse(value).success,
   })
-  .refine((stop) => stop.lat !== 0 || stop.lng !== 0, {
+  .refine((stop) => !isNullIsland(stop), {
     ...because({ key: 'fields.zeroPosition' }),
     path: ['lat'],
   });

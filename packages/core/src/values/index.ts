@@ -2,6 +2,7 @@ export * from './container-number';
 export * from './fold-text';
 export * from './formats';
 export * from './geo';
+export * from './instant';
 export * from './local-time';
 export * from './reading';
 export * from './time-zone';

@@ -1,0 +1,15 @@
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/../../test/app/setup.ts'],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -1,0 +1,121 @@
+import { onlineManager } from '@tanstack/react-query';
+import {
+  API_HEADER,
+  DEVICE_TIME_HEADER,
+  endpoints,
+  IDEMPOTENCY_HEADER,
+  pathTo,
+  takesJsonBody,
+  type Endpoint,
+  type EndpointName,
+  type Endpoints,
+  type OutputOf,
+  type ParamsOf,
+  type Problem,
+  type SentInputOf,
+} from '@wayload/core';
+import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
+import { ApiFailure } from './failure';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Where the API is. `origin` has no `/api` and no trailing slash. */
+export interface Backend {
+  origin: string;
+  adapter?: AxiosAdapter;
+}
+
+/** `{ [key]: Value }`, where the key may be left out if the value needs nothing. */
+type Part<Key extends string, Value> = undefined extends Value
+  ? Partial<Record<Key, Value>>
+  : object extends Value
+    ? Partial<Record<Key, Value>>
+    : Record<Key, Value>;
+
+export type RequestOf<Name extends EndpointName> = Part<'params', ParamsOf<Endpoints[Name]>> &
+  Part<'input', SentInputOf<Endpoints[Name]>>;
+
+export type AnswerOf<Name extends EndpointName> = OutputOf<Endpoints[Name]>;
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  /** For an upload: a form whose one part is named `file`. */
+  form?: FormData;
+}
+
+export interface Api {
+  origin: string;
+  /** For the requests that don't go through `call`: pictures, downloads and the event stream. */
+  headers: Record<string, string>;
+  call<Name extends EndpointName>(
+    name: Name,
+    request: RequestOf<Name>,
+    options?: CallOptions,
+  ): Promise<AnswerOf<Name>>;
+}
+
+interface Caller {
+  headers: Record<string, string>;
+  onUnauthenticated?: () => void;
+}
+
+type AnyRequest = { params?: Record<string, string>; input?: unknown };
+
+export function createApi(
+  { origin, adapter }: Backend,
+  { headers, onUnauthenticated }: Caller,
+): Api {
+  const http = axios.create({
+    baseURL: `${origin}/api`,
+    // Expo's fetch cannot upload a file by its URI.
+    adapter: adapter ?? 'xhr',
+    headers,
+    validateStatus: () => true,
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  function send(
+    endpoint: Endpoint,
+    { params, input }: AnyRequest,
+    { form, idempotencyKey }: CallOptions = {},
+  ): Promise<AxiosResponse<unknown>> {
+    return http.request({
+      method: endpoint.method,
+      url: pathTo(endpoint, params),
+      ...(takesJsonBody(endpoint) ? { data: input } : { params: input, data: form }),
+      timeout: form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      headers: {
+        [DEVICE_TIME_HEADER]: new Date().toISOString(),
+        [IDEMPOTENCY_HEADER]: idempotencyKey,
+      },
+    });
+  }
+
+  async function call<Name extends EndpointName>(
+    name: Name,
+    request: RequestOf<Name>,
+    options?: CallOptions,
+  ): Promise<AnswerOf<Name>> {
+    const response = await send(endpoints[name], request as AnyRequest, options).catch(
+      (error: AxiosError) => {
+        throw noAnswer(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');
+      },
+    );
+    if (!response.headers[API_HEADER.toLowerCase()]) throw noAnswer('unreachable');
+
+    const failure = response.status >= 400 ? new ApiFailure(response.data as Problem) : undefined;
+    onlineManager.setOnline(failure?.code !== 'unavailable');
+    if (!failure) return response.data as AnswerOf<Name>;
+    if (failure.code === 'unauthenticated') onUnauthenticated?.();
+    throw failure;
+  }
+
+  return { origin, headers, call };
+}
+
+function noAnswer(why: 'unreachable' | 'timeout'): ApiFailure {
+  onlineManager.setOnline(false);
+  return new ApiFailure(why);
+}

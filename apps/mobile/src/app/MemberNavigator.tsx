@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { AmendScreen } from '../features/booking/AmendScreen';
+import { BookedScreen } from '../features/booking/BookedScreen';
+import { ContainerBookingScreen } from '../features/booking/ContainerBookingScreen';
+import { RoadBookingScreen } from '../features/booking/RoadBookingScreen';
+import { FuelStopScreen } from '../features/fuel/FuelStopScreen';
+import { ReportIssueScreen } from '../features/issues/ReportIssueScreen';
+import { LiveUpdates } from '../features/live/LiveUpdates';
+import { LocationSharing } from '../features/location/LocationSharing';
+import { NotificationAlerts } from '../features/notifications/NotificationAlerts';
+import { AssignDriverScreen } from '../features/shipment/AssignDriverScreen';
+import { ShipmentScreen } from '../features/shipment/ShipmentScreen';
+import { OutboxSender } from '../features/trip/OutboxSender';
+import { TripScreen } from '../features/trip/TripScreen';
+import { DeskFrame } from './DeskFrame';
+import { memberLinks } from './links';
+import { AppStack, NavigationRoot } from './NavigationRoot';
+import { SectionNavigator } from './SectionNavigator';
+
+export function MemberNavigator(): ReactElement {
+  return (
+    <NavigationRoot linking={memberLinks}>
+      <AppStack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <DeskFrame state={state}>{children}</DeskFrame>}
+      >
+        <AppStack.Screen name="Sections" component={SectionNavigator} />
+        <AppStack.Screen name="RoadBooking" component={RoadBookingScreen} />
+        <AppStack.Screen name="ContainerBooking" component={ContainerBookingScreen} />
+        <AppStack.Screen name="Booked" component={BookedScreen} />
+        <AppStack.Screen name="Shipment" component={ShipmentScreen} />
+        <AppStack.Screen name="Amend" component={AmendScreen} />
+        <AppStack.Screen name="AssignDriver" component={AssignDriverScreen} />
+        <AppStack.Screen name="ReportIssue" component={ReportIssueScreen} />
+        <AppStack.Screen name="Trip" component={TripScreen} />
+        <AppStack.Screen name="FuelStop" component={FuelStopScreen} />
+      </AppStack.Navigator>
+      <LiveUpdates />
+      <NotificationAlerts />
+      <OutboxSender />
+      <LocationSharing />
+    </NavigationRoot>
+  );
+}

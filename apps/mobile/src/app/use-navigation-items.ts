@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '../features/notifications/use-unread-count';
+import { useSections } from '../features/sections/use-sections';
+import { useIsDesk, type NavigationItem } from '../ui';
+
+export function useNavigationItems(current: string | undefined): NavigationItem[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDesk = useIsDesk();
+  const unread = useUnreadCount();
+  const { shown, more } = useSections();
+  const selected = more.some(({ name }) => name === current)
+    ? 'Profile'
+    : (current ?? shown[0]?.name);
+
+  return shown.map(({ name, label, icon }) => ({
+    key: name,
+    label: t(isDesk && name === 'Profile' ? 'common.section.settings' : label),
+    icon,
+    badge: name === 'Notifications' ? unread : undefined,
+    selected: name === selected,
+    onPress: () => navigation.navigate('Sections', { screen: name }, { pop: true }),
+  }));
+}

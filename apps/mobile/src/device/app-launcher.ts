@@ -1,0 +1,3 @@
+export type AppLauncher = object;
+
+export const deviceAppLauncher: AppLauncher = {};

@@ -1,0 +1,3 @@
+export type EventStream = object;
+
+export const deviceEventStream: EventStream = {};

@@ -1,0 +1,3 @@
+export type Locator = object;
+
+export const deviceLocator: Locator = {};

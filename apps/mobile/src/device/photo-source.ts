@@ -1,0 +1,3 @@
+export type PhotoSource = object;
+
+export const devicePhotoSource: PhotoSource = {};

@@ -1,0 +1,6 @@
+import type { Shipment } from '@wayload/core';
+import type { ReactNode } from 'react';
+
+export function FuelStopList(_props: { shipment: Shipment }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+export const handlersFor = () => ({
+  checkHealth: () => ({ status: 'ok' }),
+  getMe: ({ viewer }) => viewer,
+  signOut: () => undefined,
+});

@@ -1,0 +1,15 @@
+import { fakeAppLauncher } from './app-launcher';
+import { fakeEventStream } from './event-stream';
+import { fakeLocator } from './locator';
+import { fakeNotifier } from './notifier';
+import { fakePhotoSource } from './photo-source';
+import { fakePhotoStore } from './photo-store';
+
+export const fakeDevice = () => ({
+  appLauncher: fakeAppLauncher(),
+  eventStream: fakeEventStream(),
+  locator: fakeLocator(),
+  notifier: fakeNotifier(),
+  photoSource: fakePhotoSource(),
+  photoStore: fakePhotoStore(),
+});

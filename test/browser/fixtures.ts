@@ -1,0 +1,53 @@
+import { test as base, expect } from '@playwright/test';
+import { ok, worldOn } from '../world';
+import { startProductionStack } from './production-stack';
+
+export { expect };
+
+export const PHONE = { viewport: { width: 390, height: 844 } };
+export const DESK = { viewport: { width: 1440, height: 900 } };
+
+export const test = base.extend({
+  stack: [
+    async ({ browserName: _ }, use) => {
+      const stack = await startProductionStack();
+      await use(stack);
+      await stack.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  world: ({ stack }, use) => use(worldOn(stack)),
+
+  /** Opens a path in a browser of its own, signed in as `person` if there is one. */
+  async open({ browser, stack }, use) {
+    const contexts = [];
+    const crashes = [];
+
+    await use(async (person?, path = '/', options = {}) => {
+      const context = await browser.newContext({
+        ...DESK,
+        baseURL: stack.url,
+        locale: 'en-GB',
+        timezoneId: 'Europe/Amsterdam',
+        storageState: person ? await signedIn(person, stack.url) : undefined,
+        ...options,
+      });
+      contexts.push(context.on('weberror', (crash) => crashes.push(crash.error())));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+async function signedIn(person, origin) {
+  const localStorage = [
+    { name: 'wayload.token', value: person.token },
+    { name: 'wayload.user', value: JSON.stringify(await ok(person.get('/me'))) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
