@@ -8,7 +8,17 @@ create table issues (
   ),
   description text not null,
   status text not null default 'open' check (status in ('open', 'acknowledged', 'resolved')),
-  at timestamptz not null
+  at timestamptz not null,
+  recorded_at timestamptz not null default now(),
+  acknowledged_by uuid references users,
+  acknowledged_note text,
+  acknowledged_at timestamptz,
+  resolved_by uuid references users,
+  resolved_note text,
+  resolved_at timestamptz,
+  check (num_nulls(acknowledged_by, acknowledged_note, acknowledged_at) in (0, 3)),
+  check (num_nulls(resolved_by, resolved_note, resolved_at) in (0, 3))
 );
 
-create index on issues (shipment_id);
+create index on issues (shipment_id, serial);
+create index on issues (reporter_id);

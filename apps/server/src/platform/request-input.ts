@@ -21,6 +21,8 @@ interface RequestInput {
 // Twice the largest booking that the field limits allow.
 const readJson = promisify(express.json({ limit: '1mb', type: () => true }));
 
+const MULTIPART_FRAME_BYTES = 16_384;
+
 export async function readRequest(
   endpoint: Endpoint,
   request: Request,
@@ -50,15 +52,21 @@ async function readUpload(
   request: Request,
   response: Response,
 ): Promise<Express.Multer.File> {
+  // Multer reads a request to its end before it refuses, which takes minutes on a slow line.
+  if (Number(request.get('Content-Length')) > maxBytes + MULTIPART_FRAME_BYTES) {
+    throw fileTooLarge(maxBytes);
+  }
   const receive = multer({ limits: { fileSize: maxBytes, files: 1, fields: 0 } }).single('file');
   await promisify(receive)(request, response).catch((error: unknown) => {
-    const reason = {
-      key: 'problems.fileTooLarge',
-      values: { megabytes: maxBytes / 2 ** 20 },
-    } as const;
     const tooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
-    throw tooLarge ? new Refusal('too_large', { reason }) : new Refusal('malformed');
+    throw tooLarge ? fileTooLarge(maxBytes) : new Refusal('malformed');
   });
   if (!request.file) throw invalidField('file', { key: 'fields.required' });
   return request.file;
+}
+
+function fileTooLarge(maxBytes: number): Refusal {
+  return new Refusal('too_large', {
+    reason: { key: 'problems.fileTooLarge', values: { megabytes: maxBytes / 2 ** 20 } },
+  });
 }

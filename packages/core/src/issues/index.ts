@@ -1,2 +1,4 @@
 export * from './endpoints';
+export * from './involvement';
 export * from './issue-report';
+export * from './issue-rules';

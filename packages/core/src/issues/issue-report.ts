@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { idField, instantField, noteField } from '../api/fields';
+import { because } from '../api/validation';
 
 export const ISSUE_CATEGORIES = [
   'delay',
@@ -10,6 +12,22 @@ export const ISSUE_CATEGORIES = [
 ] as const;
 export const ISSUE_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
 
+export const newIssueSchema = z
+  .object({
+    shipmentId: idField,
+    category: z.enum(ISSUE_CATEGORIES),
+    description: noteField,
+    at: instantField.nullish(),
+  })
+  .refine(({ category, description }) => category !== 'other' || description !== '', {
+    ...because({ key: 'issues.needsWords' }),
+    path: ['description'],
+  });
+
+export const issueNoteSchema = z.object({ note: noteField });
+
+const issueStepSchema = z.object({ userId: z.guid(), note: z.string(), at: z.iso.datetime() });
+
 export const issueReportSchema = z.object({
   id: z.guid(),
   shipmentId: z.guid(),
@@ -19,6 +37,13 @@ export const issueReportSchema = z.object({
   photoUrls: z.array(z.string()),
   status: z.enum(ISSUE_STATUSES),
   at: z.iso.datetime(),
+  /** When the server heard of it, which is later than `at` for a driver without signal. */
+  recordedAt: z.iso.datetime(),
+  acknowledged: issueStepSchema.nullable(),
+  resolved: issueStepSchema.nullable(),
 });
 
-export type IssueReport = z.infer<typeof issueReportSchema>;
+export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
+export type IssueStatus = (typeof ISSUE_STATUSES)[number];
+export type NewIssue = z.output<typeof newIssueSchema>;
+export type IssueReport = z.output<typeof issueReportSchema>;

@@ -1,1 +1,3 @@
 export * from './endpoints';
+export * from './photo';
+export * from './photo-rules';
