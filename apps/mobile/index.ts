@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { secureOriginOf } from './src/app/api-origin';
 import { App, type Services } from './src/app/App';
+import { prepareOfflineStart } from './src/app/offline-start';
 import { thisDevice } from './src/device/device';
 
 const services: Services = {
@@ -12,3 +13,4 @@ const services: Services = {
 };
 
 registerRootComponent(() => createElement(App, { services }));
+prepareOfflineStart();

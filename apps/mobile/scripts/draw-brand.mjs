@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
-const folder = path.join(import.meta.dirname, '../assets/brand');
-const mark = JSON.parse(await readFile(path.join(folder, 'mark.json'), 'utf8'));
+const BRAND = path.join(import.meta.dirname, '../assets/brand');
+const PUBLIC = path.join(import.meta.dirname, '../public');
+const mark = JSON.parse(await readFile(path.join(BRAND, 'mark.json'), 'utf8'));
 const MARK_CENTRE = 24;
 
 /** `span` is how many of the mark's units the picture is wide: the more, the smaller the mark. */
@@ -15,6 +16,9 @@ const PICTURES = {
   'notification-icon': { pixels: 96, span: 38 },
   splash: { pixels: 512, span: 56, corner: 15, ground: 'white', chevrons: mark.red },
   favicon: { pixels: 96, span: 46, corner: 12, ground: mark.red },
+  'icon-192': { folder: PUBLIC, pixels: 192, span: 56, corner: 13, ground: mark.red },
+  'icon-512': { folder: PUBLIC, pixels: 512, span: 56, corner: 13, ground: mark.red },
+  'icon-maskable': { folder: PUBLIC, pixels: 512, span: 64, ground: mark.red },
 };
 
 function svgOf({ pixels, span, corner = 0, ground = 'none', chevrons = 'white' }) {
@@ -31,5 +35,5 @@ function svgOf({ pixels, span, corner = 0, ground = 'none', chevrons = 'white' }
 for (const [name, picture] of Object.entries(PICTURES)) {
   await sharp(Buffer.from(svgOf(picture)))
     .png({ palette: true })
-    .toFile(path.join(folder, `${name}.png`));
+    .toFile(path.join(picture.folder ?? BRAND, `${name}.png`));
 }

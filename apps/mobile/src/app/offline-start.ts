@@ -1,0 +1,2 @@
+/** An installed app carries its code with it, so it starts offline as it is. */
+export function prepareOfflineStart(): void {}

@@ -1,0 +1,14 @@
+import { noop } from 'es-toolkit';
+
+const LOOK_FOR_RELEASE_EVERY_MS = 60 * 60 * 1000;
+
+async function installServiceWorker(): Promise<void> {
+  const registration = await navigator.serviceWorker.register('/service-worker.js');
+  // The browser looks only when a page loads, and an office tab stays open for days.
+  setInterval(() => void registration.update().catch(noop), LOOK_FOR_RELEASE_EVERY_MS);
+}
+
+/** Has the browser keep the app's files. Where it refuses, as in some private windows, the app runs online. */
+export function prepareOfflineStart(): void {
+  addEventListener('load', () => void installServiceWorker().catch(noop));
+}
