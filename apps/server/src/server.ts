@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { HEARTBEAT_MS } from '@wayload/core';
 import express, { type RequestHandler } from 'express';
 import type pg from 'pg';
 import { authenticate } from './accounts/sessions';
@@ -12,6 +13,7 @@ import type { Services } from './platform/context';
 import { openDatabase } from './platform/database';
 import { startJobs, type Job } from './platform/jobs';
 import { migrate } from './platform/migrate';
+import { openSwitchboard } from './platform/switchboard';
 import { webApp } from './platform/web-app';
 import { routes } from './routes';
 
@@ -29,12 +31,13 @@ export interface ServerOptions extends Pick<Services, 'mailer' | 'log' | 'public
   webRoot?: string;
   clock?: Services['clock'];
   jobs?: Job[];
+  heartbeatMs?: number;
 }
 
 export interface RunningServer {
   port: number;
   services: Services;
-  /** Lets requests and jobs under way finish. */
+  /** Ends the event streams, and lets other requests and jobs under way finish. */
   stop(): Promise<void>;
 }
 
@@ -47,11 +50,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     clock = () => new Date(),
     gates = [],
     jobs = JOBS,
+    heartbeatMs = HEARTBEAT_MS,
   } = options;
 
   await migrate(database, MIGRATIONS_DIR);
   const db = openDatabase(database);
-  const services: Services = { db, mailer, log, publicUrl, clock };
+  const switchboard = await openSwitchboard({ database, heartbeatMs, log });
+  const services: Services = { db, switchboard, mailer, log, publicUrl, clock };
   const stopJobs = await startJobs(jobs, services, database);
 
   const app = express()
@@ -69,7 +74,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (listener.address() as AddressInfo).port,
     services,
     async stop() {
-      await Promise.all([once(listener.close(), 'close'), stopJobs()]);
+      await Promise.all([once(listener.close(), 'close'), switchboard.close(), stopJobs()]);
       await db.close();
     },
   };

@@ -2,10 +2,12 @@ import type { Language, Member, Role } from '@wayload/core';
 import type { Logger } from 'pino';
 import type { Database } from './database';
 import type { Mailer } from './mail';
+import type { Switchboard } from './switchboard';
 
 /** The server's outside world, which its entry point hands in. */
 export interface Services {
   db: Database;
+  switchboard: Switchboard;
   mailer: Mailer;
   log: Logger;
   /** Where people open the app, for the links in mail. It has no trailing slash. */

@@ -1,3 +1,12 @@
 import type { EndpointTable } from '../api/endpoint';
 
-export const liveEndpoints = {} as const satisfies EndpointTable;
+export const liveEndpoints = {
+  streamEvents: {
+    method: 'GET',
+    path: '/events',
+    summary: 'Hear what changes, as server-sent events',
+    topic: 'system',
+    access: 'member',
+    produces: 'text/event-stream',
+  },
+} as const satisfies EndpointTable;

@@ -12,6 +12,9 @@ export interface ChangeEvent {
 
 export type LiveEvent = ChangeEvent | PositionEvent;
 
+/** A healthy stream is never silent for much longer than this. */
+export const HEARTBEAT_MS = 15_000;
+
 /** Office staff see what their workspace sees; drivers see only what is their own. */
 export function audienceOf(member: Member): string {
   return worksIn('office', member) ? member.workspaceId : member.id;

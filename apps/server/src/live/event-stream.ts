@@ -1,0 +1,59 @@
+import type { ServerResponse } from 'node:http';
+import type { ChangeEvent } from '@wayload/core';
+import type { Subscriber } from '../platform/switchboard';
+
+/** What may wait for a reader, beyond what the network has already taken. */
+const MAX_BACKLOG_BYTES = 256 * 1024;
+
+const frameOf = (json: string): string => `data: ${json}\n\n`;
+const HEARTBEAT = ':\n\n';
+const ACCOUNT_CHANGED = frameOf(JSON.stringify({ topic: 'account' } satisfies ChangeEvent));
+
+/** Writes server-sent events for as long as the reader keeps up, and is entitled to them. */
+export function eventStream(
+  response: ServerResponse,
+  isStillEntitled: () => Promise<boolean>,
+): Subscriber {
+  let unsent = '';
+  let openChecks = 0;
+
+  /** Events that arrive together go out in one write. */
+  function send(frame: string): void {
+    if (!unsent) setImmediate(flush);
+    unsent += frame;
+  }
+
+  function flush(): void {
+    if (!unsent || openChecks > 0 || response.writableEnded) return;
+    if (response.writableLength > MAX_BACKLOG_BYTES) return end();
+    response.write(unsent);
+    unsent = '';
+  }
+
+  /** Nothing is written until the answer is known. */
+  async function checkReader(): Promise<void> {
+    openChecks++;
+    if (!(await isStillEntitled())) return end(ACCOUNT_CHANGED);
+    openChecks--;
+    flush();
+  }
+
+  /** A reader who is behind isn't waited for. */
+  function end(lastFrame?: string): void {
+    if (response.writableEnded) return;
+    if (response.writableLength > 0) response.destroy();
+    else response.end(lastFrame);
+  }
+
+  return {
+    hear({ topic }, json) {
+      send(frameOf(json));
+      if (topic === 'account') void checkReader();
+    },
+    heartbeat() {
+      send(HEARTBEAT);
+      void checkReader();
+    },
+    end,
+  };
+}
