@@ -2,6 +2,7 @@ import { audiencesOf, shipmentAsSeenBy, type Shipment } from '@wayload/core';
 import { notifyOfChange } from '../notifications/notify';
 import { announce } from '../platform/announce';
 import type { MemberContext } from '../platform/context';
+import { updateTrack } from '../positions/update-track';
 import { findShipment, loadShipment } from './read-shipment';
 import { saveShipment } from './save-shipment';
 
@@ -36,6 +37,7 @@ export async function recordChange(
   await Promise.all([
     saveShipment(context.db, before, after),
     notifyOfChange(context, before, after),
+    updateTrack(context, after),
     announce(context.db, { audiences, event: { topic: 'shipments', id: after.id } }),
   ]);
 }

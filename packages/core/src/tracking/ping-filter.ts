@@ -3,7 +3,16 @@ import { distanceKm, isNullIsland } from '../values/geo';
 import { epochMsOf, HOUR_MS, MINUTE_MS, type Instant } from '../values/instant';
 import type { Ping } from './ping';
 
-export type PingRejection = 'outside_trip' | 'zero' | 'future' | 'duplicate' | 'impossible_jump';
+export const PING_REJECTIONS = [
+  'outside_trip',
+  'zero',
+  'off_globe',
+  'future',
+  'duplicate',
+  'impossible_jump',
+] as const;
+
+export type PingRejection = (typeof PING_REJECTIONS)[number];
 
 /** What is stored for a trip between one batch and the next. Both are null at first. */
 export interface PingMemory {
@@ -25,7 +34,7 @@ export interface FilteredPings extends PingMemory {
 }
 
 /** What correcting the phone's clock may leave over. */
-const CLOCK_TOLERANCE_MS = MINUTE_MS;
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 /** Above any truck, also one that rides a train. */
 const IMPOSSIBLE_SPEED_KMH = 200;
 /** A fix from cell masts can be this far out. */
@@ -58,6 +67,7 @@ function screen(pings: readonly Ping[], trip: PingedTrip, now: number) {
 
   function faultOf(ping: Ping, at: number): PingRejection | undefined {
     if (isNullIsland(ping)) return 'zero';
+    if (Math.abs(ping.lat) > 90 || Math.abs(ping.lng) > 180) return 'off_globe';
     if (at > now + CLOCK_TOLERANCE_MS) return 'future';
     if (!(at >= startedAt && at <= deliveredAt)) return 'outside_trip';
     return seen.has(at) ? 'duplicate' : undefined;

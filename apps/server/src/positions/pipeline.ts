@@ -1,0 +1,133 @@
+import {
+  audiencesOf,
+  estimateAtPings,
+  filterForTrack,
+  mayReportPositions,
+  positionEventOf,
+  receiptFor,
+  type Estimate,
+  type FilteredPings,
+  type LiveEvent,
+  type Member,
+  type Ping,
+  type PingReceipt,
+  type Track,
+} from '@wayload/core';
+import { announce, type Announcement } from '../platform/announce';
+import { notify } from '../notifications/notify';
+import type { Context } from '../platform/context';
+import type { Database } from '../platform/database';
+import { saveEstimates, type LockTracks } from './tracks';
+
+/** One sender's pings for one trip, on the server's clock. */
+export interface PingReport {
+  shipmentId: string;
+  /** Null for a truck's own tracker, whose right to report the caller has checked. */
+  driver: Member | null;
+  pings: Ping[];
+}
+
+interface Outcome extends FilteredPings {
+  report: PingReport;
+  /** Null when the report holds nothing to remember. */
+  estimate: Estimate | null;
+}
+
+/**
+ * Filters, estimates, stores and notifies, in one transaction. A report gets no receipt if `lock`
+ * doesn't yield its track, or its driver never drove the trip.
+ */
+export async function runPipeline(
+  context: Context,
+  reports: readonly PingReport[],
+  lock: LockTracks,
+): Promise<Map<PingReport, PingReceipt>> {
+  const outcomes = await context.db.transaction(async (db) => {
+    const tracks = await lock(
+      db,
+      reports.map(({ shipmentId }) => shipmentId),
+    );
+    const weighed = filterAndEstimate(reports, tracks, context.now);
+    const estimates = weighed.flatMap(({ estimate }) => estimate ?? []);
+    await Promise.all([
+      storePings(db, weighed),
+      saveEstimates(db, tracks, estimates),
+      notifyOfSlips({ ...context, db }, estimates),
+    ]);
+    return weighed;
+  });
+
+  // NOTIFY makes commits queue for one lock, so it follows ours. The next position mends a lost one.
+  announce(context.db, ...outcomes.flatMap(newsOf)).catch((error: unknown) =>
+    context.log.warn({ err: error }, 'positions not announced'),
+  );
+  return new Map(outcomes.map((outcome) => [outcome.report, receiptFor(outcome)]));
+}
+
+function filterAndEstimate(
+  reports: readonly PingReport[],
+  locked: Track[],
+  now: string,
+): Outcome[] {
+  const tracks = new Map(locked.map((track) => [track.shipmentId, track]));
+
+  return reports.flatMap((report) => {
+    const { shipmentId, driver, pings } = report;
+    const track = tracks.get(shipmentId);
+    if (!track || (driver && !mayReportPositions(driver, track.trip))) return [];
+
+    const filtered = filterForTrack(track, pings, { driverId: driver?.id ?? null, now });
+    const isNews = filtered.kept.length > 0 || filtered.doubted !== track.doubted;
+    const estimate = isNews ? estimateAtPings(track, filtered) : null;
+    if (estimate) tracks.set(shipmentId, estimate.track);
+    return { ...filtered, report, estimate };
+  });
+}
+
+const STORE_PINGS = `
+  insert into pings (shipment_id, driver_id, at, lat, lng, speed_kmh)
+  select id, driver, ping.*
+  from json_to_recordset($1) as report (id uuid, driver uuid, kept json),
+       json_to_recordset(kept) as ping (at timestamptz, lat float8, lng float8, "speedKmh" float8)
+  on conflict do nothing`;
+
+async function storePings(db: Database, outcomes: Outcome[]): Promise<void> {
+  const rows = outcomes.map(({ report, kept }) => ({
+    id: report.shipmentId,
+    driver: report.driver?.id,
+    kept,
+  }));
+  await db.rows(STORE_PINGS, [JSON.stringify(rows)]);
+}
+
+/** A position is the driver's doing, so the driver isn't told of the slip that it shows. */
+export async function notifyOfSlips(
+  context: Context,
+  estimates: Estimate[],
+  actorId?: string,
+): Promise<void> {
+  await Promise.all(
+    estimates.flatMap(({ track: { shipmentId, trip }, eta, slipMinutes }) =>
+      eta && slipMinutes
+        ? [
+            notify(
+              context,
+              shipmentId,
+              { type: 'eta_slip', eta, slipMinutes },
+              actorId ?? trip.driverId,
+            ),
+          ]
+        : [],
+    ),
+  );
+}
+
+/** The newest position travels in its event. Any others make the apps fetch the trail again. */
+function newsOf({ kept, latest, estimate }: Outcome): Announcement[] {
+  if (!estimate) return [];
+  const { shipmentId: id, trip } = estimate.track;
+  const events: LiveEvent[] = [];
+  if (kept.at(-1) === latest) events.push(positionEventOf(estimate));
+  if (kept.some((ping) => ping !== latest)) events.push({ topic: 'positions', id });
+  return events.map((event) => ({ audiences: audiencesOf(trip), event }));
+}
