@@ -1,6 +1,7 @@
 import type { EndpointTable } from '../api/endpoint';
 import { pageOf, pageQuerySchema } from '../api/paging';
 import { shipmentSummarySchema } from '../shipments/summary';
+import { statusCountsSchema } from './counts';
 import { shipmentFilterSchema } from './filter';
 
 export const searchEndpoints = {
@@ -12,5 +13,14 @@ export const searchEndpoints = {
     access: 'member',
     input: shipmentFilterSchema.extend(pageQuerySchema.shape),
     output: pageOf(shipmentSummarySchema),
+  },
+  countShipments: {
+    method: 'GET',
+    path: '/shipment-counts',
+    summary: 'Count the matching shipments in each status, up to 1,000',
+    topic: 'shipments',
+    access: 'member',
+    input: shipmentFilterSchema.omit({ status: true }),
+    output: statusCountsSchema,
   },
 } as const satisfies EndpointTable;

@@ -1,6 +1,6 @@
 import { invariant, pick } from 'es-toolkit';
 import * as z from 'zod';
-import { foldText } from '../values/fold-text';
+import { minutesLate } from '../tracking/windows';
 import { CONTAINER_TYPES, totalWeightKg } from './booking';
 import { shipmentHeadSchema, type Shipment, type ShipmentStatus } from './shipment';
 import { exceptionOf, STOP_EXCEPTIONS, townOf, type Stop } from './stop';
@@ -10,6 +10,7 @@ const routeEndSchema = z.object({
   windowFrom: z.iso.datetime(),
   windowTo: z.iso.datetime(),
   timeZone: z.string(),
+  doneAt: z.iso.datetime().nullable(),
 });
 
 /** What a list shows of the stops and the cargo. It is stored, so that lists need neither. */
@@ -31,7 +32,7 @@ export type ShipmentSummary = z.output<typeof shipmentSummarySchema>;
 
 function routeEnd(stop: Stop | undefined): Digest['origin'] {
   invariant(stop, 'A shipment has at least two stops');
-  return { town: townOf(stop), ...pick(stop, ['windowFrom', 'windowTo', 'timeZone']) };
+  return { town: townOf(stop), ...pick(stop, ['windowFrom', 'windowTo', 'timeZone', 'doneAt']) };
 }
 
 export function digestOf({
@@ -61,18 +62,7 @@ export function shownStatusOf({
   return digest.exception === 'not_carried_out' ? digest.exception : status;
 }
 
-/** Plates and references are typed with and without gaps, so a search ignores them. */
-const searchable = (text: string): string => foldText(text).replace(/[\s\-./_%\\]/g, '');
-
-export function searchTextOf(shipment: Shipment): string {
-  const { ref, customerRef, shipper, consignee, vehiclePlate, container, stops } = shipment;
-  const names = [shipper.name, consignee.name, shipment.ownerName, shipment.carrierName];
-  const sites = stops.flatMap((stop) => [stop.siteName, townOf(stop)]);
-  const texts = [ref, customerRef, vehiclePlate, container?.containerNo, ...names, ...sites];
-  return [...new Set(texts.flatMap((text) => (text ? searchable(text) : [])))].join(' ');
-}
-
-/** A shipment matches when its search text holds every one of these. */
-export function searchTermsOf(query: string): string[] {
-  return query.split(/\s+/).map(searchable).filter(Boolean);
+/** An ETA that has passed says nothing of how late the truck will be. */
+export function delayOf(eta: string, windowTo: string, now: string): number | 'overdue' {
+  return minutesLate(now, eta) > 0 ? 'overdue' : minutesLate(eta, windowTo);
 }

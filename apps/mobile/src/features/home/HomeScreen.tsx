@@ -1,5 +1,96 @@
-import type { ReactNode } from 'react';
+import { hashKey, keepPreviousData } from '@tanstack/react-query';
+import { MAX_TEXT_LENGTH } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FailureBanner,
+  Loaded,
+  OfflineBanner,
+  useApiList,
+  useApiQuery,
+  useIsOffline,
+  useMember,
+} from '../../api';
+import { Row, Screen, SearchField, useIsDesk } from '../../ui';
+import { NewBookingButton } from '../booking/NewBookingButton';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { FilterButton } from './FilterButton';
+import { FilterChips } from './FilterChips';
+import { NoShipments } from './NoShipments';
+import { ShipmentList } from './ShipmentList';
+import { StatusPills } from './StatusPills';
+import { statusesUnder, useListFilter, type ListFilter } from './use-list-filter';
 
-export function HomeScreen(): ReactNode {
-  return null;
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const isOffline = useIsOffline();
+  const { workspace } = useMember();
+  const filter = useListFilter();
+
+  const meta = { offline: offlineWorthOf(filter) };
+  const input = { ...filter.criteria, status: statusesUnder(filter.tab) };
+  const list = useApiList('listShipments', { input }, { meta });
+  const counts = useApiQuery(
+    'countShipments',
+    { input: filter.criteria },
+    { meta, placeholderData: keepPreviousData },
+  );
+  const reload = (): Promise<unknown> => Promise.all([list.refetch(), counts.refetch()]);
+
+  const search = (
+    <Row>
+      <SearchField
+        value={filter.typed}
+        onChangeText={filter.type}
+        placeholder={t('home.searchHint')}
+        maxLength={MAX_TEXT_LENGTH}
+        {...(isDesk ? { width: 320 } : { grow: true })}
+      />
+      <FilterButton filter={filter} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={t('common.section.shipments')}
+      subtitle={workspace.name}
+      width="wide"
+      scroll={false}
+      actions={
+        <>
+          {isDesk && search}
+          <NotificationBell />
+          {isDesk && <NewBookingButton />}
+        </>
+      }
+      pinned={
+        <>
+          <OfflineBanner />
+          {!isOffline && list.data && <FailureBanner error={list.error} />}
+          {!isDesk && search}
+          <StatusPills filter={filter} counts={counts.data} />
+          <FilterChips filter={filter} />
+        </>
+      }
+      footer={!isDesk && <NewBookingButton />}
+    >
+      <Loaded query={list}>
+        {({ length }) =>
+          length > 0 ? (
+            <ShipmentList key={hashKey([input])} list={list} onRefresh={reload} />
+          ) : (
+            <Loaded query={counts}>
+              {(found) => <NoShipments filter={filter} counts={found} />}
+            </Loaded>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function offlineWorthOf({ tab, criteria }: ListFilter): 'first' | 'never' | undefined {
+  if (Object.values(criteria).some(Boolean)) return 'never';
+  return tab === 'open' ? 'first' : undefined;
 }

@@ -1,5 +1,66 @@
-import type { ReactNode } from 'react';
+import { digestOf, may } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isWithheld, Loaded, OfflineBanner, useApiList, useApiQuery, useMember } from '../../api';
+import { Button, EmptyState, Screen, Spinner } from '../../ui';
+import { dotted, routeOf } from '../home/summary-words';
+import { AssignmentForm } from './AssignmentForm';
 
-export function AssignDriverScreen(): ReactNode {
-  return null;
+export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver'>): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember();
+  const { id } = route.params;
+  const query = useApiQuery('getShipment', { params: { id } });
+  const colleagues = useApiList('listMembers', { input: { limit: 200 } }, { whole: true });
+
+  const shipment = isWithheld(query.error) ? undefined : query.data;
+  const frame = {
+    title: t(shipment?.driverId ? 'shipment.action.reassign' : 'shipment.action.assign'),
+    subtitle: shipment && dotted(shipment.ref, routeOf(digestOf(shipment))),
+    onBack: navigation.goBack,
+    pinned: <OfflineBanner />,
+    width: 'narrow',
+  } as const;
+
+  if (shipment && !may('assign', member, shipment)) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="lock"
+          title={t('shipment.assign.closed')}
+          message={t('shipment.assign.closedHint')}
+          action={
+            <Button
+              variant="outline"
+              label={t('shipment.assign.openShipment')}
+              onPress={() => navigation.popTo('Shipment', { id })}
+            />
+          }
+        />
+      </Screen>
+    );
+  }
+
+  // The form keeps the version and the driver that it opens with, so it waits for current ones.
+  const catchingUp =
+    (query.isFetching && !query.isFetchedAfterMount) ||
+    (colleagues.hasNextPage && !colleagues.isError);
+  if (!shipment || !colleagues.data || catchingUp) {
+    return (
+      <Screen {...frame}>
+        <Loaded<unknown> query={shipment ? colleagues : query}>{() => <Spinner />}</Loaded>
+      </Screen>
+    );
+  }
+
+  return (
+    <AssignmentForm
+      key={id}
+      frame={frame}
+      shipment={shipment}
+      colleagues={colleagues.data}
+      reload={async () => (await query.refetch()).data}
+      onAssigned={navigation.goBack}
+    />
+  );
 }

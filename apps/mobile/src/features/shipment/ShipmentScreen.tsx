@@ -1,5 +1,112 @@
-import type { ReactNode } from 'react';
+import { nameOn, shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
+import { Columns, PillTabs, Row, Screen, Spinner, StatusBadge, Text, useIsDesk } from '../../ui';
+import { routeOf } from '../home/summary-words';
+import { IssueList } from '../issues/IssueList';
+import { FollowButton } from '../notifications/FollowButton';
+import { Overview } from './Overview';
+import { Particulars } from './Particulars';
+import { ShipmentActions } from './ShipmentActions';
+import { Timeline } from './Timeline';
 
-export function ShipmentScreen(): ReactNode {
-  return null;
+const TABS = [
+  { key: 'overview', Content: Overview },
+  { key: 'history', Content: Timeline },
+  { key: 'issues', Content: IssueList },
+] as const;
+
+type TabKey = (typeof TABS)[number]['key'];
+
+export function ShipmentScreen(screen: ScreenOf<'Shipment'>): ReactElement {
+  return useMember().role === 'driver' ? <ToTrip {...screen} /> : <OfficeView {...screen} />;
+}
+
+function ToTrip({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenOf<'Shipment'>): ReactElement {
+  useEffect(() => navigation.replace('Trip', { id }), [navigation, id]);
+  return <Spinner />;
+}
+
+function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const query = useApiQuery('getShipment', { params: { id: params.id } });
+  const shipment = isWithheld(query.error) ? undefined : query.data;
+  const summary = shipment && summaryOf(shipment);
+  const { key: tab, Content } = TABS.find(({ key }) => key === params.tab) ?? TABS[0];
+
+  return (
+    <Screen
+      title={shipment?.ref ?? t('home.column.shipment')}
+      subtitle={summary && routeOf(summary.digest)}
+      onBack={navigation.goBack}
+      actions={summary && <StatusBadge status={shownStatusOf(summary)} testID="shipment-status" />}
+      width="wide"
+      scrollKey={tab}
+      pinned={
+        <>
+          <OfflineBanner />
+          {shipment && (
+            <Subheader
+              shipment={shipment}
+              tab={tab}
+              onTab={(next) => navigation.setParams({ tab: next })}
+            />
+          )}
+        </>
+      }
+      dock={
+        shipment && (
+          <ShipmentActions key={shipment.id} shipment={shipment} onReload={query.refetch} />
+        )
+      }
+      testID="shipment-screen"
+    >
+      <Loaded query={query}>
+        {(loaded) => (
+          <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
+            <Content shipment={loaded} />
+          </Columns>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+interface SubheaderProps {
+  shipment: Shipment;
+  tab: TabKey;
+  onTab: (tab: TabKey) => void;
+}
+
+function Subheader({ shipment, tab, onTab }: SubheaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const unresolved = shipment.issues.filter(({ status }) => status !== 'resolved').length;
+  const tabs = TABS.map(({ key }) => ({
+    key,
+    label: t(`shipment.tab.${key}`),
+    count: key === 'issues' && unresolved > 0 ? unresolved : undefined,
+  }));
+  const byline = (
+    <Row justify="between" grow={isDesk}>
+      <Text variant="small" color="secondary" numberOfLines={2}>
+        {t('shipment.bookedBy', { name: nameOn(shipment, shipment.createdBy, t) })}
+      </Text>
+      <FollowButton shipment={shipment} />
+    </Row>
+  );
+
+  return (
+    <Columns aside={isDesk && byline}>
+      {!isDesk && byline}
+      <PillTabs label={shipment.ref} tabs={tabs} value={tab} onChange={onTab} />
+    </Columns>
+  );
 }

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { shownStatusOf } from '@wayload/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../api';
+import { useFormats } from '../../device/locale';
+import { Card, Divider, Icon, Row, Stack, StatusBadge, Text } from '../../ui';
+import { RouteTitle } from './RouteTitle';
+import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
+import { WhenLine, type SummaryProps } from './WhenLine';
+
+export const ShipmentCard = memo(function ShipmentCard({
+  shipment,
+  now,
+}: SummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const formats = useFormats();
+  const { id, ref, status, digest } = shipment;
+  const load = containerOf(digest, t) ?? formats.kg(digest.weightKg);
+
+  return (
+    <Card
+      variant={status === 'cancelled' ? 'filled' : 'plain'}
+      onPress={() => navigation.navigate('Shipment', { id })}
+      testID={`home-shipment-${id}`}
+    >
+      <Stack gap="xs">
+        <Row justify="between" align="start">
+          <RouteTitle shipment={shipment} variant="subtitle" />
+          <StatusBadge status={shownStatusOf(shipment)} />
+        </Row>
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {dotted(ref, partnerOn(shipment, member, t), load, extraStopsOf(digest, t))}
+        </Text>
+      </Stack>
+      <Divider />
+      <Row justify="between">
+        <WhenLine shipment={shipment} now={now} />
+        <Icon name="chevron-right" size={18} color="secondary" />
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { shownStatusOf } from '@wayload/core';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useMember } from '../../api';
+import { useFormats } from '../../device/locale';
+import { StatusBadge, TableRow, Text, widths, type TableColumn } from '../../ui';
+import { RouteTitle } from './RouteTitle';
+import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
+import { WhenLine, type SummaryProps } from './WhenLine';
+
+const COLUMNS = [
+  { key: 'shipment', flex: 5 },
+  { key: 'status', width: 156 },
+  { key: 'when', flex: 5 },
+  { key: 'partner', flex: 3 },
+  { key: 'load', width: 180 },
+] as const;
+
+type ShipmentColumn = TableColumn<(typeof COLUMNS)[number]['key']>;
+
+export function useShipmentColumns(): ShipmentColumn[] {
+  const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= widths.wide;
+  return useMemo(
+    () =>
+      COLUMNS.filter(({ key }) => isWide || key !== 'load').map((column) => ({
+        ...column,
+        label: t(`home.column.${column.key}`),
+      })),
+    [isWide, t],
+  );
+}
+
+export const ShipmentRow = memo(function ShipmentRow({
+  shipment,
+  now,
+  columns,
+}: SummaryProps & { columns: ShipmentColumn[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const formats = useFormats();
+  const { id, ref, customerRef, vehiclePlate, digest } = shipment;
+
+  return (
+    <TableRow
+      columns={columns}
+      onPress={() => navigation.navigate('Shipment', { id })}
+      testID={`home-shipment-${id}`}
+      cells={{
+        shipment: (
+          <Captioned caption={dotted(ref, customerRef, extraStopsOf(digest, t))}>
+            <RouteTitle shipment={shipment} variant="small" />
+          </Captioned>
+        ),
+        status: <StatusBadge status={shownStatusOf(shipment)} />,
+        when: <WhenLine shipment={shipment} now={now} />,
+        partner: (
+          <Captioned caption={vehiclePlate}>
+            <Text variant="small" numberOfLines={1}>
+              {partnerOn(shipment, member, t)}
+            </Text>
+          </Captioned>
+        ),
+        load: (
+          <Captioned caption={containerOf(digest, t)}>
+            <Text variant="small">{formats.kg(digest.weightKg)}</Text>
+          </Captioned>
+        ),
+      }}
+    />
+  );
+});
+
+function Captioned({
+  caption,
+  children,
+}: {
+  caption: string | null;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      {caption ? (
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {caption}
+        </Text>
+      ) : null}
+    </>
+  );
+}

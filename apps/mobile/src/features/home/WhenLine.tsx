@@ -1,0 +1,68 @@
+import type { Formats, ShipmentSummary } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../device/locale';
+import { Row, Text } from '../../ui';
+import { DelayNote } from './DelayNote';
+
+export interface SummaryProps {
+  shipment: ShipmentSummary;
+  now: string;
+}
+
+interface Milestone {
+  kind: 'pickup' | 'delivery' | 'eta' | 'delivered' | 'ended';
+  time: string;
+  /** Set while the truck can still be late for it. */
+  due?: { eta: string; windowTo: string };
+}
+
+/** The one time that matters in a shipment's status, and what is wrong with it. */
+export function WhenLine({ shipment, now }: SummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { kind, time, due } = milestoneOf(shipment, now, useFormats());
+  const { exception } = shipment.digest;
+  return (
+    <Row wrap style={styles.line}>
+      <Text variant="small" weight={kind === 'eta' ? 'semibold' : 'regular'}>
+        {t(`home.when.${kind}`, { time })}
+      </Text>
+      {due && <DelayNote {...due} now={now} />}
+      {(exception === 'partial' || exception === 'refused') && (
+        <Text variant="small" weight="semibold" color="danger">
+          {t(`shipment.exception.${exception}`)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function milestoneOf(
+  { status, eta, digest }: ShipmentSummary,
+  now: string,
+  formats: Formats,
+): Milestone {
+  const { origin, destination, exception } = digest;
+  const moment = (instant: string): string => formats.moment(instant, now, destination.timeZone);
+
+  if (status === 'delivered' && destination.doneAt) {
+    return {
+      kind: exception === 'not_carried_out' ? 'ended' : 'delivered',
+      time: moment(destination.doneAt),
+    };
+  }
+  if (status === 'in_transit' && eta) {
+    return { kind: 'eta', time: moment(eta), due: { eta, windowTo: destination.windowTo } };
+  }
+
+  const next = status === 'in_transit' ? destination : origin;
+  const calledOff = status === 'cancelled' || status === 'rejected';
+  return {
+    kind: next === origin ? 'pickup' : 'delivery',
+    time: formats.window(next, now),
+    due: calledOff ? undefined : { eta: next.windowTo, windowTo: next.windowTo },
+  };
+}
+
+const styles = StyleSheet.create({ line: { rowGap: 0 } });

@@ -1,0 +1,35 @@
+import {
+  formatContainerNumber,
+  type Digest,
+  type Member,
+  type ShipmentSummary,
+  type Translate,
+} from '@wayload/core';
+import { compact } from 'es-toolkit';
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
+}
+
+export function routeOf({ origin, destination }: Digest): string {
+  return `${origin.town} → ${destination.town}`;
+}
+
+/** The company on the other side from the reader's. */
+export function partnerOn(shipment: ShipmentSummary, reader: Member, t: Translate): string {
+  if (shipment.ownerWorkspaceId === shipment.carrierWorkspaceId) return t('common.ownFleet');
+  return shipment.ownerWorkspaceId === reader.workspaceId
+    ? shipment.carrierName
+    : shipment.ownerName;
+}
+
+export function containerOf({ container }: Digest, t: Translate): string | null {
+  return (
+    container &&
+    `${t(`common.containerType.${container.containerType}`)} ${formatContainerNumber(container.containerNo)}`
+  );
+}
+
+export function extraStopsOf({ stopCount }: Digest, t: Translate): string | null {
+  return stopCount > 2 ? t('home.stops', { count: stopCount }) : null;
+}

@@ -1,0 +1,47 @@
+import type { Party, Shipment } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, Row, Stack, Text, type IconName } from '../../ui';
+import { dotted } from '../home/summary-words';
+import { TitledCard } from './TitledCard';
+
+export function PartiesCard({ shipment }: { shipment: Shipment }): ReactElement {
+  const { t } = useTranslation();
+  const ownFleet = shipment.carrierWorkspaceId === shipment.ownerWorkspaceId;
+  return (
+    <TitledCard title={t('shipment.parties')}>
+      <PartyChip label={t('shipment.term.shipper')} icon="upload" {...shipment.shipper} />
+      <PartyChip label={t('shipment.term.consignee')} icon="download" {...shipment.consignee} />
+      <PartyChip
+        label={t('common.workspaceKind.carrier')}
+        icon="truck"
+        name={ownFleet ? t('common.ownFleet') : shipment.carrierName}
+      />
+    </TitledCard>
+  );
+}
+
+interface PartyChipProps extends Partial<Party> {
+  label: string;
+  icon: IconName;
+  name: string;
+}
+
+function PartyChip({ label, icon, name, address, contact }: PartyChipProps): ReactElement {
+  const details = dotted(address, contact);
+  return (
+    <Stack gap="xs">
+      <Row justify="between" wrap>
+        <Text variant="small" color="secondary">
+          {label}
+        </Text>
+        <Chip icon={icon} label={name} />
+      </Row>
+      {details ? (
+        <Text variant="caption" color="secondary" align="right" selectable>
+          {details}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,29 @@
+import { actsAs, may, type Member, type Shipment } from '@wayload/core';
+import { compact } from 'es-toolkit';
+
+export type OfferedAction =
+  | 'accept'
+  | 'openTrip'
+  | 'assign'
+  | 'reassign'
+  | 'amend'
+  | 'reject'
+  | 'report'
+  | 'bookAgain'
+  | 'cancel';
+
+/** What someone in the office can do with a shipment, their likeliest next step first. */
+export function actionsOffered(member: Member, shipment: Shipment): OfferedAction[] {
+  const drives = actsAs(['driver'], member, shipment);
+  const underWay = may('start', member, shipment) || may('recordStop', member, shipment);
+  return compact([
+    may('accept', member, shipment) && 'accept',
+    drives && underWay && 'openTrip',
+    may('assign', member, shipment) && (shipment.driverId ? 'reassign' : 'assign'),
+    may('amend', member, shipment) && 'amend',
+    may('reject', member, shipment) && 'reject',
+    actsAs(['booker'], member, shipment) && 'bookAgain',
+    'report',
+    may('cancel', member, shipment) && 'cancel',
+  ] as const);
+}
