@@ -1,42 +1,61 @@
-import { noticeOfChange, type Notice, type Shipment } from '@wayload/core';
+import {
+  digestOf,
+  isWorthMailing,
+  noticeOfChange,
+  type Digest,
+  type Notice,
+  type Shipment,
+} from '@wayload/core';
 import type { Context, MemberContext } from '../platform/context';
+import { recordFollowing } from './following';
 
 const NOTIFY = `
   with s as (
-    select owner_workspace_id as owner, carrier_workspace_id as carrier, driver_id
+    select owner_workspace_id as owner, carrier_workspace_id as carrier, driver_id, digest,
+           nullif(($2::jsonb ->> 'previousDriverId')::uuid, driver_id) as released_driver_id
     from shipments where id = $1
-  ), following as (
+  ), watching as (
     select u.id, u.notify_prefs, u.workspace_id
-    from s, followers join users u on u.id = user_id
-    where shipment_id = $1 and u.role <> 'driver' and u.workspace_id in (s.owner, s.carrier)
+    from s, followers f join users u on u.id = user_id
+    where shipment_id = $1 and f.following and u.role <> 'driver'
+      and u.workspace_id in (s.owner, s.carrier)
   ), concerned as (
-    select id, notify_prefs from following
+    select * from watching
     union
-    select id, notify_prefs from s, users
+    select id, notify_prefs, workspace_id from s, users u
     where workspace_id = s.owner and role = 'admin'
-      and not exists (select from following where workspace_id = s.owner)
+      and not exists (select from watching where workspace_id = s.owner)
+      and not exists (select from followers where shipment_id = $1 and user_id = u.id)
     union
-    select id, notify_prefs from s, users
+    select id, notify_prefs, workspace_id from s, users
     where workspace_id = s.carrier and role in ('admin', 'dispatcher')
     union
-    select id, notify_prefs from s, users
-    where id in (s.driver_id, ($2::jsonb ->> 'releasedDriverId')::uuid) and workspace_id = s.carrier
+    select id, notify_prefs, workspace_id from s, users
+    where id = any(array[s.driver_id, s.released_driver_id]) and workspace_id = s.carrier
   ), created as (
-    insert into notifications (user_id, shipment_id, notice, at)
-    select id, $1, $2, $4 from concerned
+    insert into notifications (
+      user_id, workspace_id, as_driver, digest, shipment_id, notice, at, awaits_mail
+    )
+    select id, workspace_id, (id in (driver_id, released_driver_id)) is true,
+           case when id = released_driver_id then $6 else digest end, $1, $2, $4, $5
+    from s, concerned
     where id is distinct from $3 and notify_prefs -> ($2 ->> 'type') is distinct from 'false'
     returning id, user_id
   )
   select announce(array[user_id], json_build_object('topic', 'notifications', 'id', id)) from created`;
 
-/** Tells everyone concerned with a shipment, but for whoever acted and those who switched it off. */
+/**
+ * Tells everyone concerned with a shipment, but for whoever acted and those who switched it off.
+ * A driver who loses the trip is told of it as they last knew it: by its `earlierDigest`.
+ */
 export async function notify(
   { db, now }: Context,
   shipmentId: string,
   notice: Notice,
   actorId: string | null,
+  earlierDigest?: Digest,
 ): Promise<void> {
-  await db.rows(NOTIFY, [shipmentId, notice, actorId, now]);
+  await db.rows(NOTIFY, [shipmentId, notice, actorId, now, isWorthMailing(notice), earlierDigest]);
 }
 
 export async function notifyOfChange(
@@ -49,11 +68,7 @@ export async function notifyOfChange(
 
   const setTerms = before === null || notice.type === 'amendment';
   await Promise.all([
-    setTerms &&
-      context.db.rows('insert into followers values ($1, $2) on conflict do nothing', [
-        after.id,
-        context.viewer.id,
-      ]),
-    notify(context, after.id, notice, context.viewer.id),
+    setTerms && recordFollowing(context, after.id, true),
+    notify(context, after.id, notice, context.viewer.id, before ? digestOf(before) : undefined),
   ]);
 }

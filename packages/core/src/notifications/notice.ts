@@ -1,12 +1,26 @@
+import { uniq } from 'es-toolkit';
 import type { IssueReport } from '../issues/issue-report';
 import type { Shipment, TimelineEntry } from '../shipments/shipment';
 
-interface ChangeNotice {
+/** How an amendment's paths are summed up. The first match counts. */
+const TERMS = [
+  ['window', /^stops\.\d+\.window/],
+  ['stops', /^stops/],
+  ['cargo', /^cargo/],
+  ['container', /^container/],
+  ['parties', /^(shipper|consignee)/],
+  ['customerRef', /^customerRef/],
+  ['notes', /^notes/],
+] as const;
+
+type Term = (typeof TERMS)[number][0];
+
+export interface ChangeNotice extends Pick<Shipment, 'status' | 'driverId' | 'vehiclePlate'> {
   type: 'status_change' | 'amendment' | 'assignment';
   event: Exclude<TimelineEntry['type'], 'arrived' | 'done'>;
-  driverId: string | null;
-  /** The driver who lost the trip through this change. */
-  releasedDriverId: string | null;
+  /** Who had the trip before this change. */
+  previousDriverId: string | null;
+  amendedTerms?: Term[];
 }
 
 /** What a notification is about, as ids and values. It is worded when it is read. */
@@ -23,14 +37,35 @@ const TYPE_OF_EVENT: Partial<Record<ChangeNotice['event'], ChangeNotice['type']>
 };
 
 /** One action makes one notice, about the last thing that it added to the timeline. */
-export function noticeOfChange(before: Shipment | null, after: Shipment): Notice | null {
+export function noticeOfChange(before: Shipment | null, after: Shipment): ChangeNotice | null {
   const event = after.timeline.slice(before?.timeline.length).at(-1)?.type;
   if (!event || event === 'arrived' || event === 'done') return null;
 
   return {
     type: TYPE_OF_EVENT[event] ?? 'status_change',
     event,
+    status: after.status,
     driverId: after.driverId,
-    releasedDriverId: before && before.driverId !== after.driverId ? before.driverId : null,
+    vehiclePlate: after.vehiclePlate,
+    previousDriverId: before?.driverId ?? null,
+    amendedTerms: event === 'amended' ? lastAmendedTerms(after) : undefined,
   };
+}
+
+function lastAmendedTerms({ amendments }: Shipment): Term[] {
+  const paths = Object.keys(amendments.at(-1)?.changes ?? {});
+  return uniq(paths.flatMap((path) => TERMS.find(([, pattern]) => pattern.test(path))?.[0] ?? []));
+}
+
+const MAILED_EVENTS: ChangeNotice['event'][] = [
+  'booked',
+  'assigned',
+  'released',
+  'amended',
+  'cancelled',
+];
+
+/** What changes someone's plans goes out by mail if it stays unread. */
+export function isWorthMailing(notice: Notice): boolean {
+  return 'event' in notice && MAILED_EVENTS.includes(notice.event);
 }
