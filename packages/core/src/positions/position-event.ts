@@ -6,10 +6,14 @@ export interface PositionEvent extends Pick<Shipment, 'id' | 'position' | 'eta'>
   stopEtas: Record<string, string>;
 }
 
+/** Events from several servers can overtake each other, or the delivery. Those change nothing. */
 export function withPosition(
   shipment: Shipment,
   { position, eta, stopEtas }: PositionEvent,
 ): Shipment {
+  const isNewer = position && position.at > (shipment.position?.at ?? '');
+  if (!isNewer || shipment.status !== 'in_transit') return shipment;
+
   const stops = shipment.stops.map((stop) => ({ ...stop, eta: stopEtas[stop.id] ?? null }));
   return { ...shipment, position, eta, stops };
 }

@@ -5,6 +5,7 @@ import { actsAs, hasRight, type ShipmentSides } from '../shipments/permissions';
 import type { Shipment } from '../shipments/shipment';
 import type { Ping } from '../tracking/ping';
 import { PING_REJECTIONS, type FilteredPings } from '../tracking/ping-filter';
+import { thinTrail } from '../tracking/trail';
 
 export const MAX_PINGS_PER_BATCH = 1000;
 export const MAX_TRAIL_POINTS = 400;
@@ -54,6 +55,17 @@ export function positionPingOf(
   { lat, lng, at, speedKmh = null, driverId = null }: Ping & { driverId?: string | null },
 ): PositionPing {
   return { id: String(Date.parse(at)), shipmentId, driverId, lat, lng, speedKmh, at };
+}
+
+/** The trail with the truck's position at its end. Left to grow, it is thinned now and then. */
+export function extendTrail(
+  trail: PositionPing[],
+  shipmentId: string,
+  position: Ping | null,
+): PositionPing[] {
+  if (!position || position.at <= (trail.at(-1)?.at ?? '')) return trail;
+  const extended = [...trail, positionPingOf(shipmentId, position)];
+  return extended.length > 2 * MAX_TRAIL_POINTS ? thinTrail(extended, MAX_TRAIL_POINTS) : extended;
 }
 
 /** Where the truck came from is the carrier's business. Null while the viewer has no trail. */

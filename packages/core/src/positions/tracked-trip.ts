@@ -38,5 +38,5 @@ export function mayReportPositions({ id, workspaceId }: Member, trip: TrackedTri
 }
 
 export function driverAt({ shifts }: TrackedTrip, at: string): string | null {
-  return shifts.findLast(({ from }) => from <= at)?.driverId ?? null;
+  return shifts.filter(({ from }) => from <= at).at(-1)?.driverId ?? null;
 }

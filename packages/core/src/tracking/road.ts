@@ -11,13 +11,16 @@ export function roadKm(from: Coordinates, to: Coordinates): number {
   return distanceKm(from, to) * ROAD_FACTOR;
 }
 
+export function routeKm(places: readonly Coordinates[]): number {
+  return sumBy(places, (place, index) => roadKm(places[index - 1] ?? place, place));
+}
+
 /** From the truck through every stop that it hasn't reached. */
 export function roadKmToGo(
   stops: readonly Pick<RouteStop, 'lat' | 'lng' | 'status'>[],
   position: Coordinates,
 ): number {
-  const ahead = stops.filter(({ status }) => status === 'pending');
-  return sumBy(ahead, (stop, index) => roadKm(ahead[index - 1] ?? position, stop));
+  return routeKm([position, ...stops.filter(({ status }) => status === 'pending')]);
 }
 
 /** Time at the wheel, to the minute. */
