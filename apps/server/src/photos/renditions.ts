@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_EDGE, Refusal } from '@wayload/core';
+import { MAX_PHOTO_MEGAPIXELS, PHOTO_QUALITY, Refusal, shrunkSizeOf } from '@wayload/core';
 import sharp from 'sharp';
 
 export interface Renditions {
@@ -16,17 +16,17 @@ export async function renditionsOf(upload: Buffer): Promise<Renditions> {
   if (!PHOTO_SIGNATURE.test(upload.toString('latin1', 0, 12))) refuseAsNoPhoto();
 
   const photo = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height } = await photo.metadata().catch(refuseAsNoPhoto);
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+  const { autoOrient: upright } = await photo.metadata().catch(refuseAsNoPhoto);
+  if (upright.width * upright.height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', {
       reason: { key: 'photos.tooManyPixels', values: { limit: MAX_PHOTO_MEGAPIXELS } },
     });
   }
 
   const image = await photo
-    .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .resize(shrunkSizeOf(upright))
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    .jpeg({ quality: PHOTO_QUALITY * 100 })
     .toBuffer()
     .catch(refuseAsNoPhoto);
   const thumbnail = await sharp(image).resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE).toBuffer();

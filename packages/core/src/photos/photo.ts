@@ -7,7 +7,19 @@ export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 
 /** The longer side in pixels. It gives an A4 form 219 dpi, which keeps six-point print legible. */
-export const PHOTO_EDGE = 2560;
+const PHOTO_EDGE = 2560;
+export const PHOTO_QUALITY = 0.8;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+export function shrunkSizeOf({ width, height }: Size): Size {
+  const scale = Math.min(1, PHOTO_EDGE / Math.max(width, height));
+  const shrunk = (side: number): number => Math.max(1, Math.round(side * scale));
+  return { width: shrunk(width), height: shrunk(height) };
+}
 
 export const MAX_PHOTOS = { issue: 5, fuelStop: 1, stop: 5 } as const;
 
@@ -32,6 +44,5 @@ export function photoWithId(id: string): Photo {
   return { id, url: PHOTO_URL_PREFIX + id };
 }
 
-export function photoIdIn(url: string): string {
-  return url.slice(PHOTO_URL_PREFIX.length);
-}
+export const isUploaded = (uri: string): boolean => uri.startsWith(PHOTO_URL_PREFIX);
+export const thumbnailUrlOf = (url: string): string => `${url}/thumbnail`;

@@ -1,0 +1,72 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedPalette, IconButton, palettes, Row, Stack, Text } from '../../ui';
+import { Magnifier } from './Magnifier';
+import { PhotoImage } from './PhotoImage';
+
+interface PhotoViewerProps {
+  photos: string[];
+  first: number;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(first);
+  const [zoomed, setZoomed] = useState(false);
+  const total = photos.length;
+  const photo = photos[index];
+  const title = t('photos.numbered', { number: index + 1, total });
+
+  function turn(by: 1 | -1): void {
+    setIndex((index + by + total) % total);
+    setZoomed(false);
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <FixedPalette value={palettes.night}>
+        <Stack grow gap="none" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+          <Row padding="lg">
+            <Text variant="subtitle" heading={2} aria-live="polite" grow>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <Magnifier zoomed={zoomed}>
+            {photo && <PhotoImage key={photo} photo={photo} whole />}
+          </Magnifier>
+          <Row padding="lg" gap="xl" justify="center">
+            {total > 1 && (
+              <IconButton
+                icon="chevron-left"
+                label={t('photos.previous')}
+                onPress={() => turn(-1)}
+              />
+            )}
+            <IconButton
+              icon={zoomed ? 'zoom-out' : 'zoom-in'}
+              label={t(zoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+              onPress={() => setZoomed(!zoomed)}
+            />
+            {total > 1 && (
+              <IconButton icon="chevron-right" label={t('photos.next')} onPress={() => turn(1)} />
+            )}
+          </Row>
+        </Stack>
+      </FixedPalette>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ page: { backgroundColor: palettes.night.page } });
