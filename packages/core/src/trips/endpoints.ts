@@ -1,3 +1,14 @@
 import type { EndpointTable } from '../api/endpoint';
+import { pageOf } from '../api/paging';
+import { shipmentSchema } from '../shipments/shipment';
 
-export const tripEndpoints = {} as const satisfies EndpointTable;
+export const tripEndpoints = {
+  listTrips: {
+    method: 'GET',
+    path: '/trips',
+    summary: 'List your running, assigned and recently ended trips, whole and on one page',
+    topic: 'shipments',
+    access: 'member',
+    output: pageOf(shipmentSchema),
+  },
+} as const satisfies EndpointTable;

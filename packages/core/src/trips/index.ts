@@ -1,1 +1,3 @@
+export * from './agenda';
 export * from './endpoints';
+export * from './navigation-links';

@@ -1,5 +1,34 @@
-import type { ReactNode } from 'react';
+import { isDrivenBy, MAX_NOTE_LENGTH, say } from '@wayload/core';
+import { use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../api';
+import { ReaderTimeZone, useFormats } from '../../device/locale';
+import { useOutbox, useSending } from '../../outbox';
+import { useServerTrips } from './use-trips';
 
-export function OutboxSender(): ReactNode {
+/** Sends the queue, and sends a trip's refused events again once it is the driver's again. */
+export function OutboxSender(): null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const zone = use(ReaderTimeZone);
+  const outbox = useOutbox();
+  const { id: userId } = useMember();
+  const { data: trips, dataUpdatedAt } = useServerTrips();
+
+  useSending((events) =>
+    [
+      t('outbox.stranded.intro', { zone }),
+      ...events.map(({ at, label }) => `${formats.moment(at)} · ${say(t, label)}`),
+    ]
+      .join('\n')
+      .slice(0, MAX_NOTE_LENGTH),
+  );
+
+  useEffect(() => {
+    for (const trip of trips?.items ?? []) {
+      if (isDrivenBy(userId, trip)) void outbox.resume(trip.id);
+    }
+  }, [trips, dataUpdatedAt, outbox, userId]);
+
   return null;
 }

@@ -1,0 +1,142 @@
+import { DAY_MS, isoOf, type Ping } from '@wayload/core';
+import { difference, noop, sortBy } from 'es-toolkit';
+import type { PhotoStore } from '../device/photo-store';
+import {
+  isTripEntry,
+  photoTargetOf,
+  uploadsOf,
+  WAITING,
+  type Action,
+  type Entry,
+  type Progress,
+} from './entry';
+import { bufferPing, type PingBatch } from './ping-buffer';
+import { openShelf, type KeyValueStorage, type Shelf } from './shelf';
+
+const KEEP_SENT_MS = 3 * DAY_MS;
+
+interface OutboxOptions {
+  userId: string;
+  storage: KeyValueStorage;
+  photoStore: PhotoStore;
+  newId: () => string;
+}
+
+interface StopPhotos {
+  shipmentId: string;
+  stopId: string;
+  photos: string[];
+}
+
+/** One user's unsent actions, photos and positions. `startSending` delivers them. */
+export interface Outbox {
+  entries: Shelf<Entry>;
+  pings: Shelf<PingBatch>;
+  photoStore: PhotoStore;
+  /** Resolves once the action is safely stored, and rejects if it could not be. */
+  submit(action: Action): Promise<void>;
+  addStopPhotos(photos: StopPhotos): Promise<void>;
+  addPing(shipmentIds: string[], ping: Ping): void;
+  mark(ids: string[], progress: Partial<Progress>): Promise<void>;
+  /**
+   * Makes way for an action's photos. A trip's events stay on as `sent`, so that neither a late
+   * answer to an older read nor a restart before the cache is saved can wind the trip back.
+   */
+  acknowledge(id: string, answer: unknown): Promise<void>;
+  discard(ids: string[]): Promise<void>;
+  /** Puts a trip's stranded events back in line, with their original times. */
+  resume(shipmentId: string): Promise<void>;
+  forgetLongSent(): Promise<void>;
+  /** For a deleted account. */
+  erase(): Promise<void>;
+}
+
+export function inOrder(entries: Entry[]): Entry[] {
+  return sortBy(entries, ['serial', 'id']);
+}
+
+export const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+
+export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions): Outbox {
+  const entries = openShelf<Entry>(storage, `wayload.outbox.${userId}.`);
+  const pings = openShelf<PingBatch>(storage, `wayload.pings.${userId}.`);
+  const photosInUse = (): string[] => entries.all().flatMap(({ photos }) => photos);
+  const unsentAmong = (ids: string[]): Entry[] =>
+    entries.all().filter(({ id, state }) => ids.includes(id) && state !== 'sent');
+
+  async function erasePhotosIfUnused(names: string[]): Promise<void> {
+    await Promise.all(difference(names, photosInUse()).map(photoStore.erase)).catch(noop);
+  }
+
+  type Stamp = Progress & Pick<Entry, 'id' | 'serial' | 'at' | 'photos'>;
+
+  async function enqueue(uris: string[], entriesOf: (stamp: Stamp) => Entry[]): Promise<void> {
+    const at = new Date().toISOString();
+    const copies = uris.map((uri) => ({ name: newId(), uri }));
+    const photos = copies.map(({ name }) => name);
+    try {
+      await entries.loading;
+      await Promise.all(copies.map(({ name, uri }) => photoStore.keep(name, uri)));
+      // Counted and not timed, so that setting the clock back cannot reorder the queue.
+      const serial = Math.max(0, ...entries.all().map((entry) => entry.serial)) + 1;
+      await entries.put(entriesOf({ ...WAITING, id: newId(), serial, at, photos }));
+    } finally {
+      await erasePhotosIfUnused(photos);
+    }
+  }
+
+  function mark(ids: string[], progress: Partial<Progress>): Promise<void> {
+    return entries.put(unsentAmong(ids).map((entry) => ({ ...entry, ...progress })));
+  }
+
+  async function discard(ids: string[]): Promise<void> {
+    const photos = photosInUse();
+    await entries.drop(ids);
+    await erasePhotosIfUnused(photos);
+  }
+
+  return {
+    entries,
+    pings,
+    photoStore,
+    discard,
+    submit: (action) => enqueue(action.photos ?? [], (stamp) => [{ ...action, ...stamp }]),
+    addStopPhotos: ({ shipmentId, stopId, photos }) =>
+      enqueue(photos, (stamp) => uploadsOf({ ...stamp, shipmentId }, { stopId })),
+    // A position that cannot be stored is not worth an alarm: the next comes in a minute.
+    addPing: (shipmentIds, ping) => void bufferPing(pings, shipmentIds, ping, newId).catch(noop),
+    mark,
+
+    async acknowledge(id, answer) {
+      const [entry] = unsentAmong([id]);
+      if (!entry) return;
+      if (entry.endpoint !== 'uploadPhoto' && entry.photos.length > 0) {
+        await entries.put(uploadsOf(entry, photoTargetOf(entry, answer)));
+      }
+      if (!isTripEntry(entry)) return discard([id]);
+      await entries.put([
+        { ...entry, state: 'sent', sentAt: new Date().toISOString(), photos: [] },
+      ]);
+      await erasePhotosIfUnused(entry.photos);
+    },
+
+    async resume(shipmentId) {
+      await entries.loading;
+      const events = entries
+        .all()
+        .filter((each) => each.stranded && each.shipmentId === shipmentId);
+      await mark(idsOf(events), WAITING);
+    },
+
+    async forgetLongSent() {
+      await entries.loading;
+      const limit = isoOf(Date.now() - KEEP_SENT_MS);
+      await discard(idsOf(entries.all().filter(({ sentAt }) => sentAt && sentAt < limit)));
+    },
+
+    async erase() {
+      await Promise.all([entries.loading, pings.loading]);
+      await Promise.all([discard(idsOf(entries.all())), pings.drop(idsOf(pings.all()))]);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { groupBy, maxBy } from 'es-toolkit';
+import type { Courier } from './courier';
+import { isTripEntry, isUnsent, isWaiting, type Entry } from './entry';
+import { isRefusal, type Delivery } from './lane';
+import { oldestFirst, removePings, type PingBatch } from './ping-buffer';
+
+/** Each trip's newest position goes first and alone. Its trail follows once no action is waiting. */
+export function pingDeliveries({ outbox, api }: Courier): () => Delivery | undefined {
+  const newestSent = new Map<string, string>();
+  const isNews = ({ shipmentId, pings }: PingBatch): boolean =>
+    pings.some(({ at }) => at > (newestSent.get(shipmentId) ?? ''));
+
+  async function send(batch: PingBatch): Promise<void> {
+    const { shipmentId, pings } = batch;
+    await api
+      .call('sendPings', { params: { id: shipmentId }, input: { pings } })
+      .catch((error: unknown) => {
+        // Positions that their trip refuses are of no use to anyone.
+        if (!isRefusal(error)) throw error;
+      });
+    if (pings[0] && isNews(batch)) newestSent.set(shipmentId, pings[0].at);
+    await removePings(outbox.pings, batch);
+  }
+
+  return () => {
+    const entries = outbox.entries.all();
+    const held = new Set(entries.filter(holdsPings).map(({ shipmentId }) => shipmentId));
+    const batches = outbox.pings.all().filter(({ shipmentId }) => !held.has(shipmentId));
+    const actionWaits = entries.some(
+      (entry) => isWaiting(entry) && entry.endpoint !== 'uploadPhoto',
+    );
+
+    const batch =
+      newestOfEachTrip(batches).find(isNews) ?? (actionWaits ? undefined : oldestFirst(batches)[0]);
+    return batch && (() => send(batch));
+  };
+}
+
+/** Before its start a trip takes no positions, and ahead of a stop event they would read as a delay. */
+function holdsPings(entry: Entry): boolean {
+  return entry.endpoint === 'startTrip' ? isUnsent(entry) : isTripEntry(entry) && isWaiting(entry);
+}
+
+function newestOfEachTrip(batches: PingBatch[]): PingBatch[] {
+  const lasts = batches.map((batch) => ({ ...batch, pings: batch.pings.slice(-1) }));
+  return Object.values(groupBy(lasts, ({ shipmentId }) => shipmentId)).flatMap(
+    (ofTrip) => maxBy(ofTrip, ({ pings }) => Date.parse(pings[0]?.at ?? '')) ?? [],
+  );
+}
