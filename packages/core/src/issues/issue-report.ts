@@ -10,7 +10,8 @@ export const ISSUE_CATEGORIES = [
   'access_refused',
   'other',
 ] as const;
-export const ISSUE_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
+export const ISSUE_STEPS = ['acknowledged', 'resolved'] as const;
+export const ISSUE_STATUSES = ['open', ...ISSUE_STEPS] as const;
 
 export const newIssueSchema = z
   .object({
@@ -44,6 +45,7 @@ export const issueReportSchema = z.object({
 });
 
 export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
+export type IssueStep = (typeof ISSUE_STEPS)[number];
 export type IssueStatus = (typeof ISSUE_STATUSES)[number];
 export type NewIssue = z.output<typeof newIssueSchema>;
 export type IssueReport = z.output<typeof issueReportSchema>;

@@ -4,9 +4,7 @@ import { Refusal } from '../api/problems';
 import type { Act } from '../shipments/act';
 import { hasRight } from '../shipments/permissions';
 import { isInvolved, wasAssigned, type Involvement } from './involvement';
-import type { IssueReport, IssueStatus, NewIssue } from './issue-report';
-
-export type IssueStep = Exclude<IssueStatus, 'open'>;
+import type { IssueReport, IssueStatus, IssueStep, NewIssue } from './issue-report';
 
 export const NEXT_ISSUE_STEPS: Record<IssueStatus, IssueStep[]> = {
   open: ['acknowledged', 'resolved'],

@@ -1,6 +1,72 @@
-import type { Shipment } from '@wayload/core';
+import { hasRight, nameOn, type Shipment } from '@wayload/core';
+import { compact, differenceBy, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList, useIsOffline, useMember } from '../../api';
+import { useFormats } from '../../device/locale';
+import { useUnsent } from '../../outbox';
+import { Banner, ListGroup, Section, Text } from '../../ui';
+import { FuelStopRow } from './FuelStopRow';
 
-export function FuelStopList(_props: { shipment: Shipment }): ReactNode {
-  return null;
+export function FuelStopList({ shipment }: { shipment: Shipment }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isOffline = useIsOffline();
+  const maySee = hasRight('seeVehicleData', useMember(), shipment);
+  const list = useApiList(
+    'listFuelStops',
+    { input: { shipmentId: shipment.id } },
+    { enabled: maySee, whole: true },
+  );
+  const stored = (!list.isPlaceholderData && list.data) || [];
+  const queued = useUnsent('confirmFuelStop', shipment.id).map(({ request, ...entry }) => ({
+    ...entry,
+    ...request.input,
+    at: request.input.at ?? entry.at,
+  }));
+  // After a lost reply, the server already has what the queue still holds.
+  const unsent = differenceBy(queued, stored, ({ at }) => at).reverse();
+  const uploads = useUnsent('uploadPhoto', shipment.id);
+  const total = sumBy([...unsent, ...stored], ({ litres }) => litres);
+
+  if (!maySee) return null;
+  if (list.isLoadingError && !isOffline) {
+    const retry = { label: t('common.retry'), onPress: () => void list.refetch() };
+    return <Banner tone="warning" message={t('fuel.notLoaded')} action={retry} />;
+  }
+  if (total === 0) return null;
+
+  return (
+    <Section
+      title={t('fuel.list')}
+      action={
+        <Text variant="small" color="secondary">
+          {t('fuel.total', { litres: formats.litres(total) })}
+        </Text>
+      }
+    >
+      <ListGroup>
+        {unsent.map((filling) => (
+          <FuelStopRow
+            key={filling.id}
+            filling={filling}
+            receipts={filling.photos}
+            sync={filling.state}
+          />
+        ))}
+        {stored.map((filling) => {
+          const upload = uploads.find(({ request }) => request.input?.fuelStopId === filling.id);
+          return (
+            <FuelStopRow
+              key={filling.id}
+              filling={filling}
+              driver={nameOn(shipment, filling.driverId, t)}
+              receipts={upload?.photos ?? compact([filling.receiptUrl])}
+              sync={upload?.state}
+            />
+          );
+        })}
+      </ListGroup>
+    </Section>
+  );
 }

@@ -1,0 +1,44 @@
+import type { FuelStop } from '@wayload/core';
+import { compact, isNil, upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useFormats } from '../../device/locale';
+import { useNow } from '../../device/use-now';
+import { SyncBadge, type Entry } from '../../outbox';
+import { IconTile, Row, Stack, Text } from '../../ui';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+interface FuelStopRowProps {
+  filling: Pick<FuelStop, 'litres' | 'at'> & Partial<FuelStop>;
+  driver?: string;
+  receipts: string[];
+  sync?: Entry['state'];
+}
+
+export function FuelStopRow({ filling, driver, receipts, sync }: FuelStopRowProps): ReactElement {
+  const formats = useFormats();
+  const now = useNow();
+  const { litres, odometerKm, lat, lng, at } = filling;
+  const details = compact([
+    compact([upperFirst(formats.moment(at, now)), driver]).join(' · '),
+    !isNil(lat) && !isNil(lng) && `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+  ]);
+
+  return (
+    <Row gap="md" padding="lg" align="start">
+      <IconTile icon="droplet" />
+      <Stack gap="xxs" grow>
+        <Row align="baseline" wrap>
+          <Text variant="subtitle">{formats.litres(litres)}</Text>
+          {!isNil(odometerKm) && <Text variant="small">{formats.km(odometerKm)}</Text>}
+        </Row>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="secondary" selectable>
+            {detail}
+          </Text>
+        ))}
+        {sync && <SyncBadge state={sync} />}
+      </Stack>
+      <PhotoStrip photos={receipts} />
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { filterAsync, noop } from 'es-toolkit';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useUser } from '../../api';
+import { useDevice } from '../../device/device';
+import type { PhotoSource } from '../../device/photo-source';
+
+export interface Draft<Values> {
+  values: Values;
+  photos: string[];
+}
+
+/** `picking` marks the one draft that a photo recovered from Android's camera belongs to. */
+type Stored<Values> = Draft<Values> & { picking?: true };
+
+interface DraftStore {
+  saveBeforePicking: () => Promise<void>;
+  erase: () => Promise<void>;
+}
+
+/** Keeps a form through a reload or an ended app, and hands it back when the form next opens. */
+export function useDraft<Values>(
+  name: string,
+  draft: Draft<Values>,
+  restore: (draft: Draft<Values>) => void,
+): DraftStore {
+  const { photoSource } = useDevice();
+  const key = `wayload.draft.${useUser().id}.${name}`;
+  const [saving, setSaving] = useState(false);
+  const onRestore = useEffectEvent(restore);
+  const text = JSON.stringify(draft);
+
+  useEffect(() => {
+    void readDraft<Values>(key, photoSource)
+      .then((stored) => stored && onRestore(stored), noop)
+      .finally(() => setSaving(true));
+  }, [key, photoSource]);
+
+  useEffect(() => {
+    if (saving) void AsyncStorage.setItem(key, text).catch(noop);
+  }, [saving, key, text]);
+
+  return {
+    saveBeforePicking: () =>
+      AsyncStorage.setItem(key, JSON.stringify({ ...draft, picking: true })).catch(noop),
+    erase() {
+      setSaving(false);
+      return AsyncStorage.removeItem(key).catch(noop);
+    },
+  };
+}
+
+async function readDraft<Values>(key: string, source: PhotoSource): Promise<Draft<Values> | null> {
+  const stored = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Stored<Values> | null;
+  if (!stored) return null;
+
+  const kept = await filterAsync(stored.photos, (photo) => source.exists(photo));
+  const recovered = stored.picking ? await recoverPhotos(source).catch(() => []) : [];
+  return { values: stored.values, photos: [...kept, ...recovered] };
+}
+
+async function recoverPhotos(source: PhotoSource): Promise<string[]> {
+  return Promise.all((await source.recover()).map((original) => source.shrink(original)));
+}
