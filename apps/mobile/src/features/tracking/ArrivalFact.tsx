@@ -1,4 +1,4 @@
-import { isOverdue, minutesLate, type Stop } from '@wayload/core';
+import { delayOf, minutesLate, type Stop } from '@wayload/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
@@ -19,11 +19,10 @@ export function ArrivalFact({ stop, now, ...fact }: ArrivalFactProps): ReactElem
   if (!arrival) return null;
 
   function verdictOn(at: string): Pick<FactProps, 'note' | 'noteColor'> {
-    if (!stop.arrivedAt && isOverdue(at, now))
-      return { note: t('tracking.overdue'), noteColor: 'danger' };
-    const late = minutesLate(at, stop.windowTo);
-    return late > 0
-      ? { note: t('tracking.late', { duration: formats.duration(late) }), noteColor: 'danger' }
+    const delay = stop.arrivedAt ? minutesLate(at, stop.windowTo) : delayOf(at, stop.windowTo, now);
+    if (delay === 'overdue') return { note: t('tracking.overdue'), noteColor: 'danger' };
+    return delay > 0
+      ? { note: t('tracking.late', { duration: formats.duration(delay) }), noteColor: 'danger' }
       : { note: t('tracking.onTime'), noteColor: 'success' };
   }
 
