@@ -23,6 +23,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   useCalendars: () => [{ timeZone: 'Europe/Amsterdam' }],
 }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

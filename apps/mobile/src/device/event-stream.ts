@@ -10,7 +10,7 @@ export interface StreamRequest {
   headers: Record<string, string>;
   signal: AbortSignal;
   /** From now on no event is missed, until the stream ends. */
-  onOpen(): void;
+  onOpen?(): void;
   onEvent(event: LiveEvent): void;
 }
 
@@ -35,7 +35,7 @@ export const deviceEventStream: EventStream = {
       });
       if (!response.ok || !response.headers.has(API_HEADER) || !response.body) return;
 
-      onOpen();
+      onOpen?.();
       const reader = response.body.getReader();
       for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
         expectMore();

@@ -1,11 +1,13 @@
-import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { endpoints } from '@wayload/core';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useApi, useIsOffline, type Api } from '../../api';
 import { useDevice } from '../../device/device';
 import type { EventStream, StreamRequest } from '../../device/event-stream';
+import { absorbPosition } from '../tracking/absorb-position';
 import { keepListening } from './keep-listening';
 import { pacedRefresh } from './paced-refresh';
+import { useIsInFront } from './use-is-in-front';
 
 const POLL_EVERY_MS = 30_000;
 const TOPICS = new Set(Object.values(endpoints).map(({ topic }) => topic));
@@ -17,7 +19,7 @@ export function LiveUpdates(): null {
   const { eventStream } = useDevice();
   const offline = useIsOffline();
   // Hidden tabs let go, since a browser allows only six connections to a host.
-  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inFront = useIsInFront();
 
   useEffect(() => {
     if (inFront && !offline) return followChanges(eventStream, api, client);
@@ -42,7 +44,7 @@ function followChanges(stream: EventStream, api: Api, client: QueryClient): () =
       catchUp();
     },
     onEvent: (event) =>
-      event.topic === 'position' ? refresh({ topic: 'shipments', id: event.id }) : refresh(event),
+      event.topic === 'position' ? absorbPosition(client, event) : refresh(event),
   };
   void keepListening(stream, request, () => (streaming = false));
   const poll = setInterval(() => streaming || catchUp(), POLL_EVERY_MS);

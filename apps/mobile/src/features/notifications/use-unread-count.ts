@@ -1,3 +1,5 @@
+import { useApiQuery } from '../../api';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useApiQuery('countUnreadNotifications', {}).data?.count ?? 0;
 }
