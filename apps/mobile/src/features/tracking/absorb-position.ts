@@ -34,8 +34,13 @@ export function absorbPosition(client: QueryClient, event: PositionEvent): void 
       items: extendTrail(trail.items, id, position),
     }),
   );
+  revise<Listing<Shipment>>(cached(queryKeyOf('listTrips')), (trips) =>
+    withRevised(trips, id, (trip) => withPosition(trip, event)),
+  );
   for (const list of cache.findAll({ queryKey: queryKeyOf('listShipments') })) {
-    revise<Listing<ShipmentSummary>>(list, (listing) => withEtaIn(listing, event));
+    revise<Listing<ShipmentSummary>>(list, (listing) =>
+      withRevised(listing, id, (summary) => withEta(summary, event.eta)),
+    );
   }
 }
 
@@ -46,21 +51,27 @@ function revise<Data>(query: Query | undefined, change: (data: Data) => Data): v
   if (data !== query.state.data) query.setState({ data });
 }
 
-/** A list stays the same object unless it would read differently, so most positions redraw none. */
-function withEtaIn(
-  listing: Listing<ShipmentSummary>,
-  { id, eta }: PositionEvent,
-): Listing<ShipmentSummary> {
-  const isOutdated = (item: ShipmentSummary): boolean =>
-    item.id === id && item.status === 'in_transit' && minuteOf(item.eta) !== minuteOf(eta);
-  const withEta = (page: Page<ShipmentSummary>): Page<ShipmentSummary> => ({
-    ...page,
-    items: page.items.map((item) => (isOutdated(item) ? { ...item, eta } : item)),
-  });
-
+/** The list stays the same object unless its item changes, so most positions redraw none. */
+function withRevised<Item extends { id: string }>(
+  listing: Listing<Item>,
+  id: string,
+  change: (item: Item) => Item,
+): Listing<Item> {
   const pages = 'pages' in listing ? listing.pages : [listing];
-  if (!pages.some(({ items }) => items.some(isOutdated))) return listing;
-  return 'pages' in listing ? { ...listing, pages: pages.map(withEta) } : withEta(listing);
+  const before = pages.flatMap(({ items }) => items.find((item) => item.id === id) ?? [])[0];
+  const after = before && change(before);
+  if (!after || after === before) return listing;
+
+  const revised = (page: Page<Item>): Page<Item> => ({
+    ...page,
+    items: page.items.map((item) => (item === before ? after : item)),
+  });
+  return 'pages' in listing ? { ...listing, pages: pages.map(revised) } : revised(listing);
+}
+
+function withEta(summary: ShipmentSummary, eta: string | null): ShipmentSummary {
+  const readsAlike = minuteOf(summary.eta) === minuteOf(eta);
+  return readsAlike || summary.status !== 'in_transit' ? summary : { ...summary, eta };
 }
 
 function minuteOf(instant: string | null): string | undefined {
