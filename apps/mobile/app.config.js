@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { red } = require('./assets/brand/mark.json');
 const { version } = require('./package.json');
+const { withNavigationApps } = require('./plugins/with-navigation-apps');
 
 const APP_ID = 'app.wayload';
 
@@ -41,6 +42,7 @@ module.exports = {
     description: 'A shared workspace for overland freight.',
   },
   plugins: [
+    withNavigationApps,
     '@react-native-community/datetimepicker',
     'expo-font',
     ['expo-splash-screen', { image: brand('splash'), imageWidth: 96, backgroundColor: red }],

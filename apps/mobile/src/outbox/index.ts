@@ -1,6 +1,6 @@
-export { isTripEntry, isUnsent, isWaiting, WAITING } from './entry';
+export { isTripEntry, isUnsent, isWaiting } from './entry';
 export type { Action, Entry, TripEntry } from './entry';
-export { idsOf, type Outbox } from './outbox';
+export type { Outbox } from './outbox';
 export * from './SyncBadge';
 export * from './use-outbox';
 export * from './use-sending';

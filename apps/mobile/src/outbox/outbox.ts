@@ -43,6 +43,7 @@ export interface Outbox {
    * answer to an older read nor a restart before the cache is saved can wind the trip back.
    */
   acknowledge(id: string, answer: unknown): Promise<void>;
+  retry(entry: Entry): Promise<void>;
   discard(ids: string[]): Promise<void>;
   /** Puts a trip's stranded events back in line, with their original times. */
   resume(shipmentId: string): Promise<void>;
@@ -55,7 +56,7 @@ export function inOrder(entries: Entry[]): Entry[] {
   return sortBy(entries, ['serial', 'id']);
 }
 
-export const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 
 export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions): Outbox {
   const entries = openShelf<Entry>(storage, `wayload.outbox.${userId}.`);
@@ -89,6 +90,12 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     return entries.put(unsentAmong(ids).map((entry) => ({ ...entry, ...progress })));
   }
 
+  async function resume(shipmentId: string): Promise<void> {
+    await entries.loading;
+    const events = entries.all().filter((each) => each.stranded && each.shipmentId === shipmentId);
+    await mark(idsOf(events), WAITING);
+  }
+
   async function discard(ids: string[]): Promise<void> {
     const photos = photosInUse();
     await entries.drop(ids);
@@ -106,6 +113,8 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     // A position that cannot be stored is not worth an alarm: the next comes in a minute.
     addPing: (shipmentIds, ping) => void bufferPing(pings, shipmentIds, ping, newId).catch(noop),
     mark,
+    resume,
+    retry: ({ id, shipmentId, stranded }) => (stranded ? resume(shipmentId) : mark([id], WAITING)),
 
     async acknowledge(id, answer) {
       const [entry] = unsentAmong([id]);
@@ -118,14 +127,6 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
         { ...entry, state: 'sent', sentAt: new Date().toISOString(), photos: [] },
       ]);
       await erasePhotosIfUnused(entry.photos);
-    },
-
-    async resume(shipmentId) {
-      await entries.loading;
-      const events = entries
-        .all()
-        .filter((each) => each.stranded && each.shipmentId === shipmentId);
-      await mark(idsOf(events), WAITING);
     },
 
     async forgetLongSent() {

@@ -9,11 +9,6 @@ export const RECENT_TRIP_DAYS = 7;
 const AGENDA_GROUPS = ['running', 'overdue', 'today', 'coming', 'ended'] as const;
 export type AgendaGroup = (typeof AGENDA_GROUPS)[number];
 
-/** The trip is theirs to start or to go on with. */
-export function isDrivenBy(userId: string, { driverId, status }: Shipment): boolean {
-  return driverId === userId && (status === 'assigned' || status === 'in_transit');
-}
-
 /** Whether the first window touches today, by the pickup's own calendar. */
 export function isPickupToday(trip: Shipment, now: string): boolean {
   const { windowFrom, windowTo, timeZone } = digestOf(trip).origin;
@@ -21,7 +16,7 @@ export function isPickupToday(trip: Shipment, now: string): boolean {
   return localDayOf(windowFrom, timeZone) <= today && today <= localDayOf(windowTo, timeZone);
 }
 
-export function agendaGroupOf(trip: Shipment, now: string): AgendaGroup {
+function agendaGroupOf(trip: Shipment, now: string): AgendaGroup {
   if (trip.status === 'in_transit') return 'running';
   if (trip.status !== 'assigned') return 'ended';
   if (digestOf(trip).origin.windowTo < now) return 'overdue';

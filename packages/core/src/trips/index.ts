@@ -1,3 +1,5 @@
 export * from './agenda';
 export * from './endpoints';
 export * from './navigation-links';
+export * from './phone-link';
+export * from './trip';

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { ReaderTimeZone, useFormats } from '../../device/locale';
 import { useOutbox, useSending } from '../../outbox';
+import { useLostTripWatch } from './lost-trips';
 import { useServerTrips } from './use-trips';
 
-/** Sends the queue, and sends a trip's refused events again once it is the driver's again. */
+/** Sends the queue, and watches for trips that are taken from the driver or given back. */
 export function OutboxSender(): null {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -24,6 +25,7 @@ export function OutboxSender(): null {
       .slice(0, MAX_NOTE_LENGTH),
   );
 
+  useLostTripWatch(trips?.items);
   useEffect(() => {
     for (const trip of trips?.items ?? []) {
       if (isDrivenBy(userId, trip)) void outbox.resume(trip.id);

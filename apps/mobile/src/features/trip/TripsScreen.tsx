@@ -1,5 +1,60 @@
-import type { ReactNode } from 'react';
+import { agendaOf } from '@wayload/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, useMember } from '../../api';
+import { useNow } from '../../device/use-now';
+import { EmptyState, Screen, Section, Stack, useIsDesk } from '../../ui';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { LostTripNotices } from './LostTripNotices';
+import { SyncBanner } from './SyncBanner';
+import { TripCard } from './TripCard';
+import { useTrips } from './use-trips';
 
-export function TripsScreen(): ReactNode {
-  return null;
+export function TripsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { name, workspace } = useMember();
+  const isDesk = useIsDesk();
+  const now = useNow();
+  const trips = useTrips();
+  const [isPulled, setPulled] = useState(false);
+
+  function refresh(): void {
+    setPulled(true);
+    void trips.refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <Screen
+      title={t('common.section.trips')}
+      subtitle={`${name} · ${workspace.name}`}
+      actions={!isDesk && <NotificationBell />}
+      pinned={<SyncBanner />}
+      onRefresh={refresh}
+      refreshing={isPulled}
+      testID="trips-screen"
+    >
+      <LostTripNotices />
+      <Loaded query={trips}>
+        {(all) =>
+          all.length === 0 ? (
+            <EmptyState
+              icon="navigation"
+              title={t('trip.empty.title')}
+              message={t('trip.empty.message')}
+            />
+          ) : (
+            <Stack gap="xl">
+              {agendaOf(all, now).map(({ group, trips: members }) => (
+                <Section key={group} title={t(`trip.group.${group}`)}>
+                  {members.map((trip) => (
+                    <TripCard key={trip.id} trip={trip} group={group} now={now} />
+                  ))}
+                </Section>
+              ))}
+            </Stack>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { digestOf, isPickupToday, type Shipment } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../device/locale';
+import { Button, confirm, type ButtonProps } from '../../ui';
+import { useLocationControls } from '../location/use-location-controls';
+import { useTripSteps } from './use-trip-steps';
+
+interface StartTripButtonProps extends Pick<ButtonProps, 'variant'> {
+  trip: Shipment;
+}
+
+export function StartTripButton({ trip, variant }: StartTripButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const { askPermission } = useLocationControls();
+  const { start, justStepped } = useTripSteps();
+
+  async function startTrip(): Promise<void> {
+    const now = new Date().toISOString();
+    const isMeant =
+      isPickupToday(trip, now) ||
+      (await confirm({
+        title: t('trip.otherDay.title'),
+        message: t('trip.otherDay.message', { window: formats.window(digestOf(trip).origin, now) }),
+        confirmLabel: t('trip.otherDay.confirm'),
+      }));
+    if (!isMeant || !(await start(trip))) return;
+
+    navigation.navigate('Trip', { id: trip.id });
+    void askPermission();
+  }
+
+  return (
+    <Button
+      size="large"
+      variant={variant}
+      icon="play"
+      label={t('trip.start')}
+      disabled={justStepped}
+      onPress={() => void startTrip()}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { townOf, type Shipment, type Stop } from '@wayload/core';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../device/locale';
+import { useNow } from '../../device/use-now';
+import { Card, Divider, Fact, Row, space, Stack, Text } from '../../ui';
+import { CallButton } from './CallButton';
+import { loadOf } from './wording';
+
+/** What a driver needs to find a stop and get through its gate. */
+export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useNow();
+  const name = stop.siteName ?? townOf(stop);
+  const releaseRef = stop.kind === 'pickup' ? trip.container?.releaseRef : null;
+  const contact = compact([stop.contactName, stop.contactPhone]);
+
+  return (
+    <Card variant="dark" testID="trip-stop-card">
+      <Stack gap="xs">
+        <Text variant="subtitle" color="secondary">
+          {`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
+        </Text>
+        <Text variant="display" heading={2}>
+          {name}
+        </Text>
+        {name !== stop.address && (
+          <Text variant="lead" color="neutral" selectable>
+            {stop.address}
+          </Text>
+        )}
+      </Stack>
+      <Divider />
+      <Row wrap align="start" style={styles.facts}>
+        {stop.gateRef && (
+          <Fact variant="stacked" label={t('trip.load.gateRef')} value={stop.gateRef} />
+        )}
+        {releaseRef && (
+          <Fact variant="stacked" label={t('trip.load.releaseRef')} value={releaseRef} />
+        )}
+        <Fact
+          variant="stacked"
+          label={t(trip.container ? 'trip.load.container' : 'trip.load.cargo')}
+          value={loadOf(trip, t)}
+        />
+      </Row>
+      {contact.length > 0 && (
+        <Row>
+          <Text color="neutral" selectable grow>
+            {contact.join(' · ')}
+          </Text>
+          <CallButton name={stop.contactName} phone={stop.contactPhone} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { columnGap: space.xxl } });

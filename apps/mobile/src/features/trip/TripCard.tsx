@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  currentStopOf,
+  shownStatusOf,
+  summaryOf,
+  totalWeightKg,
+  townOf,
+  tripEndOf,
+  type AgendaGroup,
+  type Shipment,
+  type Stop,
+} from '@wayload/core';
+import { compact, uniq } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../device/locale';
+import { isUnsent, SyncBadge, useEntries } from '../../outbox';
+import {
+  Button,
+  Card,
+  Divider,
+  Fact,
+  Icon,
+  Row,
+  Stack,
+  StatusBadge,
+  StopMarker,
+  Tappable,
+  Text,
+  space,
+} from '../../ui';
+import { StyleSheet } from 'react-native';
+import { StartTripButton } from './StartTripButton';
+import { loadOf, routeOf } from './wording';
+
+interface TripCardProps {
+  trip: Shipment;
+  group: AgendaGroup;
+  now: string;
+}
+
+export function TripCard({ trip, group, now }: TripCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const unsent = useEntries().find((entry) => entry.shipmentId === trip.id && isUnsent(entry));
+  const end = tripEndOf(trip);
+  const open = (): void => navigation.navigate('Trip', { id: trip.id });
+
+  return (
+    <Card
+      variant={group === 'running' ? 'dark' : 'plain'}
+      padding="none"
+      gap="none"
+      testID={`trips-card-${trip.id}`}
+    >
+      <Tappable onPress={open}>
+        <Stack padding="lg">
+          <Row wrap>
+            <StatusBadge status={shownStatusOf(summaryOf(trip))} />
+            {unsent && <SyncBadge state={unsent.state} />}
+          </Row>
+          <Row>
+            <Stack gap="xxs" grow>
+              <Text variant="title">{routeOf(trip)}</Text>
+              <Text variant="small" color="secondary">
+                {compact([trip.ref, end ? formats.moment(end.at, now) : trip.vehiclePlate]).join(
+                  ' · ',
+                )}
+              </Text>
+            </Stack>
+            <Icon name="chevron-right" color="secondary" />
+          </Row>
+          {!end && <WayAhead trip={trip} now={now} />}
+          {end?.type === 'delivered' && trip.container && (
+            <Fact
+              variant="tile"
+              label={t('trip.load.returnDepot')}
+              value={trip.container.returnDepot}
+            />
+          )}
+        </Stack>
+      </Tappable>
+      {!end && (
+        <Stack style={styles.foot}>
+          {group === 'running' ? (
+            <Button size="large" icon="arrow-right" label={t('trip.continue')} onPress={open} />
+          ) : (
+            <StartTripButton trip={trip} variant={group === 'coming' ? 'outline' : 'primary'} />
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+/** The next stop and the last, and what is carried between them. */
+function WayAhead({ trip, now }: Omit<TripCardProps, 'group'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const stops: Stop[] = uniq(compact([currentStopOf(trip.stops), trip.stops.at(-1)]));
+  const figures = [
+    t('trip.stopCount', { count: trip.stops.length }),
+    loadOf(trip, t),
+    formats.tonnes(trip.container?.grossKg ?? totalWeightKg(trip.cargo)),
+  ];
+
+  return (
+    <>
+      <Divider />
+      {stops.map((stop) => (
+        <Row key={stop.id} gap="md">
+          <StopMarker kind={stop.kind} number={stop.seq} />
+          <Stack gap="none" grow>
+            <Text variant="subtitle">{stop.siteName ?? townOf(stop)}</Text>
+            <Text color={stop.status === 'pending' && stop.windowTo < now ? 'danger' : 'secondary'}>
+              {`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
+            </Text>
+          </Stack>
+        </Row>
+      ))}
+      <Text variant="small" color="secondary">
+        {figures.join(' · ')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { margin: space.lg, marginTop: space.none } });

@@ -1,0 +1,82 @@
+import { currentStopOf, dispatcherOf, isDrivenBy, type Shipment, type Stop } from '@wayload/core';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../api';
+import { Card, Columns, Screen, Section, Text, useIsDesk } from '../../ui';
+import { FuelStopList } from '../fuel/FuelStopList';
+import { LocationNotice } from '../location/LocationNotice';
+import { AllStopsButton } from './AllStopsButton';
+import { CallButton } from './CallButton';
+import { CurrentStop } from './CurrentStop';
+import { LoadDetails } from './LoadDetails';
+import { LostTripNotices } from './LostTripNotices';
+import { StopList } from './StopList';
+import { SyncBanner } from './SyncBanner';
+import { TripEnd } from './TripEnd';
+import { TripIssues } from './TripIssues';
+import { TripTiles } from './TripTiles';
+import { routeOf } from './wording';
+
+export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const [chosenId, setChosenId] = useState<string>();
+
+  const chosen = trip.stops.find(({ id, status }) => id === chosenId && status !== 'done');
+  const stop = isDrivenBy(useMember().id, trip) ? (chosen ?? currentStopOf(trip.stops)) : undefined;
+  const choose = ({ id }: Stop): void => setChosenId(id);
+  const dispatcher = dispatcherOf(trip);
+  const isRunning = trip.status === 'in_transit';
+
+  return (
+    <Screen
+      width={isDesk ? 'wide' : 'regular'}
+      title={stop ? t('trip.stopOf', { seq: stop.seq, total: trip.stops.length }) : routeOf(trip)}
+      subtitle={trip.ref}
+      onBack={onBack}
+      actions={
+        <>
+          {stop && !isDesk && <AllStopsButton trip={trip} onChoose={choose} />}
+          {dispatcher && <CallButton name={dispatcher.name} phone={dispatcher.phone} />}
+        </>
+      }
+      pinned={<SyncBanner />}
+      scrollKey={stop?.id}
+      testID="trip-screen"
+    >
+      <LostTripNotices except={trip.id} />
+      <Columns
+        aside={
+          <>
+            <Section title={t('trip.stops')}>
+              <StopList trip={trip} onChoose={choose} />
+            </Section>
+            <LoadDetails trip={trip} />
+            <FuelStopList shipment={trip} />
+            <TripIssues trip={trip} />
+          </>
+        }
+      >
+        {stop ? <CurrentStop trip={trip} stop={stop} /> : <TripEnd trip={trip} />}
+        <TripTiles trip={trip} />
+        {isRunning && <LocationNotice trip={trip} />}
+        {isRunning && <StayAwake />}
+        {trip.notes !== '' && (
+          <Card gap="xs">
+            <Text variant="overline" color="secondary">
+              {t('trip.notes')}
+            </Text>
+            <Text selectable>{trip.notes}</Text>
+          </Card>
+        )}
+      </Columns>
+    </Screen>
+  );
+}
+
+/** Positions are taken only in the foreground, which a sleeping screen would end. */
+function StayAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}

@@ -1,0 +1,72 @@
+import { townOf, type Proof, type Shipment, type Stop, type StopEvent } from '@wayload/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isTripEntry, useEntries, useOutbox, type Action } from '../../outbox';
+import { confirm } from '../../ui';
+import { useIsRecent } from './use-is-recent';
+
+const DOUBLE_TAP_MS = 1200;
+
+interface TripSteps {
+  /** Each step's button takes the place of the last one, so a second tap must find it disabled. */
+  justStepped: boolean;
+  start(trip: Shipment): Promise<boolean>;
+  record(
+    stop: Stop,
+    type: StopEvent['type'],
+    evidence?: { proof?: Proof; photos?: string[] },
+  ): Promise<boolean>;
+}
+
+/** Puts a trip's steps in the queue, each with the time of its tap. False if it wasn't stored. */
+export function useTripSteps(): TripSteps {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const isStoring = useRef(false);
+  const justStepped = useIsRecent(useEntries().filter(isTripEntry).at(-1)?.at, DOUBLE_TAP_MS);
+
+  async function store(action: Action): Promise<boolean> {
+    try {
+      await outbox.submit(action);
+      return true;
+    } catch {
+      const triesAgain = await confirm({
+        title: t('outbox.notStored.title'),
+        message: t('outbox.notStored.message'),
+        confirmLabel: t('common.retry'),
+      });
+      return triesAgain && store(action);
+    }
+  }
+
+  async function storeOnce(action: Action): Promise<boolean> {
+    if (isStoring.current) return false;
+    isStoring.current = true;
+    return store(action).finally(() => (isStoring.current = false));
+  }
+
+  return {
+    justStepped,
+    start: ({ id, ref }) =>
+      storeOnce({
+        endpoint: 'startTrip',
+        request: { params: { id }, input: { at: new Date().toISOString() } },
+        shipmentId: id,
+        label: { key: 'trip.event.started', values: { ref } },
+      }),
+    record: (stop, type, { proof, photos } = {}) =>
+      storeOnce({
+        endpoint: 'recordStopEvent',
+        request: {
+          params: { id: stop.shipmentId, stopId: stop.id },
+          input: { type, at: new Date().toISOString(), proof },
+        },
+        shipmentId: stop.shipmentId,
+        label: {
+          key: `trip.event.${type === 'arrived' ? type : stop.kind}`,
+          values: { place: stop.siteName ?? townOf(stop) },
+        },
+        photos,
+      }),
+  };
+}
