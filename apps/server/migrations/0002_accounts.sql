@@ -26,6 +26,7 @@ create table users (
 );
 
 create index on users (workspace_id, role);
+create index on users (workspace_id, serial);
 
 create table sessions (
   token_hash text primary key,
@@ -34,6 +35,26 @@ create table sessions (
 );
 
 create index on sessions (user_id);
+
+-- One row for each sign-in mail. Wrong tries take its code away, and leave its link.
+create table sign_in_codes (
+  link_hash text primary key,
+  email text not null,
+  code_hash text,
+  expires_at timestamptz not null
+);
+
+create index on sign_in_codes (email);
+
+-- A limited deed has one row for each allowance that it counts against.
+create table allowance_uses (
+  deed_id uuid not null,
+  allowance_hash text not null,
+  expires_at timestamptz not null,
+  primary key (deed_id, allowance_hash)
+);
+
+create index on allowance_uses (allowance_hash, expires_at);
 
 create table idempotency_keys (
   user_id uuid not null,

@@ -1,9 +1,25 @@
 import type { accountEndpoints } from '@wayload/core';
+import type { Request } from 'express';
 import { bearerTokenOf, type Routes } from '../platform/call';
-import { endSession } from './sessions';
-import { readUser } from './users';
+import { atomically } from '../platform/idempotency';
+import { sendCode, type VisitorContext } from './send-code';
+import { endAllSessions, endSession } from './sessions';
+import { signInWithCode, signInWithLink } from './sign-in';
+import { readUser, updateProfile } from './users';
+
+function visitorOf(call: Omit<VisitorContext, 'ip'> & { request: Request }): VisitorContext {
+  return { ...call, ip: call.request.ip ?? '' };
+}
 
 export const accountRoutes: Routes<typeof accountEndpoints> = {
-  getMe: ({ db, viewer }) => readUser(db, viewer.id),
+  requestCode: (call) => sendCode(visitorOf(call), call.input.email),
+  verifyCode: (call) => signInWithCode(visitorOf(call), call.input),
+  redeemLink: (call) => signInWithLink(visitorOf(call), call.input.token),
   signOut: (call) => endSession(call, bearerTokenOf(call.request)),
+  signOutEverywhere: atomically(({ db, viewer }) => endAllSessions(db, viewer.id)),
+  getMe: ({ db, viewer }) => readUser(db, viewer.id),
+  updateMe: atomically(
+    (call) => updateProfile(call, call.input),
+    ({ db }, id) => readUser(db, id),
+  ),
 };

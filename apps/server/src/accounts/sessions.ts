@@ -1,18 +1,19 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, Refusal } from '@wayload/core';
 import DataLoader from 'dataloader';
 import { keyBy } from 'es-toolkit';
-import type { Context, Viewer } from '../platform/context';
+import { announce } from '../platform/announce';
+import type { Context, UserContext, Viewer } from '../platform/context';
 import type { Database } from '../platform/database';
+import { hashOf } from './hash-of';
+import { accountChanged } from './users';
 
-const IDLE_LIMIT_MS = 60 * DAY_MS;
+export const IDLE_LIMIT_MS = 60 * DAY_MS;
 
 interface Session extends Viewer {
   tokenHash: string;
   lastUsedAt: string;
 }
-
-const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 
 export async function startSession(
   { db, now }: Pick<Context, 'db' | 'now'>,
@@ -27,8 +28,16 @@ export async function startSession(
   return token;
 }
 
-export async function endSession({ db }: Context, token: string): Promise<void> {
+export async function endSession({ db, viewer }: UserContext, token: string): Promise<void> {
   await db.rows('delete from sessions where token_hash = $1', [hashOf(token)]);
+  await announce(db, accountChanged(viewer.id));
+}
+
+/** The push token goes too, as no device is the user's any more. */
+export async function endAllSessions(db: Database, userId: string): Promise<void> {
+  await db.rows('update users set push_token = null where id = $1', [userId]);
+  await db.rows('delete from sessions where user_id = $1', [userId]);
+  await announce(db, accountChanged(userId));
 }
 
 export async function authenticate({ db, now }: Context, token: string): Promise<Viewer> {

@@ -1,3 +1,4 @@
 import type { Job } from '../platform/jobs';
+import { mailInvitation } from './invitation-mail';
 
-export const workspaceJobs: Job[] = [];
+export const workspaceJobs: Job[] = [mailInvitation];

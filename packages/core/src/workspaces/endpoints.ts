@@ -1,9 +1,31 @@
+import { userSchema, workspaceSchema } from '../accounts/user';
 import type { EndpointTable } from '../api/endpoint';
 import { pageOf, pageQuerySchema } from '../api/paging';
-import { colleagueSchema } from './colleague';
-import { partnershipSchema } from './partnership';
+import { colleagueSchema, roleChangeSchema } from './colleague';
+import { companyDetailsSchema, newWorkspaceSchema } from './company';
+import { inviteSchema, newInviteSchema } from './invite';
+import { partnerInviteSchema, partnershipSchema } from './partnership';
 
 export const workspaceEndpoints = {
+  createWorkspace: {
+    method: 'POST',
+    path: '/workspaces',
+    summary: 'Create a workspace and become its admin',
+    topic: 'account',
+    access: 'signedIn',
+    input: newWorkspaceSchema,
+    output: workspaceSchema,
+    creates: true,
+  },
+  updateWorkspace: {
+    method: 'PUT',
+    path: '/workspace',
+    summary: "Change the company's name and address",
+    topic: 'account',
+    access: 'admin',
+    input: companyDetailsSchema,
+    output: workspaceSchema,
+  },
   listMembers: {
     method: 'GET',
     path: '/members',
@@ -13,6 +35,80 @@ export const workspaceEndpoints = {
     input: pageQuerySchema,
     output: pageOf(colleagueSchema),
   },
+  changeRole: {
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: "Change a member's role",
+    topic: 'workspace',
+    access: 'admin',
+    input: roleChangeSchema,
+    output: colleagueSchema,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Remove a member, sign them out and free their trips',
+    topic: 'workspace',
+    access: 'admin',
+  },
+  listInvites: {
+    method: 'GET',
+    path: '/invites',
+    summary: "List the workspace's open invitations",
+    topic: 'workspace',
+    access: 'admin',
+    input: pageQuerySchema,
+    output: pageOf(inviteSchema),
+  },
+  inviteColleague: {
+    method: 'POST',
+    path: '/invites',
+    summary: 'Invite someone to the workspace by e-mail',
+    topic: 'workspace',
+    access: 'admin',
+    input: newInviteSchema,
+    output: inviteSchema,
+    creates: true,
+  },
+  resendInvite: {
+    method: 'POST',
+    path: '/invites/:id/resend',
+    summary: 'Mail an invitation again',
+    topic: 'workspace',
+    access: 'admin',
+    output: inviteSchema,
+  },
+  withdrawInvite: {
+    method: 'DELETE',
+    path: '/invites/:id',
+    summary: 'Withdraw an invitation',
+    topic: 'workspace',
+    access: 'admin',
+  },
+  listMyInvites: {
+    method: 'GET',
+    path: '/me/invites',
+    summary: "List the invitations to the user's address",
+    topic: 'workspace',
+    access: 'signedIn',
+    input: pageQuerySchema,
+    output: pageOf(inviteSchema),
+  },
+  acceptInvite: {
+    method: 'POST',
+    path: '/invites/:id/accept',
+    summary: 'Join the workspace that sent an invitation',
+    topic: 'account',
+    access: 'signedIn',
+    output: userSchema,
+  },
+  declineInvite: {
+    method: 'POST',
+    path: '/invites/:id/decline',
+    summary: 'Decline an invitation',
+    topic: 'workspace',
+    access: 'signedIn',
+  },
   listPartnerships: {
     method: 'GET',
     path: '/partnerships',
@@ -21,5 +117,38 @@ export const workspaceEndpoints = {
     access: 'office',
     input: pageQuerySchema,
     output: pageOf(partnershipSchema),
+  },
+  invitePartner: {
+    method: 'POST',
+    path: '/partnerships',
+    summary: "Invite a company through one of its people's e-mail addresses",
+    topic: 'workspace',
+    access: 'admin',
+    input: partnerInviteSchema,
+    output: partnershipSchema,
+    creates: true,
+  },
+  acceptPartnership: {
+    method: 'POST',
+    path: '/partnerships/:id/accept',
+    summary: 'Accept a partnership',
+    topic: 'workspace',
+    access: 'admin',
+    output: partnershipSchema,
+  },
+  declinePartnership: {
+    method: 'POST',
+    path: '/partnerships/:id/decline',
+    summary: 'Decline a partnership',
+    topic: 'workspace',
+    access: 'admin',
+  },
+  endPartnership: {
+    method: 'POST',
+    path: '/partnerships/:id/end',
+    summary: 'End a partnership, or withdraw a pending one',
+    topic: 'workspace',
+    access: 'admin',
+    output: partnershipSchema,
   },
 } as const satisfies EndpointTable;

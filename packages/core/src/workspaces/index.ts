@@ -1,3 +1,5 @@
 export * from './colleague';
+export * from './company';
 export * from './endpoints';
+export * from './invite';
 export * from './partnership';

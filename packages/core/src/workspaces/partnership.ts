@@ -1,5 +1,8 @@
 import * as z from 'zod';
-import { workspaceSchema } from '../accounts/user';
+import { emailField } from '../api/fields';
+import { companySchema } from './company';
+
+export const partnerInviteSchema = z.object({ email: emailField });
 
 export const partnershipSchema = z.object({
   id: z.guid(),
@@ -8,8 +11,14 @@ export const partnershipSchema = z.object({
   /** The invited company, known only once it has accepted. */
   workspaceB: z.guid().nullable(),
   status: z.enum(['pending', 'active', 'ended']),
+  /** The person who was invited, kept only until there is an answer. */
+  email: z.string().nullable(),
   /** The company on the other side from the reader's. */
-  partner: workspaceSchema.pick({ id: true, name: true, kind: true }).nullable(),
+  partner: companySchema.nullable(),
 });
 
 export type Partnership = z.infer<typeof partnershipSchema>;
+
+export function awaitsAnswerFrom(workspaceId: string, partnership: Partnership): boolean {
+  return partnership.status === 'pending' && partnership.workspaceA !== workspaceId;
+}
