@@ -35,11 +35,20 @@ create table shipments (
   check (status not in ('requested', 'accepted', 'rejected') or driver_id is null)
 );
 
-create index on shipments (owner_workspace_id, serial);
 create index on shipments (owner_workspace_id, status, serial);
-create index on shipments (hired_carrier_id, serial);
 create index on shipments (hired_carrier_id, status, serial);
 create index on shipments (driver_id, status, serial) where driver_id is not null;
+
+-- The WHERE leaves out no row. It keeps queries without a date from choosing these by a tie.
+create index on shipments (owner_workspace_id, status, pickup_day) include (serial, id)
+  where pickup_day is not null;
+create index on shipments (hired_carrier_id, status, pickup_day) include (serial, id)
+  where pickup_day is not null;
+
+-- For rare terms and partners. Every search reads the whole pending list, so it is kept short.
+create index shipments_search on shipments using gin (
+  (array[owner_workspace_id, carrier_workspace_id]), status, search_text gin_trgm_ops
+) with (gin_pending_list_limit = 256);
 
 -- The visibility rule: a shipment appears once for each audience that may see it. The branches
 -- have no WHERE, which lets PostgreSQL merge their index scans in order and stop at the LIMIT.

@@ -8,10 +8,18 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { endpoints, type ChangeEvent, type EndpointName, type Page } from '@wayload/core';
+import {
+  endpoints,
+  type ChangeEvent,
+  type EndpointName,
+  type Page,
+  type PageQuery,
+} from '@wayload/core';
+import { partition } from 'es-toolkit';
 import { useEffect } from 'react';
 import type { AnswerOf, RequestOf } from './client';
 import { useApi } from './context';
+import { isLongList, LONG_LIST_REFETCH_MS, mendLongList } from './long-lists';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -37,12 +45,18 @@ export function queryKeyOf<Name extends EndpointName>(
 }
 
 /** Marks a topic stale: its lists, and its single records unless the change names another one. */
-export function refresh(client: QueryClient, { topic, id }: ChangeEvent): Promise<void> {
-  return client.invalidateQueries({
+export async function refresh(client: QueryClient, { topic, id }: ChangeEvent): Promise<void> {
+  const affected = client.getQueryCache().findAll({
     queryKey: [topic],
     predicate: ({ queryKey }) =>
       !id || ((queryKey[2] as { params?: { id?: string } }).params?.id ?? id) === id,
   });
+  const [long, short] = partition(affected, (query) => query.isActive() && isLongList(query));
+
+  await Promise.all([
+    client.invalidateQueries({ predicate: (query) => short.includes(query) }),
+    ...long.map((list) => mendLongList(client, list, id)),
+  ]);
 }
 
 type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
@@ -69,6 +83,8 @@ interface ListOptions extends Pick<QueryOptions<unknown>, 'meta'> {
   enabled?: boolean;
   /** Fetches every page, for a list to choose from. */
   whole?: boolean;
+  /** May be scrolled for dozens of pages, of which a change then refetches only one. */
+  endless?: boolean;
 }
 
 const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
@@ -78,19 +94,22 @@ const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
 export function useApiList<Name extends ListName>(
   name: Name,
   request: RequestOf<Name> & { input?: object },
-  { whole = false, ...options }: ListOptions = {},
+  { whole = false, endless = false, meta, ...options }: ListOptions = {},
 ): UseInfiniteQueryResult<ItemOf<Name>[]> {
   const api = useApi();
+  const readPage = <Item>(page: Partial<PageQuery>): Promise<Page<Item>> =>
+    api.call(name, { ...request, input: { ...request.input, ...page } }) as Promise<Page<Item>>;
+
   const list = useInfiniteQuery({
     queryKey: [...queryKeyOf(name, request), 'pages'],
-    queryFn: ({ pageParam: cursor }) =>
-      api.call(name, { ...request, input: { ...request.input, cursor } }) as Promise<
-        Page<ItemOf<Name>>
-      >,
+    queryFn: ({ pageParam: cursor }) => readPage<ItemOf<Name>>({ cursor }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     select: itemsOf<ItemOf<Name>>,
+    meta: endless ? { ...meta, readPage } : meta,
+    refetchOnWindowFocus: (query) => !isLongList(query),
+    refetchInterval: (query) => isLongList(query) && LONG_LIST_REFETCH_MS,
     ...options,
   });
 

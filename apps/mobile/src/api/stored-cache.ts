@@ -10,16 +10,22 @@ import type { User } from '@wayload/core';
 import { noop, orderBy, throttle } from 'es-toolkit';
 import { version } from '../../package.json';
 import { isWithheld } from './failure';
+import { isLongList, topOf, type PageReader } from './long-lists';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** Whether a query is kept for use offline. Left out, it is kept while there is room. */
-    queryMeta: { offline?: 'first' | 'never' };
+    queryMeta: {
+      /** Whether a query is kept for use offline. Left out, it is kept while there is room. */
+      offline?: 'first' | 'never';
+      /** Only an endless list has this. */
+      readPage?: PageReader;
+    };
   }
 }
 
 // Android cannot read back a large value, and the driver's queue needs the rest of the storage.
 const MAX_CHARACTERS = 400_000;
+const MAX_IDLE_QUERIES = 300;
 const SAVE_EVERY_MS = 500;
 
 const keyFor = (userId: string): string => `wayload.cache.${userId}`;
@@ -34,8 +40,10 @@ export async function openStoredCache(
   // A copy from another release may have another shape, and one from another company is not theirs.
   const edition = `${version} ${workspaceId}`;
   savers.set(userId, saver);
-  const write = (): void =>
-    void AsyncStorage.setItem(keyFor(userId), serialise(client, edition)).catch(noop);
+  function write(): void {
+    shedIdleQueries(client);
+    AsyncStorage.setItem(keyFor(userId), serialise(client, edition)).catch(noop);
+  }
   const save = throttle(write, SAVE_EVERY_MS, { signal: saver.signal, edges: ['trailing'] });
 
   const stored = await AsyncStorage.getItem(keyFor(userId));
@@ -57,20 +65,41 @@ function isWorthKeeping({ state, meta }: Query): boolean {
   return state.data !== undefined && meta?.offline !== 'never' && !isWithheld(state.error);
 }
 
+function byWorth<Cached extends Pick<Query, 'state'> & Partial<Pick<Query, 'meta'>>>(
+  queries: Cached[],
+): Cached[] {
+  return orderBy(
+    queries,
+    [
+      ({ meta }) => meta?.offline === 'first',
+      ({ meta }) => meta?.offline !== 'never',
+      ({ state }) => state.dataUpdatedAt,
+    ],
+    ['desc'],
+  );
+}
+
+/** Memory is bounded by count and not by age, since an old copy is still of use offline. */
+function shedIdleQueries(client: QueryClient): void {
+  const cache = client.getQueryCache();
+  const idle = cache.findAll({
+    fetchStatus: 'idle',
+    predicate: (query) => query.getObserversCount() === 0,
+  });
+  for (const list of idle.filter(isLongList))
+    list.setState({ data: topOf(list.state.data), isInvalidated: true });
+  for (const query of byWorth(idle).slice(MAX_IDLE_QUERIES)) cache.remove(query);
+}
+
 function serialise(client: QueryClient, edition: string): string {
   const { queries } = dehydrate(client, { shouldDehydrateQuery: isWorthKeeping });
-  const byWorth = orderBy(
-    queries,
-    [({ meta }) => meta?.offline === 'first', ({ state }) => state.dataUpdatedAt],
-    ['desc', 'desc'],
-  );
-
   const kept: string[] = [];
   let room = MAX_CHARACTERS;
-  for (const { state, ...query } of byWorth) {
+  for (const { state, ...query } of byWorth(queries)) {
+    const data = query.meta?.readPage ? topOf(state.data) : state.data;
     const text = JSON.stringify({
       ...query,
-      state: { ...state, status: 'success', error: null, isInvalidated: true },
+      state: { ...state, data, status: 'success', error: null, isInvalidated: true },
     });
     if (text.length > room) continue;
     kept.push(text);

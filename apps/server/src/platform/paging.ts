@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@wayload/core';
+import type { Reply } from './call';
 
 export type Numbered<Item> = Item & { serial: number };
 
@@ -12,4 +13,15 @@ export function toPage<Item>(rows: Numbered<Item>[], { limit }: PageQuery): Page
     items: rows.slice(0, limit).map(({ serial, ...item }) => item as Item),
     nextCursor: rows.length > limit ? String(rows[limit - 1]?.serial) : null,
   };
+}
+
+/** A page whose items PostgreSQL has spelt as a JSON array, which is passed on unread. */
+export interface SpeltPage {
+  items: string;
+  nextCursor: string | null;
+}
+
+export function pageReply({ items, nextCursor }: SpeltPage): Reply {
+  return (response) =>
+    response.type('json').send(`{"items":${items},"nextCursor":${JSON.stringify(nextCursor)}}`);
 }

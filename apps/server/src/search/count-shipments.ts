@@ -1,19 +1,15 @@
-import {
-  MAX_EXACT_COUNT,
-  SHIPMENT_STATUSES,
-  type ShipmentFilter,
-  type StatusCounts,
-} from '@wayload/core';
+import { maxExactCount, type ShipmentFilter, type StatusCounts } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
-import { matching, MATCHING_SHIPMENTS } from './filter-sql';
+import { EACH_STATUS, filterValues, matchingInStatus } from './filter-sql';
 
 export async function countShipments(
   { db, viewer }: MemberContext,
-  filter: ShipmentFilter,
+  filter: Omit<ShipmentFilter, 'status'>,
 ): Promise<StatusCounts> {
+  const count = `select count(*) from ${matchingInStatus(viewer, filter, 'any')} s`;
   const { counts } = await db.one<{ counts: StatusCounts }>(
-    `select json_object_agg(wanted, (select count(*) from (select from ${MATCHING_SHIPMENTS} s where status = wanted limit ${MAX_EXACT_COUNT + 1}) found)) as counts from unnest($8::text[]) wanted`,
-    [...matching(viewer, filter), SHIPMENT_STATUSES],
+    `select json_object_agg(wanted, (${count})) as counts from ${EACH_STATUS}`,
+    filterValues(viewer, filter, { limit: maxExactCount(filter) }),
   );
   return counts;
 }

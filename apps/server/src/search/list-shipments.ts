@@ -1,22 +1,19 @@
-import type { Page, PageQuery, ShipmentFilter, ShipmentSummary } from '@wayload/core';
+import type { PageQuery, ShipmentFilter } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
-import { pageBounds, toPage, type Numbered } from '../platform/paging';
+import type { SpeltPage } from '../platform/paging';
 import { SHIPMENT_JOINS, SUMMARY_COLUMNS } from '../shipments/shipment-sql';
-import { matching, MATCHING_SHIPMENTS } from './filter-sql';
+import { filterValues, newestMatching } from './filter-sql';
 
-const LIST = `
-  select s.serial, ${SUMMARY_COLUMNS} from ${MATCHING_SHIPMENTS} s ${SHIPMENT_JOINS}
-  where s.serial < $8 order by s.serial desc limit $9`;
-
-export async function listShipments(
+/** A page of `ShipmentSummary`. */
+export function listShipments(
   { db, viewer }: MemberContext,
   query: ShipmentFilter & PageQuery,
-): Promise<Page<ShipmentSummary>> {
-  return toPage(
-    await db.rows<Numbered<ShipmentSummary>>(LIST, [
-      ...matching(viewer, query),
-      ...pageBounds(query),
-    ]),
-    query,
-  );
+): Promise<SpeltPage> {
+  // "offset 0" has each row look up its own names, whatever number of rows the planner expects.
+  const sql = `
+    select coalesce(json_agg(summary order by place) filter (where place < $4), '[]')::text as items,
+           case when count(*) = $4 then (min(serial) filter (where place < $4))::text end as "nextCursor"
+    from (select *, row_number() over (order by serial desc) as place from ${newestMatching(viewer, query)} s) page,
+    lateral (select ${SUMMARY_COLUMNS} from (select page.*) s ${SHIPMENT_JOINS} offset 0) summary`;
+  return db.one(sql, filterValues(viewer, query, query));
 }

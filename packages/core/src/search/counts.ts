@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { SHIPMENT_STATUSES } from '../shipments/shipment';
 
 /** Counting stops one past this, so that it costs a large company no more than a small one. */
-export const MAX_EXACT_COUNT = 999;
+export function maxExactCount({ q }: { q?: string | null }): number {
+  return q ? 99 : 999;
+}
 
 export const statusCountsSchema = z.record(z.enum(SHIPMENT_STATUSES), z.int());
 

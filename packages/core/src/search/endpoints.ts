@@ -17,7 +17,7 @@ export const searchEndpoints = {
   countShipments: {
     method: 'GET',
     path: '/shipment-counts',
-    summary: 'Count the matching shipments in each status, up to 1,000',
+    summary: 'Count shipments by status, each up to 1,000, or 100 in a search',
     topic: 'shipments',
     access: 'member',
     input: shipmentFilterSchema.omit({ status: true }),

@@ -1,10 +1,11 @@
+import { uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { dayField, idField, optionalText } from '../api/fields';
 import { SHIPMENT_STATUSES, type ShipmentStatus } from '../shipments/shipment';
 
 /** `?status=requested,accepted` and `?status=requested&status=accepted` mean the same. */
 const statusesField = z.preprocess(
-  (given: ShipmentStatus | readonly ShipmentStatus[]) => String(given).split(','),
+  (given: ShipmentStatus | readonly ShipmentStatus[]) => uniq(String(given).split(',')),
   z.array(z.enum(SHIPMENT_STATUSES)),
 );
 

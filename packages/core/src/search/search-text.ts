@@ -2,8 +2,10 @@ import type { Shipment } from '../shipments/shipment';
 import { townOf } from '../shipments/stop';
 import { foldText } from '../values/fold-text';
 
-/** Plates and references are typed with and without gaps, so a search ignores them. */
-const searchable = (text: string): string => foldText(text).replace(/[\s\-./_%\\]/g, '');
+/** Plates, references and names are typed with and without these, so a search ignores them. */
+const GAPS = /[\s\-./_%\\,;:#'"()>\u00ad\u200b-\u201f\u2192\u2212]/g;
+
+const searchable = (text: string): string => foldText(text).replace(GAPS, '');
 
 export function searchTextOf(shipment: Shipment): string {
   const { ref, customerRef, shipper, consignee, vehiclePlate, container, stops } = shipment;

@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
 
   const meta = { offline: offlineWorthOf(filter) };
   const input = { ...filter.criteria, status: statusesUnder(filter.tab) };
-  const list = useApiList('listShipments', { input }, { meta });
+  const list = useApiList('listShipments', { input }, { meta, endless: true });
   const counts = useApiQuery(
     'countShipments',
     { input: filter.criteria },

@@ -1,4 +1,4 @@
-import { MAX_EXACT_COUNT, SHIPMENT_STATUSES, type StatusCounts } from '@wayload/core';
+import { maxExactCount, SHIPMENT_STATUSES, type StatusCounts } from '@wayload/core';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function StatusPills({ filter, counts }: StatusPillsProps): ReactElement 
   const tabs = TABS.map((key) => ({
     key,
     label: key === 'open' || key === 'all' ? t(`home.tab.${key}`) : t(`common.status.${key}`),
-    count: counts && countUnder(key, counts),
+    count: counts && countUnder(key, counts, maxExactCount(filter.criteria)),
   }));
   return (
     <PillTabs
@@ -29,7 +29,7 @@ export function StatusPills({ filter, counts }: StatusPillsProps): ReactElement 
   );
 }
 
-function countUnder(tab: StatusTab, counts: StatusCounts): number | string {
+function countUnder(tab: StatusTab, counts: StatusCounts, max: number): number | string {
   const count = sumBy(statusesUnder(tab), (status) => counts[status]);
-  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : count;
+  return count > max ? `${max}+` : count;
 }
