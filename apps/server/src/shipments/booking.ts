@@ -8,6 +8,7 @@ import {
   type Registration,
   type Shipment,
 } from '@wayload/core';
+import { rememberPlaces } from '../places/remember-places';
 import type { MemberContext } from '../platform/context';
 import { changeShipment, recordChange } from './change-shipment';
 
@@ -15,19 +16,27 @@ export function bookShipment(caller: MemberContext, booking: Booking): Promise<S
   return caller.db.transaction(async (db) => {
     const context = { ...caller, db, newId: randomUUID };
     const shipment = book(booking, await register(context, booking), context);
-    await recordChange(context, null, shipment);
+    await Promise.all([
+      recordChange(context, null, shipment),
+      rememberPlaces(context, booking.stops),
+    ]);
     return shipment;
   });
 }
 
 export function amendShipment(
-  context: MemberContext,
+  caller: MemberContext,
   id: string,
   booking: AmendedBooking,
 ): Promise<Shipment> {
-  return changeShipment(context, id, (shipment) =>
-    amend(shipment, booking, { ...context, newId: randomUUID }),
-  );
+  return caller.db.transaction(async (db) => {
+    const context = { ...caller, db, newId: randomUUID };
+    const [amended] = await Promise.all([
+      changeShipment(context, id, (shipment) => amend(shipment, booking, context)),
+      rememberPlaces(context, booking.stops),
+    ]);
+    return amended;
+  });
 }
 
 /** Draws a reference, provided that the carrier is the own fleet or an active partner. */

@@ -10,7 +10,7 @@ import {
 } from '../api/fields';
 import { because } from '../api/validation';
 import { readContainerNumber } from '../values/container-number';
-import { isNullIsland } from '../values/geo';
+import { isNullIsland, type Coordinates } from '../values/geo';
 
 export const SHIPMENT_TYPES = ['road', 'container'] as const;
 export const STOP_KINDS = ['pickup', 'delivery'] as const;
@@ -70,6 +70,11 @@ export const siteSchema = z.object({
   contactPhone: optionalText,
 });
 
+export const onRealPosition = z.refine<Coordinates>((position) => !isNullIsland(position), {
+  ...because({ key: 'fields.zeroPosition' }),
+  path: ['lat'],
+});
+
 const windowSchema = z.object({ windowFrom: instantField, windowTo: instantField });
 
 export const stopTermsSchema = z.object({
@@ -86,10 +91,7 @@ const bookedStopSchema = stopTermsSchema
     path: ['windowTo'],
     when: ({ value, issues }) => issues.length === 0 || windowSchema.safeParse(value).success,
   })
-  .refine((stop) => !isNullIsland(stop), {
-    ...because({ key: 'fields.zeroPosition' }),
-    path: ['lat'],
-  });
+  .check(onRealPosition);
 
 const stopsSchema = listField(bookedStopSchema, { min: 0, max: MAX_STOPS }).refine(
   (stops) => stops[0]?.kind === 'pickup' && stops.at(-1)?.kind === 'delivery',
