@@ -63,13 +63,18 @@ function mailAbout(unread: NotificationFacts[], recipient: Recipient, publicUrl:
   // A typed reason stays out, since it may quote a release reference.
   const listed = unread
     .slice(0, MAX_LISTED)
-    .map((facts) => notificationFor(recipient, { ...facts, reason: null }));
+    .map((facts) => ({
+      ...notificationFor(recipient, { ...facts, reason: null }),
+      ref: facts.ref,
+    }));
   const more = unread.length - listed.length;
   const onlyOne = unread.length === 1 ? listed[0] : undefined;
 
   return {
     to: recipient.email,
-    subject: onlyOne?.title ?? t('notifications.unreadCount', { count: unread.length }),
+    subject: onlyOne
+      ? `${onlyOne.title} · ${onlyOne.ref}`
+      : t('notifications.unreadCount', { count: unread.length }),
     text: compact([
       ...listed.map(({ title, body, link }) => `${title}\n${body}\n${publicUrl}${link}`),
       more > 0 && `${t('notifications.mail.more', { more })}\n${publicUrl}/notifications`,

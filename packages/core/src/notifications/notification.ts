@@ -7,6 +7,7 @@ export const notificationSchema = z.object({
   shipmentId: z.guid(),
   type: z.enum(NOTIFICATION_TYPES),
   title: z.string(),
+  /** Its first line names the shipment. */
   body: z.string(),
   /** Bad news, such as a cancellation or a new issue. */
   setback: z.boolean(),

@@ -41,9 +41,9 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
     ...pick(facts, ['id', 'shipmentId', 'read', 'at']),
     userId: reader.id,
     type: notice.type,
-    title: `${t(`notifications.story.${story}.title`, { replace })} · ${ref}`,
+    title: t(`notifications.story.${story}.title`, { replace }),
     body: compact([
-      `${digest.origin.town} → ${digest.destination.town}`,
+      `${ref} · ${digest.origin.town} → ${digest.destination.town}`,
       t(`notifications.story.${story}.body`, { replace }),
       reason && t('notifications.reason', { reason }),
     ]).join('\n'),

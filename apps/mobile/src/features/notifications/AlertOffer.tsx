@@ -20,6 +20,7 @@ export function AlertOffer(): ReactNode {
     void notifier.requestPermission(t('notifications.alerts.channel')).then(setPermission, noop);
   return (
     <Banner
+      tone="neutral"
       icon="bell"
       message={t('notifications.alerts.offer')}
       action={{ label: t('notifications.alerts.turnOn'), onPress: ask }}

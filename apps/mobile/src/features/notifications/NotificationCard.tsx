@@ -40,6 +40,7 @@ export function NotificationCard({
   const styles = useStyles();
   const { id, type, title, body, setback, read, at } = notification;
   const { icon, tone } = LOOKS[type];
+  const [shipment, ...details] = body.split('\n');
   const age = useFormats().age(at, now);
 
   return (
@@ -53,15 +54,22 @@ export function NotificationCard({
       <Row gap="md" align="start">
         <IconTile icon={icon} tone={setback ? 'danger' : tone} size={36} round />
         <Stack gap="xxs" grow>
-          <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
-          <Text variant="small" numberOfLines={6}>
-            {body}
+          <Row gap="sm" align="baseline">
+            <Text weight={read ? 'semibold' : 'bold'} grow>
+              {title}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {age}
+            </Text>
+            {!read && <View style={styles.dot} />}
+          </Row>
+          <Text variant="small" weight="medium" numberOfLines={2}>
+            {shipment}
           </Text>
-          <Text variant="caption" color="secondary">
-            {age}
+          <Text variant="small" color="secondary" numberOfLines={5}>
+            {details.join('\n')}
           </Text>
         </Stack>
-        {!read && <View style={styles.dot} />}
       </Row>
     </Card>
   );
@@ -71,7 +79,6 @@ const useStyles = themedStyles((palette) => ({
   dot: {
     width: 8,
     height: 8,
-    marginTop: 7,
     borderRadius: radius.pill,
     backgroundColor: palette.accent,
   },

@@ -34,7 +34,6 @@ export function NotificationsScreen(): ReactElement {
   return (
     <Screen title={t('common.section.notifications')} scroll={false} testID="notifications-screen">
       <OfflineBanner />
-      <AlertOffer />
       {!!list.data?.length && <UnreadSummary />}
       <Loaded query={list}>
         {(notifications) => (
@@ -52,6 +51,7 @@ export function NotificationsScreen(): ReactElement {
             onEndReached={loadMore}
             onRefresh={pull}
             refreshing={pulled}
+            ListHeaderComponent={AlertOffer}
             ListEmptyComponent={NothingYet}
             ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
             contentContainerStyle={styles.cards}

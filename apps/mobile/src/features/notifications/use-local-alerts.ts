@@ -1,5 +1,5 @@
 import type { Notification, Translate } from '@wayload/core';
-import { differenceBy, noop } from 'es-toolkit';
+import { differenceBy, noop, uniq } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
@@ -42,7 +42,7 @@ function alertsFor(news: Notification[], t: Translate): LocalAlert[] {
   const channelName = t('notifications.alerts.channel');
   if (news.length >= BURST) {
     const title = t('notifications.alerts.several');
-    const body = news.map((each) => each.title).join('\n');
+    const body = uniq(news.map((each) => each.title)).join(' · ');
     return [{ tag: 'several', title, body, channelName, target: { link: '/notifications' } }];
   }
   return news
