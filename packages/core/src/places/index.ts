@@ -1,2 +1,3 @@
 export * from './endpoints';
 export * from './place';
+export * from './typed-site';
