@@ -55,6 +55,10 @@ export function isTripEntry(entry: Entry): entry is TripEntry {
   return entry.endpoint === 'startTrip' || entry.endpoint === 'recordStopEvent';
 }
 
+export function areEventsOfOneTrip(one: Entry, other: Entry): boolean {
+  return isTripEntry(one) && isTripEntry(other) && one.shipmentId === other.shipmentId;
+}
+
 export function photoTargetOf(entry: Entry, answer: unknown): PhotoTarget {
   if (entry.endpoint === 'recordStopEvent') return { stopId: entry.request.params.stopId };
   const { id } = answer as { id: string };

@@ -2,6 +2,7 @@ import { DAY_MS, isoOf, type Ping } from '@wayload/core';
 import { difference, noop, sortBy } from 'es-toolkit';
 import type { PhotoStore } from '../device/photo-store';
 import {
+  areEventsOfOneTrip,
   isTripEntry,
   photoTargetOf,
   uploadsOf,
@@ -43,6 +44,7 @@ export interface Outbox {
    * answer to an older read nor a restart before the cache is saved can wind the trip back.
    */
   acknowledge(id: string, answer: unknown): Promise<void>;
+  /** A trip's events build on each other, so they are retried together. */
   retry(entry: Entry): Promise<void>;
   discard(ids: string[]): Promise<void>;
   /** Puts a trip's stranded events back in line, with their original times. */
@@ -90,10 +92,12 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     return entries.put(unsentAmong(ids).map((entry) => ({ ...entry, ...progress })));
   }
 
-  async function resume(shipmentId: string): Promise<void> {
+  async function requeue(isMeant: (entry: Entry) => boolean | undefined): Promise<void> {
     await entries.loading;
-    const events = entries.all().filter((each) => each.stranded && each.shipmentId === shipmentId);
-    await mark(idsOf(events), WAITING);
+    await mark(
+      idsOf(entries.all().filter((entry) => entry.state === 'refused' && isMeant(entry))),
+      WAITING,
+    );
   }
 
   async function discard(ids: string[]): Promise<void> {
@@ -113,8 +117,8 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     // A position that cannot be stored is not worth an alarm: the next comes in a minute.
     addPing: (shipmentIds, ping) => void bufferPing(pings, shipmentIds, ping, newId).catch(noop),
     mark,
-    resume,
-    retry: ({ id, shipmentId, stranded }) => (stranded ? resume(shipmentId) : mark([id], WAITING)),
+    retry: (entry) => requeue((other) => other.id === entry.id || areEventsOfOneTrip(entry, other)),
+    resume: (shipmentId) => requeue((entry) => entry.stranded && entry.shipmentId === shipmentId),
 
     async acknowledge(id, answer) {
       const [entry] = unsentAmong([id]);
