@@ -18,11 +18,11 @@ export const workspaceSchema = z.object({
 
 export type Workspace = z.infer<typeof workspaceSchema>;
 
+export const NOTIFY_TOGGLES = [...NOTIFICATION_TYPES, 'email'] as const;
+export type NotifyToggle = (typeof NOTIFY_TOGGLES)[number];
+
 /** A toggle that was never touched is absent, and counts as on. */
-export const notifyPrefsSchema = z.partialRecord(
-  z.enum([...NOTIFICATION_TYPES, 'email']),
-  z.boolean(),
-);
+export const notifyPrefsSchema = z.partialRecord(z.enum(NOTIFY_TOGGLES), z.boolean());
 
 export const userSchema = z.object({
   id: z.guid(),
@@ -40,6 +40,11 @@ export const userSchema = z.object({
 });
 
 export type User = z.infer<typeof userSchema>;
+
+/** The app asks every newcomer for a name, but the API lets one join without. */
+export function nameOrAddressOf({ name, email }: Pick<User, 'name' | 'email'>): string {
+  return name || email;
+}
 
 /** All that the rules need to know of someone who belongs to a workspace. */
 export interface Member {

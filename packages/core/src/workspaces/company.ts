@@ -7,6 +7,7 @@ export const companySchema = workspaceSchema.pick({ id: true, name: true, kind: 
 
 export const companyDetailsSchema = z.object({ name: requiredText, address: optionalText });
 export const newWorkspaceSchema = companyDetailsSchema.extend({ kind: z.enum(WORKSPACE_KINDS) });
+export const newcomerSchema = z.object({ name: requiredText, company: newWorkspaceSchema });
 
 export type CompanyDetails = z.output<typeof companyDetailsSchema>;
 export type NewWorkspace = z.output<typeof newWorkspaceSchema>;

@@ -1,5 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, useTransition, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { beginSession, FailureBanner, useApi } from '../../api';
+import { Button } from '../../ui';
+import { Entrance } from './Entrance';
 
-export function SignInLinkScreen(): ReactNode {
-  return null;
+/** Mail scanners open links, so it takes a press to use this one up. */
+export function SignInLinkScreen({ route, navigation }: ScreenOf<'SignInLink'>): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const [busy, start] = useTransition();
+  const [failure, setFailure] = useState<Error | null>(null);
+  const signIn = (): Promise<void> =>
+    api.call('redeemLink', { input: route.params }).then(beginSession).catch(setFailure);
+
+  return (
+    <Entrance title={t('signIn.linkTitle')} lead={t('signIn.linkLead')}>
+      <FailureBanner error={failure} />
+      <Button label={t('signIn.submit')} busy={busy} onPress={() => start(signIn)} />
+      <Button
+        variant="outline"
+        label={t('signIn.codeInstead')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </Entrance>
+  );
 }

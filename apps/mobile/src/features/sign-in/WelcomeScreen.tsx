@@ -1,5 +1,117 @@
-import type { ReactNode } from 'react';
+import { newcomerSchema, WORKSPACE_KINDS } from '@wayload/core';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Loaded, useApi, useApiMutation, useApiQuery, useSchemaForm, useUser } from '../../api';
+import { useSubmit } from '../../api/use-submit';
+import { Banner, Button, ChoiceGroup, FormTextField, Stack, Text } from '../../ui';
+import { InvitationCard } from '../workspace/InvitationCard';
+import { KIND_ICONS } from '../workspace/kind-icons';
+import { Entrance } from './Entrance';
+import { signOutHere } from './sign-out';
 
-export function WelcomeScreen(): ReactNode {
-  return null;
+// There is no event stream without a workspace, and an admin may be inviting at this very moment.
+const LOOK_FOR_INVITES_MS = 10_000;
+
+/** The one step between a first sign-in and a workspace: a name, then joining or founding. */
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const invites = useApiQuery('listMyInvites', {}, { refetchInterval: LOOK_FOR_INVITES_MS });
+  const updateMe = useApiMutation('updateMe');
+  const createWorkspace = useApiMutation('createWorkspace');
+  const [founding, setFounding] = useState(false);
+
+  const form = useSchemaForm(newcomerSchema, {
+    defaultValues: { name: user.name, company: { name: '' } },
+    mode: 'onChange',
+  });
+  const kind = useController({ control: form.control, name: 'company.kind' });
+  const { submit, busy, failure } = useSubmit(form, async ({ name, company }) => {
+    await updateMe.mutateAsync({ input: { name } });
+    await createWorkspace.mutateAsync({ input: company });
+  });
+
+  async function saveName(): Promise<boolean> {
+    const isGiven = await form.trigger('name', { shouldFocus: true });
+    if (isGiven) await updateMe.mutateAsync({ input: { name: form.getValues('name') } });
+    return isGiven;
+  }
+
+  const newCompany = (
+    <>
+      <FormTextField
+        control={form.control}
+        name="company.name"
+        label={t('workspace.company.name')}
+        autoComplete="organization"
+      />
+      <ChoiceGroup
+        ref={kind.field.ref}
+        label={t('signIn.welcome.kind')}
+        options={WORKSPACE_KINDS.map((value) => ({
+          value,
+          icon: KIND_ICONS[value],
+          label: t(`common.workspaceKind.${value}`),
+          description: t(`signIn.welcome.kinds.${value}`),
+        }))}
+        value={kind.field.value}
+        onChange={kind.field.onChange}
+        error={kind.fieldState.error?.message}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button
+        label={t('signIn.welcome.create')}
+        busy={busy || createWorkspace.isSuccess}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Entrance
+      title={t('signIn.welcome.title')}
+      lead={t(invites.data?.items.length ? 'signIn.welcome.invited' : 'signIn.welcome.lead')}
+      foot={<SignedInAs email={user.email} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('signIn.welcome.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <Loaded query={invites}>
+        {({ items }) => (
+          <>
+            {items.map((invite) => (
+              <InvitationCard key={invite.id} invite={invite} getReady={saveName} />
+            ))}
+            {founding || items.length === 0 ? (
+              newCompany
+            ) : (
+              <Button
+                variant="link"
+                label={t('signIn.welcome.createInstead')}
+                onPress={() => setFounding(true)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Entrance>
+  );
+}
+
+function SignedInAs({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  return (
+    <Stack gap="none" align="center">
+      <Text variant="caption" color="secondary" align="center">
+        {t('signIn.welcome.signedInAs', { email })}
+      </Text>
+      <Button variant="link" label={t('profile.signOut')} onPress={() => signOutHere(api)} />
+    </Stack>
+  );
 }

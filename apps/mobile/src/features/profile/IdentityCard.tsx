@@ -1,0 +1,35 @@
+import { nameOrAddressOf } from '@wayload/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '../../api';
+import { Avatar, Card, Divider, Fact, IconButton, Row, Stack, Text } from '../../ui';
+import { PersonalDetailsSheet } from './PersonalDetailsSheet';
+
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation();
+  const user = useMember();
+  const [editing, setEditing] = useState(false);
+  const name = nameOrAddressOf(user);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={name} size={64} tone="accent" />
+        <Stack gap="xxs" grow>
+          <Text variant="lead" weight="bold" heading={2}>
+            {name}
+          </Text>
+          <Text
+            variant="small"
+            color="secondary"
+          >{`${t(`common.role.${user.role}`)} · ${user.workspace.name}`}</Text>
+        </Stack>
+        <IconButton icon="edit-2" label={t('profile.edit')} onPress={() => setEditing(true)} />
+      </Row>
+      <Divider />
+      <Fact label={t('profile.email')} value={user.email} />
+      <Fact label={t('profile.phone')} value={user.phone ?? t('profile.noPhone')} />
+      <PersonalDetailsSheet visible={editing} onClose={() => setEditing(false)} />
+    </Card>
+  );
+}

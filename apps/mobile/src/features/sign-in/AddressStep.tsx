@@ -1,0 +1,48 @@
+import { codeRequestSchema } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi, useSchemaForm, useSession } from '../../api';
+import { useSubmit } from '../../api/use-submit';
+import { Banner, Button, FormTextField, useIsDesk } from '../../ui';
+import { EMAIL_INPUT } from '../../ui/email-input';
+import { Entrance } from './Entrance';
+import { LanguageSwitch } from './LanguageSwitch';
+
+interface AddressStepProps {
+  email: string;
+  onHasCode: (email: string) => void;
+}
+
+export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const isDesk = useIsDesk();
+  const expired = useSession((state) => state.ending === 'expired');
+  const form = useSchemaForm(codeRequestSchema, { defaultValues: { email } });
+  const { submit, busy, failure } = useSubmit(form, async (input) => {
+    await api.call('requestCode', { input });
+    onHasCode(input.email);
+  });
+  // A phone may close the app while its owner reads the mail.
+  const skipSending = form.handleSubmit((input) => onHasCode(input.email));
+
+  return (
+    <Entrance title={t('signIn.title')} lead={t('signIn.lead')} foot={<LanguageSwitch />}>
+      {expired && <Banner message={t('signIn.expired')} />}
+      <FormTextField
+        {...EMAIL_INPUT}
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        placeholder={t('signIn.emailExample')}
+        autoComplete="email"
+        autoFocus={isDesk}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button label={t('signIn.sendCode')} busy={busy} onPress={submit} />
+      <Button variant="link" label={t('signIn.haveCode')} onPress={() => skipSending()} />
+    </Entrance>
+  );
+}

@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '@wayload/core';
+import { fakeApi, openApp } from '@wayload/test/app/open-app';
+import { tokenVault } from '../../device/token-vault';
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a newcomer gets past a failed mail and a wrong code to a workspace of their own', async () => {
+  const api = fakeApi();
+  jest.spyOn(api.handlers, 'requestCode').mockRejectedValueOnce(new Refusal('mail_failed'));
+  await openApp(api);
+
+  await type('E-mail address', ' Agata@Odra.example ');
+  await press('Send code');
+  await screen.findByText(/Sending the e-mail failed/);
+  await press('Send code');
+  await type('Six-digit code', '000000');
+  await screen.findByText('This code is wrong or has expired');
+  await type('Six-digit code', `000000 ${api.mails[0].code}\n`);
+
+  await type('Your name', 'Agata Nowak');
+  await type('Company name', 'Odra Cargo');
+  await press(/Carrier/, 'radio');
+  await press('Create workspace');
+
+  await screen.findByLabelText('Main navigation');
+  const user = api.users.at(-1);
+  expect(user).toMatchObject({
+    email: 'agata@odra.example',
+    name: 'Agata Nowak',
+    workspace: { name: 'Odra Cargo', kind: 'carrier' },
+  });
+  expect(await tokenVault.read()).toBe(user.id);
+});
+
+test('a sign-in link is used by its button, not by opening it', async () => {
+  const api = fakeApi();
+  api.as(null, 'requestCode', { input: api.carrier.driver });
+  await openApp(api, undefined, { path: `/sign-in/${api.mails[0].token}` });
+
+  await screen.findByText('Almost there');
+  expect(api.callsTo('redeemLink')).toEqual([]);
+  await press('Sign in');
+  expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
+});
+
+test('a refused role change says why, and keeps the choice for another try', async () => {
+  const api = fakeApi();
+  api.failNext('changeRole', 403);
+  await openApp(api, api.carrier.admin, { path: '/workspace' });
+
+  await press(/Piotr Kowalski/);
+  await press(/Dispatcher/, 'radio');
+  await press('Save');
+  await screen.findByText("Your role doesn't allow this.");
+  await press('Save');
+  expect(await screen.findByText('Dispatcher · driver@carrier.example')).toBeOnTheScreen();
+});
+
+test('offline, a setting moves back with the reason, and signing out still works', async () => {
+  const api = fakeApi();
+  await openApp(api, api.carrier.driver, { path: '/profile' });
+  await press(/Delays/, 'switch');
+  await waitFor(() => expect(api.carrier.driver.notifyPrefs).toEqual({ eta_slip: false }));
+
+  api.reachable = false;
+  await press(/Messages/, 'switch');
+  await screen.findByText(/No connection to Wayload/);
+  expect(screen.getByRole('switch', { name: /Messages/ })).toBeChecked();
+  expect(screen.getByRole('switch', { name: /Delays/ })).not.toBeChecked();
+
+  await press('Sign out');
+  await screen.findByRole('button', { name: 'Send code' });
+  expect(await tokenVault.read()).toBeNull();
+});

@@ -1,0 +1,50 @@
+import { worksIn, type Partnership } from '@wayload/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FailureBanner, useApiMutation, useMember } from '../../api';
+import { Banner, Button, ButtonRow, toast } from '../../ui';
+import { RequestCard } from './RequestCard';
+
+interface PartnerRequestCardProps {
+  partnership: Partnership;
+  onAccepted: () => void;
+}
+
+export function PartnerRequestCard({
+  partnership: { id, partner, email },
+  onAccepted,
+}: PartnerRequestCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isAdmin = worksIn('admin', useMember());
+  const accept = useApiMutation('acceptPartnership');
+  const decline = useApiMutation('declinePartnership');
+  if (!partner) return null;
+
+  const onSuccess = (): void => {
+    toast(t('workspace.partners.accepted', { company: partner.name }));
+    onAccepted();
+  };
+
+  return (
+    <RequestCard from={partner} request={t('workspace.partners.request', { email })}>
+      <FailureBanner error={accept.error ?? decline.error} />
+      {isAdmin ? (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('workspace.decline')}
+            busy={decline.isPending}
+            onPress={() => decline.mutate({ params: { id } })}
+          />
+          <Button
+            label={t('workspace.accept')}
+            busy={accept.isPending}
+            onPress={() => accept.mutate({ params: { id } }, { onSuccess })}
+          />
+        </ButtonRow>
+      ) : (
+        <Banner tone="neutral" message={t('workspace.partners.adminAnswers')} />
+      )}
+    </RequestCard>
+  );
+}

@@ -1,0 +1,28 @@
+import type { WorkspaceKind } from '@wayload/core';
+import type { ReactElement, ReactNode } from 'react';
+import { Card, IconTile, Row, Stack, Text } from '../../ui';
+import { KIND_ICONS } from './kind-icons';
+
+interface RequestCardProps {
+  from: { name: string; kind: WorkspaceKind };
+  request: string;
+  children: ReactNode;
+}
+
+/** Something that another company asks, above the means to answer it. */
+export function RequestCard({ from, request, children }: RequestCardProps): ReactElement {
+  return (
+    <Card aria-label={from.name}>
+      <Row gap="md">
+        <IconTile icon={KIND_ICONS[from.kind]} tone="warning" />
+        <Stack gap="xxs" grow>
+          <Text variant="subtitle">{from.name}</Text>
+          <Text variant="small" color="secondary">
+            {request}
+          </Text>
+        </Stack>
+      </Row>
+      {children}
+    </Card>
+  );
+}
