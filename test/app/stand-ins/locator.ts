@@ -3,6 +3,7 @@ export function fakeLocator({ state = 'askable', answer = 'granted', position = 
   const locator = {
     state,
     answer,
+    position,
     watchers: new Set(),
     mostWatchers: 0,
     permission: async () => locator.state,
@@ -10,12 +11,12 @@ export function fakeLocator({ state = 'askable', answer = 'granted', position = 
     openSettings: jest.fn(async () => {}),
     watch(onFix) {
       locator.mostWatchers = Math.max(locator.mostWatchers, locator.watchers.add(onFix).size);
-      if (position) onFix(position);
+      if (locator.position) onFix(locator.position);
       return () => void locator.watchers.delete(onFix);
     },
     moveTo({ lat, lng, speedKmh = null }) {
-      position = { lat, lng, speedKmh };
-      locator.watchers.forEach((onFix) => onFix(position));
+      locator.position = { lat, lng, speedKmh };
+      locator.watchers.forEach((onFix) => onFix(locator.position));
     },
   };
   return locator;

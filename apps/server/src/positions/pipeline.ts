@@ -43,11 +43,9 @@ export async function runPipeline(
   lock: LockTracks,
 ): Promise<Map<PingReport, PingReceipt>> {
   const outcomes = await context.db.transaction(async (db) => {
-    const tracks = await lock(
-      db,
-      reports.map(({ shipmentId }) => shipmentId),
-    );
-    const weighed = filterAndEstimate(reports, tracks, context.now);
+    const shipmentIds = reports.map(({ shipmentId }) => shipmentId);
+    const [tracks, wanted] = await Promise.all([lock(db, shipmentIds), withoutErased(db, reports)]);
+    const weighed = filterAndEstimate(wanted, tracks, context.now);
     const estimates = weighed.flatMap(({ estimate }) => estimate ?? []);
     await Promise.all([
       storePings(db, weighed),
@@ -62,6 +60,15 @@ export async function runPipeline(
     context.log.warn({ err: error }, 'positions not announced'),
   );
   return new Map(outcomes.map((outcome) => [outcome.report, receiptFor(outcome)]));
+}
+
+/** Read after the locks, so that no report outlives the deletion of its driver's account. */
+async function withoutErased(db: Database, reports: readonly PingReport[]): Promise<PingReport[]> {
+  const erased = await db.rows<{ id: string }>(
+    'select id from users where id = any($1) and deleted_at is not null',
+    [reports.map(({ driver }) => driver?.id)],
+  );
+  return reports.filter(({ driver }) => !erased.some(({ id }) => id === driver?.id));
 }
 
 function filterAndEstimate(

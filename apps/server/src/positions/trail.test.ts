@@ -6,6 +6,7 @@ import { chunk, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { erasePositionsOf } from './erase-positions';
 import { expirePositions } from './jobs';
+import { recordPings } from './record-pings';
 
 const server = await testServer();
 
@@ -102,5 +103,19 @@ describe('erasing', () => {
 
     expect(await trip.trailMinutes()).toEqual([590]);
     expect((await trip.read()).position).toEqual(trip.ping([60, 590]));
+  });
+
+  test('a position that is under way while its driver’s account is deleted is not kept', async () => {
+    const trip = await roadTrip(server);
+    const { driver } = trip.carrier;
+    await server.db.rows(
+      `update users set deleted_at = now(), email = null, name = '', role = null, workspace_id = null
+       where id = $1`,
+      [driver.id],
+    );
+    const context = { ...server.options, db: server.db, now: server.now() };
+    await recordPings(context, { shipmentId: trip.id, driver, pings: [trip.ping([0, 1])] });
+
+    expect([await trip.trail(), (await trip.read()).position]).toEqual([[], null]);
   });
 });

@@ -29,10 +29,10 @@ export function absorbPosition(client: QueryClient, event: PositionEvent): void 
   );
   revise<Page<PositionPing>>(
     cached(queryKeyOf('listPings', { params: { id }, input: {} })),
-    (trail) => ({
-      ...trail,
-      items: extendTrail(trail.items, id, position),
-    }),
+    (trail) => {
+      const items = extendTrail(trail.items, id, position);
+      return items === trail.items ? trail : { ...trail, items };
+    },
   );
   revise<Listing<Shipment>>(cached(queryKeyOf('listTrips')), (trips) =>
     withRevised(trips, id, (trip) => withPosition(trip, event)),

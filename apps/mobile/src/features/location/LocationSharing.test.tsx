@@ -1,0 +1,120 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fakeApi, fakeDevice, openApp, shipmentIn } from '@wayload/test/app/open-app';
+import { fakeLocator } from '@wayload/test/app/stand-ins/locator';
+import { LODZ, ROTTERDAM } from '@wayload/test/freight';
+import { forgetSession } from '../../api';
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['setTimeout', 'clearTimeout', 'setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+});
+afterEach(() => jest.useRealTimers());
+
+async function openTrip(api, { id }, phone) {
+  const locator = fakeLocator(phone);
+  await openApp(api, api.carrier.driver, {
+    path: `/trips/${id}`,
+    device: { ...fakeDevice(), locator },
+  });
+  return locator;
+}
+
+/** A minute passes, with a fix every five seconds. */
+async function spendMinuteAt(locator, fix) {
+  await act(async () => {
+    for (let seconds = 0; seconds < 60; seconds += 5) {
+      locator.moveTo(fix);
+      jest.advanceTimersByTime(5000);
+    }
+  });
+}
+
+const expectTrails = (api, lengths) =>
+  waitFor(() =>
+    expect(
+      api.shipments.map(
+        ({ id }) => api.as(api.carrier.dispatcher, 'listPings', { params: { id } }).items.length,
+      ),
+    ).toEqual(lengths),
+  );
+
+test('three trips share one stream, a position a minute, in front only and until sign-out', async () => {
+  const api = fakeApi();
+  const trips = ['in_transit', 'in_transit', 'assigned', 'delivered'].map((status) =>
+    shipmentIn(api, status),
+  );
+  const locator = await openTrip(api, trips[2], { state: 'granted', position: LODZ });
+  await expectTrails(api, [1, 1, 0, 0]);
+
+  await spendMinuteAt(locator, LODZ);
+  await expectTrails(api, [2, 2, 0, 0]);
+
+  fireEvent.press(screen.getByRole('button', { name: /Start trip/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Start now' }));
+  await screen.findByText(/shared with Warta Trans and Maasdal Foods until delivery/);
+  focusManager.setFocused(false);
+  await waitFor(() => expect(locator.watchers.size).toBe(0));
+  focusManager.setFocused(true);
+  await expectTrails(api, [3, 3, 1, 0]);
+
+  await forgetSession('signedOut');
+  await waitFor(() => expect(locator.watchers.size).toBe(0));
+  expect(locator.mostWatchers).toBe(1);
+});
+
+test('a driver who refused confirms stops by hand, and can change their mind', async () => {
+  const api = fakeApi();
+  const phone = { state: 'blocked', answer: 'blocked', position: LODZ };
+  const locator = await openTrip(api, shipmentIn(api, 'in_transit'), phone);
+  await screen.findByText(/confirm each stop by hand/);
+  expect(screen.getByRole('button', { name: 'Arrived' })).toBeEnabled();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Allow location' }));
+  await waitFor(() => expect(locator.openSettings).toHaveBeenCalled());
+  expect(locator.mostWatchers).toBe(0);
+
+  focusManager.setFocused(false);
+  locator.state = 'granted';
+  focusManager.setFocused(true);
+  await expectTrails(api, [1]);
+});
+
+test('passing a stop at speed prompts nothing, and parking there with jitter prompts once', async () => {
+  const api = fakeApi();
+  const near = (metres, speedKmh) => ({
+    lat: ROTTERDAM.lat + metres / 111_195,
+    lng: ROTTERDAM.lng,
+    speedKmh,
+  });
+  const locator = await openTrip(api, shipmentIn(api, 'in_transit'), {
+    state: 'granted',
+    position: near(-1200, 80),
+  });
+  await expectTrails(api, [1]);
+  for (const metres of [150, 1500]) await spendMinuteAt(locator, near(metres, 80));
+  expect(screen.queryByText('Arrived?')).toBeNull();
+
+  for (const metres of [150, 50]) await spendMinuteAt(locator, near(metres, 0));
+  fireEvent.press(await screen.findByRole('button', { name: 'Not yet' }));
+
+  for (const metres of [250, 900, 150, 50]) await spendMinuteAt(locator, near(metres, 0));
+  expect(screen.queryByText('Arrived?')).toBeNull();
+  expect(api.shipments[0].stops[0].status).toBe('pending');
+});
+
+test('a yes to the prompt records the arrival', async () => {
+  const api = fakeApi();
+  const locator = await openTrip(api, shipmentIn(api, 'in_transit'), {
+    state: 'granted',
+    position: ROTTERDAM,
+  });
+  await expectTrails(api, [1]);
+  await spendMinuteAt(locator, ROTTERDAM);
+  await screen.findByText('Arrived?');
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, I’m here' }));
+
+  await waitFor(() => expect(api.shipments[0].stops[0].status).toBe('arrived'));
+});
