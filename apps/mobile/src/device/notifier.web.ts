@@ -6,8 +6,8 @@ const shown = new Map<string, Notification>();
 const tapHandlers = new Set<(target: AlertTarget) => void>();
 
 function permission(): AlertPermission {
-  // Safari on an iPhone has no notifications in a tab.
-  if (!('Notification' in window)) return 'denied';
+  // No phone lets a tab show one: iPhones lack the class, and on Android its constructor throws.
+  if (!('Notification' in window) || navigator.userAgent.includes('Android')) return 'denied';
   return Notification.permission === 'default' ? 'askable' : Notification.permission;
 }
 
