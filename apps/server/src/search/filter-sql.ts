@@ -1,4 +1,5 @@
 import {
+  addDays,
   searchTermsOf,
   SHIPMENT_STATUSES,
   worksIn,
@@ -9,10 +10,11 @@ import {
 import { pageBounds } from '../platform/paging';
 import { visibleTo } from '../shipments/visibility';
 
-// Without coalesce, the planner multiplies the odds of two tests of one column, expects a single
-// row from any company, and thinks nothing of reading them all.
+// The subquery hides the company, so that all get one plan. Without coalesce, the planner multiplies
+// the odds of two tests of one column, expects a single row, and thinks nothing of reading them all.
 const VISIBLE_SHIPMENTS = `(
-  select * from visible_shipments where audience = $1 and coalesce(audience_workspace_id = $2, false))`;
+  select * from visible_shipments
+  where audience = (select $1::uuid) and coalesce(audience_workspace_id = $2, false))`;
 
 export const EACH_STATUS = 'unnest($5::text[]) wanted';
 
@@ -20,7 +22,7 @@ const NEWEST_FIRST = `
   select * from ${VISIBLE_SHIPMENTS} s where status = wanted and serial < $3 order by serial desc`;
 
 // Hidden in a subquery, so that the planner keeps to the index's order however small the company.
-const RECENT_ROWS = '(select $4::bigint + 2000)';
+const RECENT_ROWS = '(select $4::bigint + 1000)';
 
 /** The values of `$1` to `$9` in the SQL below. */
 export function filterValues(viewer: Member, filter: ShipmentFilter, page: PageQuery): unknown[] {
@@ -88,13 +90,17 @@ function conditionsOf({ q, from, to, partnerId }: ShipmentFilter): string {
 /** Worded so that only `shipments_search` can serve it. Dates and drivers have plain indexes. */
 function indexedFor(viewer: Member, filter: ShipmentFilter): string {
   const terms = patternsOf(filter).filter(hasTrigram).slice(0, 3);
-  const suitsIndex = terms.length > 0 || (filter.partnerId && !filter.from && !filter.to);
+  const suitsIndex = (terms.length > 0 || filter.partnerId) && !isWithinMonth(filter);
   if (!suitsIndex || !worksIn('office', viewer)) return VISIBLE_SHIPMENTS;
 
   return `(
     select * from shipments
     where array[owner_workspace_id, carrier_workspace_id] @> (select array_remove(array[$2, $9], null))
     ${terms.map((_, index) => `and search_text like (select $6[${index + 1}])`).join(' ')})`;
+}
+
+function isWithinMonth({ from, to }: ShipmentFilter): boolean {
+  return from !== undefined && to !== undefined && to <= addDays(from, 31);
 }
 
 function isNarrowed({ q, from, to, partnerId }: ShipmentFilter): boolean {

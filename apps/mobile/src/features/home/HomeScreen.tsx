@@ -11,7 +11,7 @@ import {
   useIsOffline,
   useMember,
 } from '../../api';
-import { Row, Screen, SearchField, useIsDesk } from '../../ui';
+import { Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { FilterButton } from './FilterButton';
@@ -19,11 +19,13 @@ import { FilterChips } from './FilterChips';
 import { NoShipments } from './NoShipments';
 import { ShipmentList } from './ShipmentList';
 import { StatusPills } from './StatusPills';
+import { useIsWide } from './use-is-wide';
 import { statusesUnder, useListFilter, type ListFilter } from './use-list-filter';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const isWide = useIsWide();
   const isOffline = useIsOffline();
   const { workspace } = useMember();
   const filter = useListFilter();
@@ -36,6 +38,7 @@ export function HomeScreen(): ReactElement {
     { input: filter.criteria },
     { meta, placeholderData: keepPreviousData },
   );
+  const settling = list.isPlaceholderData || counts.isPlaceholderData;
   const reload = (): Promise<unknown> => Promise.all([list.refetch(), counts.refetch()]);
 
   const search = (
@@ -45,7 +48,7 @@ export function HomeScreen(): ReactElement {
         onChangeText={filter.type}
         placeholder={t('home.searchHint')}
         maxLength={MAX_TEXT_LENGTH}
-        {...(isDesk ? { width: 320 } : { grow: true })}
+        {...(isWide ? { width: 320 } : { grow: true })}
       />
       <FilterButton filter={filter} />
     </Row>
@@ -56,10 +59,10 @@ export function HomeScreen(): ReactElement {
       title={t('common.section.shipments')}
       subtitle={workspace.name}
       width="wide"
-      scroll={false}
+      scroll={!list.data?.length}
       actions={
         <>
-          {isDesk && search}
+          {isWide && search}
           <NotificationBell />
           {isDesk && <NewBookingButton />}
         </>
@@ -68,7 +71,7 @@ export function HomeScreen(): ReactElement {
         <>
           <OfflineBanner />
           {!isOffline && list.data && <FailureBanner error={list.error} />}
-          {!isDesk && search}
+          {!isWide && search}
           <StatusPills filter={filter} counts={counts.data} />
           <FilterChips filter={filter} />
         </>
@@ -81,7 +84,7 @@ export function HomeScreen(): ReactElement {
             <ShipmentList key={hashKey([input])} list={list} onRefresh={reload} />
           ) : (
             <Loaded query={counts}>
-              {(found) => <NoShipments filter={filter} counts={found} />}
+              {(found) => (settling ? <Spinner /> : <NoShipments filter={filter} counts={found} />)}
             </Loaded>
           )
         }

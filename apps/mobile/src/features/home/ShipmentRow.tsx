@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { shownStatusOf } from '@wayload/core';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
-import { StatusBadge, TableRow, Text, widths, type TableColumn } from '../../ui';
+import { StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
+import { useIsWide } from './use-is-wide';
 import { WhenLine, type SummaryProps } from './WhenLine';
 
 const COLUMNS = [
-  { key: 'shipment', flex: 5 },
+  { key: 'shipment', flex: 6 },
   { key: 'status', width: 156 },
   { key: 'when', flex: 5 },
-  { key: 'partner', flex: 3 },
+  { key: 'partner', flex: 4 },
   { key: 'load', width: 180 },
 ] as const;
 
@@ -22,7 +22,7 @@ type ShipmentColumn = TableColumn<(typeof COLUMNS)[number]['key']>;
 
 export function useShipmentColumns(): ShipmentColumn[] {
   const { t } = useTranslation();
-  const isWide = useWindowDimensions().width >= widths.wide;
+  const isWide = useIsWide();
   return useMemo(
     () =>
       COLUMNS.filter(({ key }) => isWide || key !== 'load').map((column) => ({

@@ -1,7 +1,6 @@
 import type { Formats, ShipmentSummary } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { Row, Text } from '../../ui';
 import { DelayNote } from './DelayNote';
@@ -24,7 +23,7 @@ export function WhenLine({ shipment, now }: SummaryProps): ReactElement {
   const { kind, time, due } = milestoneOf(shipment, now, useFormats());
   const { exception } = shipment.digest;
   return (
-    <Row wrap style={styles.line}>
+    <Row wrap>
       <Text variant="small" weight={kind === 'eta' ? 'semibold' : 'regular'}>
         {t(`home.when.${kind}`, { time })}
       </Text>
@@ -64,5 +63,3 @@ function milestoneOf(
     due: calledOff ? undefined : { eta: next.windowTo, windowTo: next.windowTo },
   };
 }
-
-const styles = StyleSheet.create({ line: { rowGap: 0 } });

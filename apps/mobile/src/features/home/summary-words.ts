@@ -24,10 +24,9 @@ export function partnerOn(shipment: ShipmentSummary, reader: Member, t: Translat
 }
 
 export function containerOf({ container }: Digest, t: Translate): string | null {
-  return (
-    container &&
-    `${t(`common.containerType.${container.containerType}`)} ${formatContainerNumber(container.containerNo)}`
-  );
+  if (!container) return null;
+  const unbroken = formatContainerNumber(container.containerNo).replaceAll(' ', '\u00a0');
+  return `${t(`common.containerType.${container.containerType}`)}\u00a0${unbroken}`;
 }
 
 export function extraStopsOf({ stopCount }: Digest, t: Translate): string | null {

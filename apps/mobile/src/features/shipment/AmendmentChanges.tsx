@@ -32,11 +32,11 @@ export function AmendmentChanges({ amendment, shipment }: AmendmentChangesProps)
           <Text variant="label" color="secondary">
             {label}
           </Text>
-          <Row wrap style={styles.values}>
+          <Row wrap gap="xs">
             <Text variant="small" color="secondary" style={from !== null && styles.struck}>
               {from ?? blank}
             </Text>
-            <Row>
+            <Row gap="xs">
               <Icon name="arrow-right" size={14} color="secondary" />
               <Text variant="small" weight="semibold" selectable>
                 {to ?? blank}
@@ -50,6 +50,5 @@ export function AmendmentChanges({ amendment, shipment }: AmendmentChangesProps)
 }
 
 const styles = StyleSheet.create({
-  values: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
 });

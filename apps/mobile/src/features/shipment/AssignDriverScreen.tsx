@@ -10,7 +10,7 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
   const { t } = useTranslation();
   const member = useMember();
   const { id } = route.params;
-  const query = useApiQuery('getShipment', { params: { id } });
+  const query = useApiQuery('getShipment', { params: { id } }, { refetchOnMount: 'always' });
   const colleagues = useApiList('listMembers', { input: { limit: 200 } }, { whole: true });
 
   const shipment = isWithheld(query.error) ? undefined : query.data;
@@ -42,9 +42,7 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
   }
 
   // The form keeps the version and the driver that it opens with, so it waits for current ones.
-  const catchingUp =
-    (query.isFetching && !query.isFetchedAfterMount) ||
-    (colleagues.hasNextPage && !colleagues.isError);
+  const catchingUp = !query.isFetchedAfterMount || (colleagues.hasNextPage && !colleagues.isError);
   if (!shipment || !colleagues.data || catchingUp) {
     return (
       <Screen {...frame}>

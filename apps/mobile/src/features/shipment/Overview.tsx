@@ -17,11 +17,12 @@ export function Overview({ shipment }: { shipment: Shipment }): ReactElement {
   const formats = useFormats();
   const now = useNow();
   const { stops, cargo, container, notes } = shipment;
+  const underWay = shipment.status === 'in_transit';
 
   return (
     <>
       <Notices shipment={shipment} />
-      <TrackingCard shipment={shipment} />
+      {underWay && <TrackingCard shipment={shipment} />}
       <Card gap="lg" aria-label={t('shipment.stops')}>
         {stops.map((stop, index) => (
           <Fragment key={stop.id}>
@@ -43,6 +44,7 @@ export function Overview({ shipment }: { shipment: Shipment }): ReactElement {
           <Text selectable>{notes}</Text>
         </TitledCard>
       ) : null}
+      {!underWay && <TrackingCard shipment={shipment} />}
       <FuelStopList shipment={shipment} />
     </>
   );

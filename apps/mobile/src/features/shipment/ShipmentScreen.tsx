@@ -1,11 +1,12 @@
-import { nameOn, shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
+import { shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
-import { Columns, PillTabs, Row, Screen, Spinner, StatusBadge, Text, useIsDesk } from '../../ui';
+import { Columns, PillTabs, Screen, Spinner, StatusBadge, useIsDesk } from '../../ui';
 import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
-import { FollowButton } from '../notifications/FollowButton';
+import { Byline } from './Byline';
 import { Overview } from './Overview';
 import { Particulars } from './Particulars';
 import { ShipmentActions } from './ShipmentActions';
@@ -16,6 +17,8 @@ const TABS = [
   { key: 'history', Content: Timeline },
   { key: 'issues', Content: IssueList },
 ] as const;
+
+const REF_AND_BADGE_WIDTH = 360;
 
 type TabKey = (typeof TABS)[number]['key'];
 
@@ -36,9 +39,11 @@ function ToTrip({
 function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const isCramped = useWindowDimensions().width < REF_AND_BADGE_WIDTH;
   const query = useApiQuery('getShipment', { params: { id: params.id } });
   const shipment = isWithheld(query.error) ? undefined : query.data;
   const summary = shipment && summaryOf(shipment);
+  const badge = summary && <StatusBadge status={shownStatusOf(summary)} testID="shipment-status" />;
   const { key: tab, Content } = TABS.find(({ key }) => key === params.tab) ?? TABS[0];
 
   return (
@@ -46,7 +51,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
       title={shipment?.ref ?? t('home.column.shipment')}
       subtitle={summary && routeOf(summary.digest)}
       onBack={navigation.goBack}
-      actions={summary && <StatusBadge status={shownStatusOf(summary)} testID="shipment-status" />}
+      actions={!isCramped && badge}
       width="wide"
       scrollKey={tab}
       pinned={
@@ -71,6 +76,8 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
       <Loaded query={query}>
         {(loaded) => (
           <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
+            {isCramped && badge}
+            {!isDesk && tab === 'overview' && <Byline shipment={loaded} />}
             <Content shipment={loaded} />
           </Columns>
         )}
@@ -94,18 +101,9 @@ function Subheader({ shipment, tab, onTab }: SubheaderProps): ReactElement {
     label: t(`shipment.tab.${key}`),
     count: key === 'issues' && unresolved > 0 ? unresolved : undefined,
   }));
-  const byline = (
-    <Row justify="between" grow={isDesk}>
-      <Text variant="small" color="secondary" numberOfLines={2}>
-        {t('shipment.bookedBy', { name: nameOn(shipment, shipment.createdBy, t) })}
-      </Text>
-      <FollowButton shipment={shipment} />
-    </Row>
-  );
 
   return (
-    <Columns aside={isDesk && byline}>
-      {!isDesk && byline}
+    <Columns aside={isDesk && <Byline shipment={shipment} />}>
       <PillTabs label={shipment.ref} tabs={tabs} value={tab} onChange={onTab} />
     </Columns>
   );

@@ -48,15 +48,10 @@ export function StopDetails({ stop, now }: { stop: Stop; now: string }): ReactEl
               <DelayNote eta={eta} windowTo={stop.windowTo} now={now} />
             </Row>
           ) : null}
-          <Line
-            icon="check-circle"
-            text={dotted(
-              arrivedAt && t('shipment.stop.arrived', at(arrivedAt)),
-              (outcome === 'complete' || outcome === 'partial') &&
-                doneAt &&
-                t(`shipment.stop.${kind}`, at(doneAt)),
-            )}
-          />
+          <Line icon="map-pin" text={arrivedAt && t('shipment.stop.arrived', at(arrivedAt))} />
+          {(outcome === 'complete' || outcome === 'partial') && (
+            <Line icon="check-circle" text={doneAt && t(`shipment.stop.${kind}`, at(doneAt))} />
+          )}
           <Line icon="hash" text={gateRef && `${t('shipment.term.gateRef')} ${gateRef}`} />
           <Line icon="user" text={dotted(contactName, contactPhone)} />
         </Stack>

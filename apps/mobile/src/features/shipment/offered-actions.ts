@@ -14,6 +14,7 @@ export type OfferedAction =
 
 /** What someone in the office can do with a shipment, their likeliest next step first. */
 export function actionsOffered(member: Member, shipment: Shipment): OfferedAction[] {
+  const books = actsAs(['booker'], member, shipment);
   const drives = actsAs(['driver'], member, shipment);
   const underWay = may('start', member, shipment) || may('recordStop', member, shipment);
   return compact([
@@ -22,8 +23,9 @@ export function actionsOffered(member: Member, shipment: Shipment): OfferedActio
     may('assign', member, shipment) && (shipment.driverId ? 'reassign' : 'assign'),
     may('amend', member, shipment) && 'amend',
     may('reject', member, shipment) && 'reject',
-    actsAs(['booker'], member, shipment) && 'bookAgain',
+    books && 'bookAgain',
     'report',
+    !books && 'bookAgain',
     may('cancel', member, shipment) && 'cancel',
   ] as const);
 }

@@ -10,12 +10,12 @@ export function titleOf(entry: TimelineEntry, shipment: Shipment, t: Translate):
     return t(`shipment.event.${deed}`, { place });
   }
   const driver = entry.driverId && nameOn(shipment, entry.driverId, t);
-  return dotted(t(`shipment.event.${entry.type}`, { place, driver }), entry.vehiclePlate);
+  return t(`shipment.event.${entry.type}`, { place, driver });
 }
 
 /** Who did it, and what it meant for the driver. */
 export function bylineOf(
-  { type, userId, driverId, stopId }: TimelineEntry,
+  { type, userId, driverId, stopId, vehiclePlate }: TimelineEntry,
   shipment: Shipment,
   t: Translate,
 ): string {
@@ -24,5 +24,5 @@ export function bylineOf(
 
   const driver = nameOn(shipment, driverId, t);
   if (stopId) return t('shipment.event.forDriver', { name, driver });
-  return dotted(name, type === 'amended' && t('shipment.event.released', { driver }));
+  return dotted(name, vehiclePlate, type === 'amended' && t('shipment.event.released', { driver }));
 }

@@ -1,0 +1,17 @@
+import { nameOn, type Shipment } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row, Text, useIsDesk } from '../../ui';
+import { FollowButton } from '../notifications/FollowButton';
+
+export function Byline({ shipment }: { shipment: Shipment }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row justify="between" grow={useIsDesk()}>
+      <Text variant="small" color="secondary" numberOfLines={2}>
+        {t('shipment.bookedBy', { name: nameOn(shipment, shipment.createdBy, t) })}
+      </Text>
+      <FollowButton shipment={shipment} />
+    </Row>
+  );
+}
