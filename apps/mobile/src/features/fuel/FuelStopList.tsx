@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiList, useIsOffline, useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { useUnsent } from '../../outbox';
-import { Banner, ListGroup, Section, Text } from '../../ui';
+import { Banner, Card, Row, Text } from '../../ui';
 import { FuelStopRow } from './FuelStopRow';
 
 export function FuelStopList({ shipment }: { shipment: Shipment }): ReactNode {
@@ -37,36 +37,33 @@ export function FuelStopList({ shipment }: { shipment: Shipment }): ReactNode {
   if (total === 0) return null;
 
   return (
-    <Section
-      title={t('fuel.list')}
-      action={
-        <Text variant="small" color="secondary">
-          {t('fuel.total', { litres: formats.litres(total) })}
+    <Card aria-label={t('fuel.list')}>
+      <Row justify="between" wrap>
+        <Text variant="overline" color="secondary" heading={2}>
+          {t('fuel.list')}
         </Text>
-      }
-    >
-      <ListGroup>
-        {unsent.map((filling) => (
+        <Text variant="label">{t('fuel.total', { litres: formats.litres(total) })}</Text>
+      </Row>
+      {unsent.map((filling) => (
+        <FuelStopRow
+          key={filling.id}
+          filling={filling}
+          receipts={filling.photos}
+          sync={filling.state}
+        />
+      ))}
+      {stored.map((filling) => {
+        const upload = uploads.find(({ request }) => request.input?.fuelStopId === filling.id);
+        return (
           <FuelStopRow
             key={filling.id}
             filling={filling}
-            receipts={filling.photos}
-            sync={filling.state}
+            driver={nameOn(shipment, filling.driverId, t)}
+            receipts={upload?.photos ?? compact([filling.receiptUrl])}
+            sync={upload?.state}
           />
-        ))}
-        {stored.map((filling) => {
-          const upload = uploads.find(({ request }) => request.input?.fuelStopId === filling.id);
-          return (
-            <FuelStopRow
-              key={filling.id}
-              filling={filling}
-              driver={nameOn(shipment, filling.driverId, t)}
-              receipts={upload?.photos ?? compact([filling.receiptUrl])}
-              sync={upload?.state}
-            />
-          );
-        })}
-      </ListGroup>
-    </Section>
+        );
+      })}
+    </Card>
   );
 }

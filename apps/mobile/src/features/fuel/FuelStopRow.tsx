@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, type Entry } from '../../outbox';
-import { IconTile, Row, Stack, Text } from '../../ui';
+import { Divider, Row, Stack, Text } from '../../ui';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 interface FuelStopRowProps {
@@ -24,21 +24,23 @@ export function FuelStopRow({ filling, driver, receipts, sync }: FuelStopRowProp
   ]);
 
   return (
-    <Row gap="md" padding="lg" align="start">
-      <IconTile icon="droplet" />
-      <Stack gap="xxs" grow>
-        <Row align="baseline" wrap>
-          <Text variant="subtitle">{formats.litres(litres)}</Text>
-          {!isNil(odometerKm) && <Text variant="small">{formats.km(odometerKm)}</Text>}
-        </Row>
-        {details.map((detail) => (
-          <Text key={detail} variant="caption" color="secondary" selectable>
-            {detail}
-          </Text>
-        ))}
-        {sync && <SyncBadge state={sync} />}
-      </Stack>
-      <PhotoStrip photos={receipts} />
-    </Row>
+    <>
+      <Divider />
+      <Row gap="md" align="start">
+        <Stack gap="xxs" grow>
+          <Row align="baseline" wrap>
+            <Text variant="subtitle">{formats.litres(litres)}</Text>
+            {!isNil(odometerKm) && <Text variant="small">{formats.km(odometerKm)}</Text>}
+          </Row>
+          {details.map((detail) => (
+            <Text key={detail} variant="caption" color="secondary" selectable>
+              {detail}
+            </Text>
+          ))}
+          {sync && <SyncBadge state={sync} />}
+        </Stack>
+        <PhotoStrip photos={receipts} />
+      </Row>
+    </>
   );
 }

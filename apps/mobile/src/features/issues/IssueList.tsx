@@ -2,14 +2,16 @@ import type { Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../api';
-import { SyncBadge, useUnsent } from '../../outbox';
+import { SyncBadge, useEntries, useUnsent } from '../../outbox';
 import { EmptyState, Stack } from '../../ui';
+import { SyncBanner } from '../trip/SyncBanner';
 import { IssueCard } from './IssueCard';
 import { ReportedIssue } from './ReportedIssue';
 
 export function IssueList({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const hasRefusals = useEntries().some(({ state }) => state === 'refused');
   // After a lost reply, the server already has what the queue still holds.
   const unsent = useUnsent('reportIssue', shipment.id).filter(
     ({ request }) => !shipment.issues.some(({ at }) => at === request.input.at),
@@ -22,6 +24,8 @@ export function IssueList({ shipment }: { shipment: Shipment }): ReactElement {
   }
   return (
     <Stack>
+      {/* Office staff have no trip screen on which to retry or discard. */}
+      {hasRefusals && !user.drives && <SyncBanner />}
       {unsent.reverse().map(({ id, request, at, photos, state }) => (
         <IssueCard
           key={id}

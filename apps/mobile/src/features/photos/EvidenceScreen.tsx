@@ -39,17 +39,18 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
   const [photos, setPhotos] = useState<string[]>([]);
   const [preparing, setPreparing] = useState(false);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful: queued } = useFormState(form);
+  const hasEntries = isDirty || preparing || photos.length > 0;
 
   const draft = useDraft(
     `${useRoute().name}.${shipmentId}`,
-    { values: form.watch(), photos },
+    hasEntries ? { values: form.watch(), photos } : null,
     (stored) => {
-      form.reset(stored.values, { keepDefaultValues: true });
+      if (!isDirty) form.reset(stored.values, { keepDefaultValues: true });
       setPhotos(stored.photos);
     },
   );
 
-  usePreventRemove((isDirty || preparing || photos.length > 0) && !queued, async ({ data }) => {
+  usePreventRemove(hasEntries && !queued, async ({ data }) => {
     const discarded = await confirm({
       title: t('photos.draft.discardTitle'),
       message: t('photos.draft.discardMessage'),

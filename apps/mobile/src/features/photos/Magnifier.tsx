@@ -25,7 +25,7 @@ export function Magnifier({ zoomed, children }: MagnifierProps): ReactElement {
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
       <ScrollView ref={vertical}>
-        <ScrollView ref={horizontal} horizontal>
+        <ScrollView ref={horizontal} horizontal tabIndex={zoomed ? 0 : -1}>
           <View style={{ width, height }} onLayout={centre}>
             {children}
           </View>

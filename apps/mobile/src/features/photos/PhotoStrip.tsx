@@ -65,14 +65,15 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.fill,
     outlineOffset: 2,
   },
+  // Overhangs, so that a tap on the middle of a photo never removes it.
   corner: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -space.sm,
+    right: -space.sm,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'flex-end',
-    padding: space.xs,
+    padding: space.md,
     borderRadius: radius.md,
   },
   cross: { padding: space.xs, borderRadius: radius.pill, backgroundColor: palette.text },

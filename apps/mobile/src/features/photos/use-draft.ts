@@ -6,7 +6,7 @@ import { useDevice } from '../../device/device';
 import type { PhotoSource } from '../../device/photo-source';
 
 export interface Draft<Values> {
-  values: Values;
+  values?: Values;
   photos: string[];
 }
 
@@ -21,14 +21,14 @@ interface DraftStore {
 /** Keeps a form through a reload or an ended app, and hands it back when the form next opens. */
 export function useDraft<Values>(
   name: string,
-  draft: Draft<Values>,
+  draft: Draft<Values> | null,
   restore: (draft: Draft<Values>) => void,
 ): DraftStore {
   const { photoSource } = useDevice();
   const key = `wayload.draft.${useUser().id}.${name}`;
   const [saving, setSaving] = useState(false);
   const onRestore = useEffectEvent(restore);
-  const text = JSON.stringify(draft);
+  const text = draft && JSON.stringify(draft);
 
   useEffect(() => {
     void readDraft<Values>(key, photoSource)
@@ -37,17 +37,21 @@ export function useDraft<Values>(
   }, [key, photoSource]);
 
   useEffect(() => {
-    if (saving) void AsyncStorage.setItem(key, text).catch(noop);
+    if (saving) void store(key, text);
   }, [saving, key, text]);
 
   return {
-    saveBeforePicking: () =>
-      AsyncStorage.setItem(key, JSON.stringify({ ...draft, picking: true })).catch(noop),
+    saveBeforePicking: () => store(key, JSON.stringify({ photos: [], ...draft, picking: true })),
     erase() {
       setSaving(false);
-      return AsyncStorage.removeItem(key).catch(noop);
+      return store(key, null);
     },
   };
+}
+
+/** A form must work even where its draft cannot be kept. */
+function store(key: string, text: string | null): Promise<void> {
+  return (text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key)).catch(noop);
 }
 
 async function readDraft<Values>(key: string, source: PhotoSource): Promise<Draft<Values> | null> {
