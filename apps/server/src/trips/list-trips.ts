@@ -1,12 +1,19 @@
-import { RECENT_TRIP_DAYS, shipmentAsSeenBy, type Page, type Shipment } from '@wayload/core';
+import {
+  isDrivenBy,
+  RECENT_TRIP_DAYS,
+  shipmentAsSeenBy,
+  type Page,
+  type Shipment,
+} from '@wayload/core';
 import type { MemberContext } from '../platform/context';
 import { SHIPMENT_COLUMNS, SHIPMENT_JOINS } from '../shipments/shipment-sql';
 import { VISIBLE_SHIPMENTS, visibleTo } from '../shipments/visibility';
 
-// A phone keeps the whole answer for use offline, so it has to stay small.
 const MAX_OPEN = 50;
 const MAX_ENDED = 10;
 const ENDED_SEARCHED = 200;
+// The app stores the answer whole or not at all, and signatures make ended trips large.
+const MAX_CHARACTERS = 300_000;
 
 const latestIn = (status: string): string => `
   select id, updated_at from shipments where driver_id = $3 and status = '${status}'
@@ -22,9 +29,16 @@ const TRIP_IDS = `
 
 const TRIPS = `
   select ${SHIPMENT_COLUMNS} from ${VISIBLE_SHIPMENTS} s ${SHIPMENT_JOINS}
-  where s.id = any(array(${TRIP_IDS})) order by s.ref`;
+  where s.id = any(array(${TRIP_IDS}))
+  order by s.status in ('delivered', 'cancelled'), s.updated_at desc`;
 
 export async function listTrips({ db, viewer, now }: MemberContext): Promise<Page<Shipment>> {
   const trips = await db.rows<Shipment>(TRIPS, [...visibleTo(viewer), viewer.id, now]);
-  return { items: trips.map((trip) => shipmentAsSeenBy(viewer, trip)), nextCursor: null };
+
+  let room = MAX_CHARACTERS;
+  const fitting = trips.filter((trip) => {
+    room -= JSON.stringify(trip).length;
+    return room >= 0 || isDrivenBy(viewer.id, trip);
+  });
+  return { items: fitting.map((trip) => shipmentAsSeenBy(viewer, trip)), nextCursor: null };
 }

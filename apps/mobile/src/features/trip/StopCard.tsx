@@ -2,10 +2,9 @@ import { townOf, type Shipment, type Stop } from '@wayload/core';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { Card, Divider, Fact, Row, space, Stack, Text } from '../../ui';
+import { Card, Divider, Fact, Row, Stack, Text } from '../../ui';
 import { CallButton } from './CallButton';
 import { loadOf } from './wording';
 
@@ -34,7 +33,7 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
         )}
       </Stack>
       <Divider />
-      <Row wrap align="start" style={styles.facts}>
+      <Row wrap align="start" gap="xl">
         {stop.gateRef && (
           <Fact variant="stacked" label={t('trip.load.gateRef')} value={stop.gateRef} />
         )}
@@ -58,5 +57,3 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ facts: { columnGap: space.xxl } });

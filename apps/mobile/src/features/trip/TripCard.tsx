@@ -13,6 +13,7 @@ import {
 import { compact, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { isUnsent, SyncBadge, useEntries } from '../../outbox';
 import {
@@ -29,7 +30,6 @@ import {
   Text,
   space,
 } from '../../ui';
-import { StyleSheet } from 'react-native';
 import { StartTripButton } from './StartTripButton';
 import { loadOf, routeOf } from './wording';
 

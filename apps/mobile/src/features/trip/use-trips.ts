@@ -24,7 +24,7 @@ export function useTrips(): TripsQuery {
   const isLoaded = useIsOutboxLoaded();
 
   const data = useMemo(() => {
-    if (!member.drives) return NO_TRIPS;
+    if (!member.drives && !page) return NO_TRIPS;
     return isLoaded ? page?.items.map((trip) => withQueue(trip, entries, member)) : undefined;
   }, [page, entries, isLoaded, member]);
 

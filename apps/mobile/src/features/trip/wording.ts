@@ -7,7 +7,7 @@ export function routeOf(trip: Shipment): string {
 }
 
 /** What a driver counts at the ramp: pallets if everything is on them, or else pieces. */
-export function countOf(cargo: Shipment['cargo'], t: Translate): string {
+function countOf(cargo: Shipment['cargo'], t: Translate): string {
   return cargo.every(({ pallets }) => pallets)
     ? t('trip.load.pallets', { count: sumBy(cargo, ({ pallets }) => pallets ?? 0) })
     : t('trip.load.pieces', { count: sumBy(cargo, ({ pieces }) => pieces) });
