@@ -8,6 +8,7 @@ import { fakePhotoStore } from './photo-store';
 export const fakeDevice = () => ({
   appLauncher: fakeAppLauncher(),
   eventStream: fakeEventStream(),
+  fileSaver: { save: jest.fn(async () => undefined) },
   locator: fakeLocator(),
   notifier: fakeNotifier(),
   photoSource: fakePhotoSource(),

@@ -1,6 +1,7 @@
 export * from './client';
 export * from './connection';
 export * from './context';
+export * from './downloads';
 export * from './failure';
 export * from './FailureBanner';
 export * from './forms';

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { fakeApi, openApp } from '@wayload/test/app/open-app';
 
 test.each([
-  ['booker', ['Shipments', 'Notifications', 'Workspace', 'Profile']],
+  ['booker', ['Shipments', 'Board', 'Notifications', 'Workspace', 'Profile']],
   ['driver', ['Trips', 'Notifications', 'Profile']],
 ])('a %s gets the tabs of their job', async (role, tabs) => {
   const api = fakeApi();

@@ -4,10 +4,15 @@ import { BookedScreen } from '../features/booking/BookedScreen';
 import { ContainerBookingScreen } from '../features/booking/ContainerBookingScreen';
 import { RoadBookingScreen } from '../features/booking/RoadBookingScreen';
 import { FuelStopScreen } from '../features/fuel/FuelStopScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
 import { ReportIssueScreen } from '../features/issues/ReportIssueScreen';
 import { LiveUpdates } from '../features/live/LiveUpdates';
 import { LocationSharing } from '../features/location/LocationSharing';
+import { MessagesScreen } from '../features/messages/MessagesScreen';
 import { NotificationAlerts } from '../features/notifications/NotificationAlerts';
+import { AboutScreen } from '../features/privacy/AboutScreen';
+import { DeleteAccountScreen } from '../features/privacy/DeleteAccountScreen';
+import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
 import { AssignDriverScreen } from '../features/shipment/AssignDriverScreen';
 import { ShipmentScreen } from '../features/shipment/ShipmentScreen';
 import { OutboxSender } from '../features/trip/OutboxSender';
@@ -34,6 +39,11 @@ export function MemberNavigator(): ReactElement {
         <AppStack.Screen name="ReportIssue" component={ReportIssueScreen} />
         <AppStack.Screen name="Trip" component={TripScreen} />
         <AppStack.Screen name="FuelStop" component={FuelStopScreen} />
+        <AppStack.Screen name="Messages" component={MessagesScreen} />
+        <AppStack.Screen name="Import" component={ImportScreen} />
+        <AppStack.Screen name="Privacy" component={PrivacyScreen} />
+        <AppStack.Screen name="About" component={AboutScreen} />
+        <AppStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </AppStack.Navigator>
       <LiveUpdates />
       <NotificationAlerts />

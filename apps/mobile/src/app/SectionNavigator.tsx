@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
+import { BoardScreen } from '../features/board/BoardScreen';
+import { FleetScreen } from '../features/fleet/FleetScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { PlacesScreen } from '../features/places/PlacesScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { useSections, type SectionName } from '../features/sections/use-sections';
 import { TripsScreen } from '../features/trip/TripsScreen';
 import { WorkspaceScreen } from '../features/workspace/WorkspaceScreen';
@@ -15,9 +18,12 @@ const Tabs = createBottomTabNavigator<SectionRoutes>();
 
 const SCREENS: Record<SectionName, ComponentType> = {
   Shipments: HomeScreen,
+  Board: BoardScreen,
   Trips: TripsScreen,
   Notifications: NotificationsScreen,
   Places: PlacesScreen,
+  Fleet: FleetScreen,
+  Reports: ReportsScreen,
   Workspace: WorkspaceScreen,
   Profile: ProfileScreen,
 };

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../api';
+import { DeletionGuideScreen } from '../features/privacy/DeletionGuideScreen';
+import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
 import { SignInLinkScreen } from '../features/sign-in/SignInLinkScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { visitorLinks } from './links';
@@ -15,6 +17,8 @@ export function VisitorNavigator(): ReactElement {
       <AppStack.Navigator screenOptions={{ headerShown: false }}>
         <AppStack.Screen name="SignIn" component={SignInScreen} />
         <AppStack.Screen name="SignInLink" component={SignInLinkScreen} />
+        <AppStack.Screen name="Privacy" component={PrivacyScreen} />
+        <AppStack.Screen name="DeletionGuide" component={DeletionGuideScreen} />
       </AppStack.Navigator>
     </NavigationRoot>
   );

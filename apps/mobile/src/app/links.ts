@@ -6,7 +6,14 @@ const prefixes = ['wayload://'];
 /** Any address leads to sign-in and stays in the address bar, so a mailed link survives it. */
 export const visitorLinks: LinkingOptions<AppRoutes> = {
   prefixes,
-  config: { screens: { SignInLink: 'sign-in/:token', SignIn: { path: '', alias: ['*'] } } },
+  config: {
+    screens: {
+      SignInLink: 'sign-in/:token',
+      Privacy: 'privacy',
+      DeletionGuide: 'delete-account',
+      SignIn: { path: '', alias: ['*'] },
+    },
+  },
 };
 
 export const memberLinks: LinkingOptions<AppRoutes> = {
@@ -17,9 +24,12 @@ export const memberLinks: LinkingOptions<AppRoutes> = {
       Sections: {
         screens: {
           Shipments: 'shipments',
+          Board: 'board',
           Trips: 'trips',
           Notifications: 'notifications',
           Places: 'places',
+          Fleet: 'fleet',
+          Reports: 'reports',
           Workspace: 'workspace',
           Profile: 'profile',
         },
@@ -33,6 +43,11 @@ export const memberLinks: LinkingOptions<AppRoutes> = {
       ReportIssue: 'shipments/:id/report',
       Trip: 'trips/:id',
       FuelStop: 'trips/:id/fuel',
+      Messages: 'trips/:id/messages',
+      Import: 'book/spreadsheet',
+      Privacy: 'privacy',
+      About: 'about',
+      DeleteAccount: 'delete-account',
     },
   },
 };

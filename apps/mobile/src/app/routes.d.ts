@@ -3,9 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 type SectionRoutes = {
   Shipments: undefined;
+  Board: undefined;
   Trips: undefined;
   Notifications: undefined;
   Places: undefined;
+  Fleet: undefined;
+  Reports: undefined;
   Workspace: undefined;
   Profile: undefined;
 };
@@ -24,6 +27,12 @@ type AppRoutes = {
   ReportIssue: { id: string };
   Trip: { id: string };
   FuelStop: { id: string };
+  Messages: { id: string };
+  Import: undefined;
+  Privacy: undefined;
+  About: undefined;
+  DeletionGuide: undefined;
+  DeleteAccount: undefined;
 };
 
 // Global, so that features can navigate with types and still not import from the app.

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { deviceAppLauncher, type AppLauncher } from './app-launcher';
 import { deviceEventStream, type EventStream } from './event-stream';
+import { deviceFileSaver, type FileSaver } from './file-saver';
 import { deviceLocator, type Locator } from './locator';
 import { deviceNotifier, type Notifier } from './notifier';
 import { devicePhotoSource, type PhotoSource } from './photo-source';
@@ -11,6 +12,7 @@ import type { PushGateway } from './push-gateway';
 export interface Device {
   appLauncher: AppLauncher;
   eventStream: EventStream;
+  fileSaver: FileSaver;
   locator: Locator;
   notifier: Notifier;
   photoSource: PhotoSource;
@@ -21,6 +23,7 @@ export interface Device {
 export const thisDevice: Device = {
   appLauncher: deviceAppLauncher,
   eventStream: deviceEventStream,
+  fileSaver: deviceFileSaver,
   locator: deviceLocator,
   notifier: deviceNotifier,
   photoSource: devicePhotoSource,

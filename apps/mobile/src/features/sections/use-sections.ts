@@ -13,23 +13,30 @@ export interface AppSection {
 
 const everyone = (): boolean => true;
 const office = (user: User): boolean => worksIn('office', user);
+const dispatch = (user: User): boolean => worksIn('dispatch', user);
+const drivers = (user: User): boolean => user.drives;
 
 const SECTIONS: AppSection[] = [
   { name: 'Shipments', label: 'common.section.shipments', icon: 'package', isFor: office },
-  {
-    name: 'Trips',
-    label: 'common.section.trips',
-    icon: 'navigation',
-    isFor: (user) => user.drives,
-  },
+  { name: 'Board', label: 'common.section.board', icon: 'map', isFor: office },
+  { name: 'Trips', label: 'common.section.trips', icon: 'navigation', isFor: drivers },
   { name: 'Notifications', label: 'common.section.notifications', icon: 'bell', isFor: everyone },
   { name: 'Places', label: 'common.section.places', icon: 'book', isFor: office },
+  { name: 'Fleet', label: 'common.section.fleet', icon: 'truck', isFor: dispatch },
+  { name: 'Reports', label: 'common.section.reports', icon: 'bar-chart-2', isFor: office },
   { name: 'Workspace', label: 'common.section.workspace', icon: 'users', isFor: office },
   { name: 'Profile', label: 'common.section.profile', icon: 'user', isFor: everyone },
 ];
 
 const MAX_TABS = 5;
-const TAB_CLAIMS: SectionName[] = ['Shipments', 'Trips', 'Notifications', 'Profile', 'Workspace'];
+const TAB_CLAIMS: SectionName[] = [
+  'Shipments',
+  'Trips',
+  'Notifications',
+  'Profile',
+  'Board',
+  'Workspace',
+];
 
 interface Sections {
   all: AppSection[];

@@ -2,11 +2,14 @@ import board from './board.json' with { type: 'json' };
 import booking from './booking.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import consignmentNote from './consignment-note.json' with { type: 'json' };
+import crash from './crash.json' with { type: 'json' };
+import exporting from './exporting.json' with { type: 'json' };
 import fields from './fields.json' with { type: 'json' };
 import fleet from './fleet.json' with { type: 'json' };
 import format from './format.json' with { type: 'json' };
 import fuel from './fuel.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
+import importing from './importing.json' with { type: 'json' };
 import issues from './issues.json' with { type: 'json' };
 import map from './map.json' with { type: 'json' };
 import messages from './messages.json' with { type: 'json' };
@@ -21,7 +24,6 @@ import proof from './proof.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
 import shipment from './shipment.json' with { type: 'json' };
 import signIn from './sign-in.json' with { type: 'json' };
-import spreadsheets from './spreadsheets.json' with { type: 'json' };
 import tracking from './tracking.json' with { type: 'json' };
 import trip from './trip.json' with { type: 'json' };
 import ui from './ui.json' with { type: 'json' };
@@ -32,11 +34,14 @@ export const en = {
   booking,
   common,
   consignmentNote,
+  crash,
+  exporting,
   fields,
   fleet,
   format,
   fuel,
   home,
+  importing,
   issues,
   map,
   messages,
@@ -51,7 +56,6 @@ export const en = {
   reports,
   shipment,
   signIn,
-  spreadsheets,
   tracking,
   trip,
   ui,

@@ -1,0 +1,4 @@
+import type { fleetEndpoints } from '@wayload/core';
+import type { Routes } from '../platform/call';
+
+export const fleetRoutes: Routes<typeof fleetEndpoints> = {};

@@ -1,0 +1,4 @@
+import type { reportEndpoints } from '@wayload/core';
+import type { Routes } from '../platform/call';
+
+export const reportRoutes: Routes<typeof reportEndpoints> = {};

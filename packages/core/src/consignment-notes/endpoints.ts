@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../api/endpoint';
+
+export const consignmentNoteEndpoints = {} as const satisfies EndpointTable;

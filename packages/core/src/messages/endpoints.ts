@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../api/endpoint';
+
+export const messageEndpoints = {} as const satisfies EndpointTable;
