@@ -1,5 +1,24 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isWithheld, Loaded, useApiQuery } from '../../api';
+import { Spinner } from '../../ui';
+import { AmendForm, type AmendDraft } from './AmendForm';
+import { BeforeForm } from './BeforeForm';
+import { useStoredDraft } from './use-stored-draft';
 
-export function AmendScreen(): ReactNode {
-  return null;
+export function AmendScreen({ route }: ScreenOf<'Amend'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const draft = useStoredDraft<AmendDraft>(`amend.${id}`);
+  // Starting from a cached copy would end in a conflict that nobody caused.
+  const shipment = useApiQuery('getShipment', { params: { id } }, { refetchOnMount: 'always' });
+  const { data, error, isFetchedAfterMount } = shipment;
+
+  return draft && data && isFetchedAfterMount && !isWithheld(error) ? (
+    <AmendForm key={`${id} ${draft.round}`} shipment={data} draft={draft} />
+  ) : (
+    <BeforeForm title={t('shipment.action.amend')}>
+      <Loaded query={shipment}>{() => <Spinner />}</Loaded>
+    </BeforeForm>
+  );
 }

@@ -1,0 +1,33 @@
+import { blankBooking, bookingWarnings, say, type TypedBooking } from '@wayload/core';
+import { cloneDeep, isEqual, mapValues } from 'es-toolkit';
+import { createContext, startTransition, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../device/locale';
+import { useNow } from '../../device/use-now';
+import { useOnEdit } from './use-on-edit';
+
+export const TypedSoFar = createContext(blankBooking('road'));
+export const Warnings = createContext<Record<string, string>>({});
+
+/** Follows the whole form in the background, so that a keystroke waits for its own field alone. */
+export function LiveBooking({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const form = useFormContext<TypedBooking>();
+  const [typed, setTyped] = useState(() => cloneDeep(form.getValues()));
+  useOnEdit(form, (edited) => startTransition(() => setTyped(edited)));
+
+  const current = mapValues(
+    bookingWarnings(typed, { language: useLanguage() }, useNow()),
+    (warning) => say(t, warning),
+  );
+  // Every stop reads the warnings, so they stay one object until they differ.
+  const [warnings, setWarnings] = useState(current);
+  if (!isEqual(warnings, current)) setWarnings(current);
+
+  return (
+    <TypedSoFar value={typed}>
+      <Warnings value={warnings}>{children}</Warnings>
+    </TypedSoFar>
+  );
+}

@@ -1,0 +1,28 @@
+import { MAX_WEIGHT_KG, runningTotalsOf } from '@wayload/core';
+import { use, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats, useLanguage } from '../../../device/locale';
+import { Fact } from '../../../ui';
+import { dotted } from '../../home/summary-words';
+import { quantityOf } from '../../shipment/cargo-words';
+import { TypedSoFar } from '../LiveBooking';
+
+export function CargoTotals(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { pieces, pallets, weightKg } = runningTotalsOf(use(TypedSoFar).cargo, {
+    language: useLanguage(),
+  });
+  const excess = weightKg - MAX_WEIGHT_KG;
+  return (
+    <Fact
+      label={t('shipment.total')}
+      value={dotted(
+        quantityOf({ pieces, pallets: pallets || null }, t, formats),
+        formats.kg(weightKg),
+      )}
+      note={excess > 0 ? t('booking.cargo.excess', { weight: formats.kg(excess) }) : undefined}
+      noteColor="danger"
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { readPosition, roadKm, runningTotalsOf } from '@wayload/core';
+import { sumBy } from 'es-toolkit';
+import { use, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormats, useLanguage } from '../../../device/locale';
+import { Card, Fact, Row } from '../../../ui';
+import { FreightMap } from '../../../ui/map';
+import { TypedSoFar } from '../LiveBooking';
+
+/** A wrong position is hard to see in figures, and plain on a map. */
+export function RoutePreview(): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const language = useLanguage();
+  const { stops, cargo } = use(TypedSoFar);
+  const route = useMemo(
+    () =>
+      stops.flatMap(({ kind, position }, index) => {
+        const reading = readPosition(position, language);
+        return 'value' in reading ? [{ ...reading.value, kind, number: index + 1 }] : [];
+      }),
+    [stops, language],
+  );
+  if (route.length < 2) return null;
+
+  const distance = formats.km(
+    sumBy(route, (stop, index) => roadKm(route[index - 1] ?? stop, stop)),
+  );
+  return (
+    <Card padding="none" gap="none">
+      <FreightMap
+        label={t('shipment.term.route')}
+        stops={route}
+        onward={route}
+        style={styles.map}
+      />
+      <Row padding="lg" align="stretch">
+        <Fact
+          variant="tile"
+          grow
+          label={t('booking.distance')}
+          value={t('booking.about', { distance })}
+        />
+        <Fact
+          variant="tile"
+          grow
+          label={t('booking.cargo.weight')}
+          value={formats.kg(runningTotalsOf(cargo, { language }).weightKg)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 240 } });

@@ -1,0 +1,64 @@
+import { STOP_KINDS, type TypedBooking } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, confirm, IconButton, Row } from '../../../ui';
+
+interface StopControlsProps {
+  index: number;
+  count: number;
+  onMove: (to: number) => void;
+  onRemove: () => void;
+}
+
+/** A stop's part in the route: its kind, its place, and whether it stays. */
+export function StopControls({ index, count, onMove, onRemove }: StopControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, getValues } = useFormContext<TypedBooking>();
+  const { field } = useController({ control, name: `stops.${index}.kind` });
+
+  async function askToRemove(): Promise<void> {
+    const message = getValues(`stops.${index}.address`);
+    const question = { title: t('booking.stop.removeQuestion'), confirmLabel: t('common.remove') };
+    if (!message || (await confirm({ ...question, message, destructive: true }))) onRemove();
+  }
+
+  return (
+    <Row justify="between" gap="none" wrap>
+      <Row gap="xs">
+        {STOP_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`common.stopKind.${kind}`)}
+            selected={kind === field.value}
+            onPress={() => field.onChange(kind)}
+          />
+        ))}
+      </Row>
+      <Row gap="none">
+        <IconButton
+          variant="plain"
+          icon="arrow-up"
+          label={t('booking.stop.earlier')}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          variant="plain"
+          icon="arrow-down"
+          label={t('booking.stop.later')}
+          disabled={index === count - 1}
+          onPress={() => onMove(index + 1)}
+        />
+        {count > 2 && (
+          <IconButton
+            variant="plain"
+            icon="trash-2"
+            label={t('booking.stop.remove')}
+            onPress={() => void askToRemove()}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}

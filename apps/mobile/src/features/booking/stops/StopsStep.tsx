@@ -1,0 +1,44 @@
+import { blankStop, MAX_STOPS, type TypedBooking } from '@wayload/core';
+import { use, type ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui';
+import { WizardContext } from '../use-wizard';
+import { StopCard } from './StopCard';
+import { StopControls } from './StopControls';
+
+export function StopsStep(): ReactElement {
+  const { t } = useTranslation();
+  const { goTo } = use(WizardContext);
+  const { control, clearErrors } = useFormContext<TypedBooking>();
+  const { fields, append, move, remove } = useFieldArray({ control, name: 'stops' });
+
+  // Errors are known by their stop's place in the list.
+  function rearrange(change: () => void): void {
+    clearErrors();
+    change();
+  }
+
+  function add(): void {
+    append(blankStop('delivery'), { shouldFocus: false });
+    goTo('stops', `stops.${fields.length}.address`);
+  }
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <StopCard key={id} index={index}>
+          <StopControls
+            index={index}
+            count={fields.length}
+            onMove={(to) => rearrange(() => move(index, to))}
+            onRemove={() => rearrange(() => remove(index))}
+          />
+        </StopCard>
+      ))}
+      {fields.length < MAX_STOPS && (
+        <Button variant="dashed" icon="plus" label={t('booking.stop.add')} onPress={add} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { readBooking, say, typedPathOf, type Booking, type TypedBooking } from '@wayload/core';
+import { minBy, noop } from 'es-toolkit';
+import { createContext, useEffect, useRef, useState } from 'react';
+import type { Path, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { messageOf, problemIn } from '../../api';
+import { useLanguage } from '../../device/locale';
+import { useIsDesk } from '../../ui';
+import { FIRST_FIELDS, stepOf, STEPS, type Step } from './steps';
+import { useOnEdit } from './use-on-edit';
+
+type FieldPath = Path<TypedBooking>;
+type Flaw = { path: FieldPath; message: string };
+
+/** Why the form cannot go on, where no single field is at fault. */
+export interface Obstacle {
+  message: string;
+  isConflict?: boolean;
+}
+
+export interface Wizard {
+  steps: readonly Step[];
+  step: Step;
+  /** The field that the cursor was last sent to. */
+  target?: string;
+  obstacle: Obstacle | null;
+  isSaving: boolean;
+  goTo: (step: Step, target?: string) => void;
+  /** Checks all steps so far, then shows the next one or, from the review, saves. */
+  advance: () => void;
+}
+
+export const WizardContext = createContext<Pick<Wizard, 'target' | 'goTo' | 'advance'>>({
+  goTo: noop,
+  advance: noop,
+});
+
+interface WizardOptions {
+  startAt?: Step;
+  /** The form opened filled in, so each step leads back to the review. */
+  isPrefilled: boolean;
+  onSave: (booking: Booking, typed: TypedBooking) => Promise<void>;
+}
+
+export function useWizard(
+  form: UseFormReturn<TypedBooking>,
+  { startAt, isPrefilled, onSave }: WizardOptions,
+): Wizard {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isDesk = useIsDesk();
+  const steps = STEPS[form.getValues('type')];
+  const placeAt = (step: Step, target = isDesk ? FIRST_FIELDS[step] : undefined) => ({
+    step,
+    target,
+  });
+
+  const [place, setPlace] = useState(() => placeAt(startAt ?? (isPrefilled ? 'review' : steps[0])));
+  const [obstacle, setObstacle] = useState<Obstacle | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const marked = useRef<FieldPath[]>([]);
+  const goTo: Wizard['goTo'] = (step, target) => setPlace(placeAt(step, target));
+  const rankOf = ({ path }: Flaw): number => steps.indexOf(stepOf(path));
+
+  const { setFocus } = form;
+  useEffect(() => {
+    if (place.target) setFocus(place.target as FieldPath);
+  }, [place, setFocus]);
+
+  // One edit can mend another field, as a window's start does its end.
+  useOnEdit(form, () => {
+    if (obstacle && !obstacle.isConflict) setObstacle(null);
+    if (marked.current.length > 0)
+      mark(check().flaws.filter(({ path }) => marked.current.includes(path)));
+  });
+
+  function check(): { booking?: Booking; flaws: Flaw[] } {
+    const reading = readBooking(form.getValues(), { language });
+    if ('value' in reading) return { booking: reading.value, flaws: [] };
+    return {
+      flaws: Object.entries(reading.flaws).map(([path, flaw]) => flawAt(path, say(t, flaw))),
+    };
+  }
+
+  function mark(flaws: Flaw[]): void {
+    const paths = flaws.map(({ path }) => path);
+    for (const path of marked.current) if (!paths.includes(path)) form.clearErrors(path);
+    for (const { path, message } of flaws) {
+      if (form.getFieldState(path).error?.message !== message) form.setError(path, { message });
+    }
+    marked.current = paths;
+  }
+
+  /** Brings the first flaw into view, and says whether there was one. */
+  function show(flaws: Flaw[]): boolean {
+    const hasField = ({ path }: Flaw): boolean => typeof form.getValues(path) === 'string';
+    const first = minBy(flaws, rankOf);
+    mark(flaws.filter(hasField));
+    if (first) goTo(stepOf(first.path), first.path);
+    if (first && !hasField(first)) setObstacle(first);
+    return first !== undefined;
+  }
+
+  async function save(booking: Booking): Promise<void> {
+    setObstacle(null);
+    setIsSaving(true);
+    try {
+      await onSave(booking, form.getValues());
+    } catch (error) {
+      const problem = problemIn(error);
+      const flaws = Object.entries(problem?.fields ?? {}).map((flaw) => flawAt(...flaw));
+      const isConflict = problem?.code === 'version_conflict';
+      if (!show(flaws)) setObstacle({ message: messageOf(error, t), isConflict });
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  function advance(): void {
+    const rank = steps.indexOf(place.step);
+    const { booking, flaws } = check();
+    if (show(flaws.filter((flaw) => rankOf(flaw) <= rank))) return;
+
+    const next = steps[rank + 1];
+    if (next) goTo(isPrefilled && booking ? 'review' : next);
+    else if (booking) void save(booking);
+  }
+
+  return { ...place, steps, obstacle, isSaving, goTo, advance };
+}
+
+function flawAt(path: string, message: string): Flaw {
+  return { path: typedPathOf(path) as FieldPath, message };
+}

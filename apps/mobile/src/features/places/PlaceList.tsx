@@ -1,0 +1,74 @@
+import { writePosition, type Place } from '@wayload/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Badge, Card, Divider, space, Table, TableRow, Text, useIsDesk } from '../../ui';
+import { dotted } from '../home/summary-words';
+import { PlaceRow } from './PlaceRow';
+
+interface PlaceListProps {
+  places: Place[];
+  onOpen: (place: Place) => void;
+  onEndReached: () => void;
+}
+
+export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): ReactElement {
+  const { t } = useTranslation();
+  const list = { data: places, onEndReached, keyboardShouldPersistTaps: 'handled' } as const;
+  const offer = t('places.suggestion.badge');
+  const columns = [
+    { key: 'site', label: t('places.siteName'), flex: 2 },
+    { key: 'address', label: t('shipment.term.address'), flex: 3 },
+    { key: 'town', label: t('places.town'), flex: 1.3 },
+    { key: 'contact', label: t('shipment.term.contact'), flex: 2 },
+    { key: 'position', label: t('shipment.term.position'), width: 170 },
+  ] as const;
+
+  function positionOf(place: Place): ReactElement | string {
+    if (place.suggestedPosition) return <Badge tone="info" label={offer} />;
+    return place.approximate ? (
+      <Badge tone="warning" label={t('places.pin.badge')} />
+    ) : (
+      writePosition(place)
+    );
+  }
+
+  const cellsOf = (place: Place) => ({
+    site: (
+      <Text variant="small" weight="semibold" numberOfLines={2}>
+        {place.siteName ?? '–'}
+      </Text>
+    ),
+    address: place.address,
+    town: place.town,
+    contact: dotted(place.contactName, place.contactPhone),
+    position: positionOf(place),
+  });
+
+  return useIsDesk() ? (
+    <Table columns={columns}>
+      <FlatList
+        {...list}
+        renderItem={({ item }) => (
+          <TableRow columns={columns} cells={cellsOf(item)} onPress={() => onOpen(item)} />
+        )}
+      />
+    </Table>
+  ) : (
+    <Card padding="none" style={styles.card}>
+      <FlatList
+        {...list}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <PlaceRow
+            place={item}
+            onPress={onOpen}
+            note={item.suggestedPosition ? offer : undefined}
+          />
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexShrink: 1, marginBottom: space.md } });
