@@ -17,6 +17,7 @@ import { SITES, type SiteName } from './sites';
 export const TIME_ON_SITE_MS = 38 * MINUTE_MS;
 
 const SITE_ZONE = 'Europe/Berlin';
+const WEEKEND = [6, 0];
 const WINDOW_MS = 3 * HOUR_MS;
 const [FIRST_SLOT_HOUR, LAST_SLOT_HOUR] = [6, 17];
 
@@ -27,9 +28,19 @@ function onSiteClock(reference: number, days: number, hour: number): number {
   return Date.parse(reading.value);
 }
 
+function calendarDays(now: number, workingDays: number): number {
+  const today = localDayOf(now, SITE_ZONE);
+  let days = 0;
+  for (let left = Math.abs(workingDays); left > 0;) {
+    days += Math.sign(workingDays);
+    if (!WEEKEND.includes(new Date(addDays(today, days)).getUTCDay())) left--;
+  }
+  return days;
+}
+
 export function pickupTimeOf({ pickup }: Load, now: number): number {
   return 'day' in pickup
-    ? onSiteClock(now, pickup.day, pickup.hour)
+    ? onSiteClock(now, calendarDays(now, pickup.day), pickup.hour)
     : now + pickup.inHours * HOUR_MS;
 }
 
@@ -79,7 +90,7 @@ export function bookingOf(load: Load, pickupAt: number, carrierWorkspaceId: stri
   const { by, goods, to, notes } = load;
   return {
     carrierWorkspaceId,
-    customerRef: `PO-${Math.floor(pickupAt / HOUR_MS)}`,
+    customerRef: `ORD-${Math.floor(pickupAt / HOUR_MS + SITES[to[0]].lng * 1000)}`,
     shipper:
       by.company.kind === 'shipper'
         ? { name: by.company.name, address: by.company.address }

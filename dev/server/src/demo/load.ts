@@ -10,7 +10,7 @@ export type DrivenLoad = Terms & Dispatched;
 
 interface Terms {
   by: Person;
-  /** The first pickup: on the site's clock, in days from today; or counted from now. */
+  /** The first pickup: on the site's clock, in working days from today; or counted from now. */
   pickup: { day: number; hour: number } | { inHours: number };
   from: [SiteName, ...SiteName[]];
   to: [SiteName, ...SiteName[]];
