@@ -1,0 +1,88 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { SHEET_MEDIA_TYPES, type Language, type SheetFormat } from '@wayload/core';
+import { writeXlsxStream } from 'hucre/xlsx';
+import Papa from 'papaparse';
+import type { Reply } from '../platform/call';
+
+type Cell = string | number | null | undefined;
+
+export interface SheetColumn<Row> {
+  heading: string;
+  /** `text` unless given. A `time` is a wall clock, such as "2027-01-11T08:00". */
+  kind?: 'text' | 'number' | 'time';
+  /** In characters. */
+  width?: number;
+  value: (row: Row) => Cell;
+}
+
+export interface Spreadsheet<Row> {
+  /** Names the file and its one tab, so it has at most 31 characters. */
+  name: string;
+  language: Language;
+  columns: SheetColumn<Row>[];
+  rows: Iterable<Row> | AsyncIterable<Row>;
+}
+
+/** Takes rows only as fast as the caller downloads them, and no more once the caller has gone. */
+export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
+  return async (response) => {
+    response.attachment(`${sheet.name}.${format}`).type(SHEET_MEDIA_TYPES[format]);
+    const file = format === 'xlsx' ? workbookOf(sheet) : csvOf(sheet);
+    await pipeline(Readable.from(file), response).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+  };
+}
+
+// "@" keeps a cell text even after someone edits it.
+const CELL_FORMATS = { text: '@', number: undefined, time: 'yyyy-mm-dd hh:mm' };
+
+function workbookOf<Row>({ name, columns, rows }: Spreadsheet<Row>): AsyncIterable<Uint8Array> {
+  async function* cells() {
+    for await (const row of rows) {
+      yield columns.map(({ kind, value }) => {
+        const cell = value(row) ?? null;
+        // A workbook's dates have no zone, and are written from a Date's UTC reading.
+        return kind === 'time' && cell ? new Date(`${cell}Z`) : cell;
+      });
+    }
+  }
+
+  return writeXlsxStream(cells(), {
+    name,
+    freezePane: { rows: 1 },
+    columns: columns.map(({ heading, kind = 'text', width = kind === 'number' ? 10 : 17 }) => ({
+      header: heading,
+      width: Math.max(width, heading.length + 2),
+      numFmt: CELL_FORMATS[kind],
+    })),
+  });
+}
+
+/** What Excel expects of a CSV file where each language is spoken. */
+const CSV_DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
+  en: { delimiter: ',', decimalMark: '.' },
+  de: { delimiter: ';', decimalMark: ',' },
+  pl: { delimiter: ';', decimalMark: ',' },
+};
+
+// Without it, Excel reads UTF-8 in the system's code page.
+const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA_START = /^[=+\-@＝＋－＠\t\r\n\0]/;
+
+async function* csvOf<Row>({ language, columns, rows }: Spreadsheet<Row>): AsyncIterable<string> {
+  const { delimiter, decimalMark } = CSV_DIALECTS[language];
+  const lineOf = (fields: string[]): string =>
+    `${Papa.unparse([fields], { delimiter, quotes: true })}\r\n`;
+
+  function fieldOf(cell: Cell, { kind }: SheetColumn<Row>): string {
+    if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
+    if (!cell) return '';
+    return kind === 'time' ? cell.replace('T', ' ') : cell.replace(FORMULA_START, "'$&");
+  }
+
+  yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));
+  for await (const row of rows)
+    yield lineOf(columns.map((column) => fieldOf(column.value(row), column)));
+}
