@@ -33,7 +33,11 @@ test('an amendment keeps its words after its stop has moved along the route and 
     { stops: [aPickup(), aDelivery(monday)] },
     ({ stops }) => ({ stops: [stops[0], { ...stops[1], windowTo: '2027-01-11T13:00:00Z' }] }),
     ({ stops }) => ({
-      stops: [stops[0], aPickup(LODZ), { ...stops[1], town: 'Lisbon', lat: 38.72, lng: -9.14 }],
+      stops: [
+        stops[0],
+        aPickup({ ...LODZ, siteName: null }),
+        { ...stops[1], town: 'Lisbon', lat: 38.72, lng: -9.14 },
+      ],
     }),
   );
 
