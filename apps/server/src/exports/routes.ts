@@ -1,4 +1,12 @@
 import type { exportEndpoints } from '@wayload/core';
 import type { Routes } from '../platform/call';
+import { fuelSheet } from './fuel-sheet';
+import { sheetReply } from './sheet-reply';
+import { shipmentSheet } from './shipment-sheet';
 
-export const exportRoutes: Routes<typeof exportEndpoints> = {};
+export const exportRoutes: Routes<typeof exportEndpoints> = {
+  exportShipmentsXlsx: async (call) => sheetReply('xlsx', shipmentSheet(call, call.input)),
+  exportShipmentsCsv: async (call) => sheetReply('csv', shipmentSheet(call, call.input)),
+  exportFuelStopsXlsx: async (call) => sheetReply('xlsx', fuelSheet(call, call.input)),
+  exportFuelStopsCsv: async (call) => sheetReply('csv', fuelSheet(call, call.input)),
+};

@@ -19,21 +19,8 @@ export const periodSchema = z
 
 export type Period = z.output<typeof periodSchema>;
 
-export function mondayOf(day: string): string {
+function mondayOf(day: string): string {
   return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
-}
-
-/** By ISO 8601, a week belongs to the year of its Thursday. */
-export function weekNumberOf(day: string): number {
-  const thursday = addDays(mondayOf(day), 3);
-  return mondaysOf({ from: `${thursday.slice(0, 4)}-01-04`, to: thursday }).length;
-}
-
-/** The first days of the weeks that a period touches. */
-export function mondaysOf({ from, to }: Period): string[] {
-  const mondays = [];
-  for (let monday = mondayOf(from); monday <= to; monday = addDays(monday, 7)) mondays.push(monday);
-  return mondays;
 }
 
 const monthUpTo = (to: string): Period => ({ from: `${to.slice(0, 7)}-01`, to });
