@@ -1,4 +1,4 @@
-import { aDelivery, aPickup, dayAt, ROTTERDAM } from '../freight';
+import { ROTTERDAM } from '../freight';
 import { ok } from '../world';
 import { expect, PHONE, test } from './fixtures';
 import { driveToDelivery, startTripEarly, tap } from './steps/driving';
@@ -62,8 +62,7 @@ test('a whole trip in flight mode outlasts a restart, and a second tab sees it t
   open,
 }) => {
   const { carrier, shipment } = await world.partners();
-  const pickup = aPickup({ windowFrom: dayAt(2, '01:00'), windowTo: dayAt(2, '02:00') });
-  const trip = await shipment('assigned', { stops: [pickup, aDelivery()] });
+  const trip = await shipment('assigned');
   const page = await open(carrier.driver, '/trips', PHONE);
   await loseSignal(page, carrier.driver);
 

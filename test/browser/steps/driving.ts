@@ -1,9 +1,10 @@
 export const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-/** From Trips or the trip's own screen. A test booking's pickup is not today, so the app asks. */
+/** From Trips or the trip's own screen. The app asks first, unless the pickup's day has begun. */
 export async function startTripEarly(page) {
   await tap(page, 'Start trip');
-  await tap(page, 'Start now');
+  const next = page.getByRole('button', { name: /^(Start now|Arrived)$/ });
+  if ((await next.getAttribute('aria-label')) === 'Start now') await next.click();
 }
 
 /** Works through a running trip's one pickup and one delivery. */

@@ -11,6 +11,7 @@ import {
   type Endpoint,
   type EndpointName,
   type Shipment,
+  type User,
 } from '@wayload/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -54,4 +55,9 @@ export function absorbWrite(
   if (shipment)
     client.setQueryData(queryKeyOf('getShipment', { params: { id: shipment.id } }), shipment);
   void refresh(client, { topic, id: shipment?.id });
+
+  // Taking on a first load gives an owner-driver the driver's screens.
+  const user = client.getQueryData<User>(queryKeyOf('getMe'));
+  if (user?.drives === false && shipment?.driverId === user.id)
+    void refresh(client, { topic: 'account' });
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
-import { aDelivery, aPickup } from '@wayload/test/freight';
+import { aDelivery, aPickup, dayAt } from '@wayload/test/freight';
 import { Platform } from 'react-native';
 
 const tap = async (name) =>
@@ -107,7 +107,13 @@ test('a double tap on Arrived doesn’t complete the stop, and an older cache do
 });
 
 test('a load cancelled while its driver was offline says so at first contact, and keeps the event', async () => {
-  const { api, trip, storedCache, restartOffline, reconnect } = await driving('assigned');
+  const stops = [
+    aPickup({ windowFrom: dayAt(2, '01:00'), windowTo: dayAt(2, '02:00') }),
+    aDelivery(),
+  ];
+  const { api, trip, storedCache, restartOffline, reconnect } = await driving('assigned', {
+    terms: { stops },
+  });
   await restartOffline(await storedCache());
   await tap('Start trip');
   await tap('Start now');
