@@ -4,6 +4,13 @@ import { expect, PHONE, test } from './fixtures';
 
 const button = (within, name) => within.getByRole('button', { name, exact: true });
 
+async function choosePhotos(page, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  await (await chooser).setFiles(files);
+  await expect(button(page, `Remove photo ${files.length}`)).toBeVisible();
+}
+
 test('acceptance check 10: Issue report', async ({ world, open }) => {
   const { carrier, shipment } = await world.partners();
   const trip = await shipment('in_transit');
@@ -11,14 +18,10 @@ test('acceptance check 10: Issue report', async ({ world, open }) => {
 
   await phone.getByRole('radio', { name: 'Damage' }).click();
   await phone.getByRole('textbox', { name: 'Description' }).fill('Two pallets crushed');
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Library').click();
-  const files = [
+  await choosePhotos(phone, [
     { name: 'cmr.jpg', mimeType: 'image/jpeg', buffer: await aSidewaysForm() },
     { name: 'pallet.png', mimeType: 'image/png', buffer: await aPicture().png().toBuffer() },
-  ];
-  await (await chooser).setFiles(files);
-  await expect(button(phone, 'Remove photo 2')).toBeVisible();
+  ]);
   await button(phone, 'Send report').dblclick();
 
   const desk = await open(carrier.dispatcher, `/shipments/${trip.id}?tab=issues`);
@@ -44,4 +47,22 @@ test('acceptance check 10: Issue report', async ({ world, open }) => {
   const form = await ok(carrier.dispatcher.get(items[0].photoUrls[0].replace('/api', '')));
   expect(items).toMatchObject([{ status: 'resolved' }]);
   expect(await strokesLegibleIn(form)).toBe(500);
+});
+
+test("a reload keeps a report's words, and asks for its photos again", async ({ world, open }) => {
+  const { shipper, shipment } = await world.partners();
+  const { id } = await shipment();
+  const page = await open(shipper.booker, `/shipments/${id}/report`, PHONE);
+  await page.getByRole('radio', { name: 'Shortage' }).click();
+  await page.getByRole('textbox', { name: 'Description' }).fill('One pallet short');
+  const buffer = await aPicture().png().toBuffer();
+  await choosePhotos(page, [{ name: 'dock.png', mimeType: 'image/png', buffer }]);
+
+  await page.reload();
+  await expect(page.getByText('Please add your photos again')).toBeVisible();
+  await button(page, 'Send report').click();
+
+  await expect
+    .poll(async () => (await ok(shipper.booker.get(`/shipments/${id}`))).issues)
+    .toMatchObject([{ category: 'shortage', description: 'One pallet short' }]);
 });

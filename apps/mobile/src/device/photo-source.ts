@@ -1,6 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Image } from 'react-native';
-import { shrinkPhoto } from './shrink-photo';
+import { photoExists, shrinkPhoto } from './local-photo';
 
 export type PhotoOrigin = 'camera' | 'library';
 
@@ -21,6 +20,7 @@ const urisIn = ({ assets }: ImagePicker.ImagePickerResult): string[] =>
 
 export const devicePhotoSource: PhotoSource = {
   shrink: shrinkPhoto,
+  exists: photoExists,
 
   async pick(origin, limit) {
     // The system's own picker needs no permission.
@@ -37,13 +37,4 @@ export const devicePhotoSource: PhotoSource = {
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result ? urisIn(result) : [];
   },
-
-  exists: (uri) =>
-    new Promise((resolve) =>
-      Image.getSize(
-        uri,
-        () => resolve(true),
-        () => resolve(false),
-      ),
-    ),
 };

@@ -37,6 +37,7 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
   const isOffline = useIsOffline();
   const shipment = useApiQuery('getShipment', { params: { id: shipmentId } }).data;
   const [photos, setPhotos] = useState<string[]>([]);
+  const [lostPhotos, setLostPhotos] = useState(false);
   const [preparing, setPreparing] = useState(false);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful: queued } = useFormState(form);
   const hasEntries = isDirty || preparing || photos.length > 0;
@@ -47,6 +48,7 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
     (stored) => {
       if (!isDirty) form.reset(stored.values, { keepDefaultValues: true });
       setPhotos(stored.photos);
+      setLostPhotos(stored.lostPhotos);
     },
   );
 
@@ -99,11 +101,15 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
           <Banner tone="warning" icon="cloud-off" message={t('photos.draft.offline')} />
         )}
         {props.children}
+        {lostPhotos && <Banner tone="warning" message={t('photos.draft.lostPhotos')} />}
         <PhotoPicker
           label={props.photoLabel}
           max={props.maxPhotos}
           photos={photos}
-          onChange={setPhotos}
+          onChange={(chosen) => {
+            setPhotos(chosen);
+            setLostPhotos(false);
+          }}
           beforePicking={draft.saveBeforePicking}
           onPreparing={setPreparing}
         />

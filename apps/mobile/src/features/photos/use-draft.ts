@@ -5,13 +5,15 @@ import { useUser } from '../../api';
 import { useDevice } from '../../device/device';
 import type { PhotoSource } from '../../device/photo-source';
 
-export interface Draft<Values> {
+interface Draft<Values> {
   values?: Values;
   photos: string[];
 }
 
 /** `picking` marks the one draft that a photo recovered from Android's camera belongs to. */
 type Stored<Values> = Draft<Values> & { picking?: true };
+
+type Restored<Values> = Draft<Values> & { lostPhotos: boolean };
 
 interface DraftStore {
   saveBeforePicking: () => Promise<void>;
@@ -22,7 +24,7 @@ interface DraftStore {
 export function useDraft<Values>(
   name: string,
   draft: Draft<Values> | null,
-  restore: (draft: Draft<Values>) => void,
+  restore: (draft: Restored<Values>) => void,
 ): DraftStore {
   const { photoSource } = useDevice();
   const key = `wayload.draft.${useUser().id}.${name}`;
@@ -54,13 +56,20 @@ function store(key: string, text: string | null): Promise<void> {
   return (text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key)).catch(noop);
 }
 
-async function readDraft<Values>(key: string, source: PhotoSource): Promise<Draft<Values> | null> {
+async function readDraft<Values>(
+  key: string,
+  source: PhotoSource,
+): Promise<Restored<Values> | null> {
   const stored = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Stored<Values> | null;
   if (!stored) return null;
 
   const kept = await filterAsync(stored.photos, (photo) => source.exists(photo));
   const recovered = stored.picking ? await recoverPhotos(source).catch(() => []) : [];
-  return { values: stored.values, photos: [...kept, ...recovered] };
+  return {
+    values: stored.values,
+    photos: [...kept, ...recovered],
+    lostPhotos: kept.length < stored.photos.length,
+  };
 }
 
 async function recoverPhotos(source: PhotoSource): Promise<string[]> {

@@ -1,5 +1,10 @@
 import { PHOTO_QUALITY, shrunkSizeOf } from '@wayload/core';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+export async function photoExists(uri: string): Promise<boolean> {
+  return new File(uri).exists;
+}
 
 /** Re-encodes even a small photo, because an iPhone's are HEIC. */
 export async function shrinkPhoto(uri: string): Promise<string> {

@@ -1,6 +1,13 @@
 import { PHOTO_QUALITY, shrunkSizeOf } from '@wayload/core';
 import { invariant } from 'es-toolkit';
 
+export function photoExists(uri: string): Promise<boolean> {
+  return fetch(uri).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+}
+
 /** In a browser, expo-image-manipulator resamples in JavaScript, which freezes the page. */
 export async function shrinkPhoto(uri: string): Promise<string> {
   const original = await createImageBitmap(await (await fetch(uri)).blob());
