@@ -10,7 +10,6 @@ const routeEndSchema = z.object({
   windowFrom: z.iso.datetime(),
   windowTo: z.iso.datetime(),
   timeZone: z.string(),
-  doneAt: z.iso.datetime().nullable(),
 });
 
 /** What a list shows of the stops and the cargo. It is stored, so that lists need neither. */
@@ -18,6 +17,8 @@ const digestSchema = z.object({
   origin: routeEndSchema,
   destination: routeEndSchema,
   stopCount: z.int(),
+  /** Stops may be taken in any order, so this need not be the destination's. */
+  lastDoneAt: z.iso.datetime().nullable(),
   weightKg: z.number(),
   container: z
     .object({ containerType: z.enum(CONTAINER_TYPES), containerNo: z.string() })
@@ -32,7 +33,7 @@ export type ShipmentSummary = z.output<typeof shipmentSummarySchema>;
 
 function routeEnd(stop: Stop | undefined): Digest['origin'] {
   invariant(stop, 'A shipment has at least two stops');
-  return { town: townOf(stop), ...pick(stop, ['windowFrom', 'windowTo', 'timeZone', 'doneAt']) };
+  return { town: townOf(stop), ...pick(stop, ['windowFrom', 'windowTo', 'timeZone']) };
 }
 
 export function digestOf({
@@ -40,10 +41,12 @@ export function digestOf({
   cargo,
   container,
 }: Pick<Shipment, 'stops' | 'cargo' | 'container'>): Digest {
+  const doneTimes = stops.flatMap(({ doneAt }) => doneAt ?? []).sort();
   return {
     origin: routeEnd(stops[0]),
     destination: routeEnd(stops.at(-1)),
     stopCount: stops.length,
+    lastDoneAt: doneTimes.at(-1) ?? null,
     weightKg: totalWeightKg(cargo),
     container: container && pick(container, ['containerType', 'containerNo']),
     exception: exceptionOf(stops),

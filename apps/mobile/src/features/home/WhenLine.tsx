@@ -42,13 +42,13 @@ function milestoneOf(
   now: string,
   formats: Formats,
 ): Milestone {
-  const { origin, destination, exception } = digest;
+  const { origin, destination, lastDoneAt, exception } = digest;
   const moment = (instant: string): string => formats.moment(instant, now, destination.timeZone);
 
-  if (status === 'delivered' && destination.doneAt) {
+  if (status === 'delivered' && lastDoneAt) {
     return {
       kind: exception === 'not_carried_out' ? 'ended' : 'delivered',
-      time: moment(destination.doneAt),
+      time: moment(lastDoneAt),
     };
   }
   if (status === 'in_transit' && eta) {
