@@ -18,7 +18,7 @@ import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios'
 import { ApiFailure } from './failure';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 /** Where the API is. `origin` has no `/api` and no trailing slash. */
 export interface Backend {
@@ -85,7 +85,8 @@ export function createApi(
       method: endpoint.method,
       url: pathTo(endpoint, params),
       ...(takesJsonBody(endpoint) ? { data: input } : { params: input, data: form }),
-      timeout: form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      responseType: endpoint.produces ? 'arraybuffer' : undefined,
+      timeout: endpoint.upload || endpoint.produces ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       headers: {
         [DEVICE_TIME_HEADER]: new Date().toISOString(),
         [IDEMPOTENCY_HEADER]: idempotencyKey,
@@ -105,7 +106,7 @@ export function createApi(
     );
     if (!response.headers[API_HEADER.toLowerCase()]) throw noAnswer('unreachable');
 
-    const failure = response.status >= 400 ? new ApiFailure(response.data as Problem) : undefined;
+    const failure = response.status >= 400 ? new ApiFailure(problemOf(response)) : undefined;
     onlineManager.setOnline(failure?.code !== 'unavailable');
     if (!failure) return response.data as AnswerOf<Name>;
     if (failure.code === 'unauthenticated') onUnauthenticated?.();
@@ -113,6 +114,12 @@ export function createApi(
   }
 
   return { origin, headers, call };
+}
+
+function problemOf({ data }: AxiosResponse<unknown>): Problem {
+  return (
+    data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data
+  ) as Problem;
 }
 
 function noAnswer(why: 'unreachable' | 'timeout'): ApiFailure {

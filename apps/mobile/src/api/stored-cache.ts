@@ -8,7 +8,6 @@ import {
 } from '@tanstack/react-query';
 import type { User } from '@wayload/core';
 import { noop, orderBy, throttle } from 'es-toolkit';
-import { version } from '../../package.json';
 import { isWithheld } from './failure';
 import { isLongList, topOf, type PageReader } from './long-lists';
 
@@ -22,6 +21,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+// Rises when an answer changes shape, and only then: a driver may open an update without signal.
+const FORMAT = 1;
 
 // Android cannot read back a large value, and the driver's queue needs the rest of the storage.
 const MAX_CHARACTERS = 400_000;
@@ -37,8 +39,8 @@ export async function openStoredCache(
   { id: userId, workspaceId }: Pick<User, 'id' | 'workspaceId'>,
   saver: AbortController,
 ): Promise<void> {
-  // A copy from another release may have another shape, and one from another company is not theirs.
-  const edition = `${version} ${workspaceId}`;
+  // A copy from another company is no longer theirs.
+  const edition = `${FORMAT} ${workspaceId}`;
   savers.set(userId, saver);
   function write(): void {
     shedIdleQueries(client);

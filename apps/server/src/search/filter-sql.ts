@@ -8,13 +8,7 @@ import {
   type ShipmentFilter,
 } from '@wayload/core';
 import { pageBounds } from '../platform/paging';
-import { visibleTo } from '../shipments/visibility';
-
-// The subquery hides the company, so that all get one plan. Without coalesce, the planner multiplies
-// the odds of two tests of one column, expects a single row, and thinks nothing of reading them all.
-const VISIBLE_SHIPMENTS = `(
-  select * from visible_shipments
-  where audience = (select $1::uuid) and coalesce(audience_workspace_id = $2, false))`;
+import { VISIBLE_SHIPMENTS, visibleTo } from '../shipments/visibility';
 
 export const EACH_STATUS = 'unnest($5::text[]) wanted';
 

@@ -67,5 +67,6 @@ export function shownStatusOf({
 
 /** An ETA that has passed says nothing of how late the truck will be. */
 export function delayOf(eta: string, windowTo: string, now: string): number | 'overdue' {
-  return minutesLate(now, eta) > 0 ? 'overdue' : minutesLate(eta, windowTo);
+  // A truck at the gate has its last position's time as its ETA, which is always just past.
+  return minutesLate(now, eta) >= 5 ? 'overdue' : minutesLate(eta, windowTo);
 }
