@@ -57,7 +57,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       width="wide"
       scrollKey={step}
       title={t(`booking.step.${step}`)}
-      subtitle={`${name} · ${progress}`}
+      subtitle={isPrefilled ? name : `${name} · ${progress}`}
       onBack={() => (previous ? goTo(previous) : navigation.goBack())}
       actions={hasDraft && <DiscardButton onDiscard={props.onDiscard} />}
       pinned={
@@ -87,6 +87,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
         <Button
           label={isReview ? saveLabel : t('common.continue')}
           busy={wizard.isSaving}
+          disabled={wizard.justContinued}
           onPress={wizard.advance}
         />
       }

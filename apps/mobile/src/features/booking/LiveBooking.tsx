@@ -1,11 +1,13 @@
 import { blankBooking, bookingWarnings, say, type TypedBooking } from '@wayload/core';
-import { cloneDeep, isEqual, mapValues } from 'es-toolkit';
+import { cloneDeep, debounce, isEqual, mapValues } from 'es-toolkit';
 import { createContext, startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { useOnEdit } from './use-on-edit';
+
+const TYPING_PAUSE_MS = 250;
 
 export const TypedSoFar = createContext(blankBooking('road'));
 export const Warnings = createContext<Record<string, string>>({});
@@ -15,7 +17,12 @@ export function LiveBooking({ children }: { children: ReactNode }): ReactElement
   const { t } = useTranslation();
   const form = useFormContext<TypedBooking>();
   const [typed, setTyped] = useState(() => cloneDeep(form.getValues()));
-  useOnEdit(form, (edited) => startTransition(() => setTyped(edited)));
+  const [follow] = useState(() =>
+    debounce((edited: TypedBooking) => startTransition(() => setTyped(edited)), TYPING_PAUSE_MS, {
+      edges: ['leading', 'trailing'],
+    }),
+  );
+  useOnEdit(form, follow);
 
   const current = mapValues(
     bookingWarnings(typed, { language: useLanguage() }, useNow()),

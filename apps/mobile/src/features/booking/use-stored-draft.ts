@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
+import { toast } from '../../ui';
 
 export interface StoredDraft<Draft> {
   /** What was stored when the screen opened. */
@@ -16,6 +18,7 @@ export interface StoredDraft<Draft> {
 
 /** An unfinished form on this device, undefined while it is read. Full storage never stops a booking. */
 export function useStoredDraft<Draft>(name: string): StoredDraft<Draft> | undefined {
+  const { t } = useTranslation();
   const { id, workspaceId } = useMember();
   const key = `wayload.draft.${id}.${workspaceId}.${name}`;
   const [opening, setOpening] = useState<{ restored: Draft | null; round: number }>();
@@ -26,6 +29,10 @@ export function useStoredDraft<Draft>(name: string): StoredDraft<Draft> | undefi
       .catch(() => null)
       .then((restored) => setOpening({ restored, round: 0 }));
   }, [key]);
+
+  useEffect(() => {
+    if (opening?.restored) toast(t('booking.draft.restored'));
+  }, [opening, t]);
 
   const erase = (): void => void AsyncStorage.removeItem(key).catch(noop);
   return (

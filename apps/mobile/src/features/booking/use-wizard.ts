@@ -9,6 +9,8 @@ import { useIsDesk } from '../../ui';
 import { FIRST_FIELDS, stepOf, STEPS, type Step } from './steps';
 import { useOnEdit } from './use-on-edit';
 
+const DOUBLE_TAP_MS = 400;
+
 type FieldPath = Path<TypedBooking>;
 type Flaw = { path: FieldPath; message: string };
 
@@ -25,6 +27,8 @@ export interface Wizard {
   target?: string;
   obstacle: Obstacle | null;
   isSaving: boolean;
+  /** Continue has only just become the button that saves, which its second tap must not do. */
+  justContinued: boolean;
   goTo: (step: Step, target?: string) => void;
   /** Checks all steps so far, then shows the next one or, from the review, saves. */
   advance: () => void;
@@ -58,6 +62,7 @@ export function useWizard(
   const [place, setPlace] = useState(() => placeAt(startAt ?? (isPrefilled ? 'review' : steps[0])));
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const [justContinued, setJustContinued] = useState(false);
   const marked = useRef<FieldPath[]>([]);
   const goTo: Wizard['goTo'] = (step, target) => setPlace(placeAt(step, target));
   const rankOf = ({ path }: Flaw): number => steps.indexOf(stepOf(path));
@@ -116,17 +121,24 @@ export function useWizard(
     }
   }
 
+  function continueTo(step: Step): void {
+    goTo(step);
+    if (step !== 'review') return;
+    setJustContinued(true);
+    setTimeout(() => setJustContinued(false), DOUBLE_TAP_MS);
+  }
+
   function advance(): void {
     const rank = steps.indexOf(place.step);
     const { booking, flaws } = check();
     if (show(flaws.filter((flaw) => rankOf(flaw) <= rank))) return;
 
     const next = steps[rank + 1];
-    if (next) goTo(isPrefilled && booking ? 'review' : next);
+    if (next) continueTo(isPrefilled && booking ? 'review' : next);
     else if (booking) void save(booking);
   }
 
-  return { ...place, steps, obstacle, isSaving, goTo, advance };
+  return { ...place, steps, obstacle, isSaving, justContinued, goTo, advance };
 }
 
 function flawAt(path: string, message: string): Flaw {

@@ -6,6 +6,8 @@ import { useLanguage } from '../../device/locale';
 import { Banner, Button, TextField, type TextFieldProps } from '../../ui';
 import { PinSheet } from './PinSheet';
 
+const PLAIN_DECIMALS = /^-?\d+\.\d+, ?-?\d+\.\d+$/;
+
 interface PositionFieldProps extends Pick<TextFieldProps, 'onSubmitEditing' | 'blurOnSubmit'> {
   /** Where the site lies in the surrounding form, such as `stops.1.` */
   prefix?: string;
@@ -23,7 +25,7 @@ export function PositionField({ prefix = '', ...input }: PositionFieldProps): Re
   const [isPinning, setIsPinning] = useState(false);
   const reading = readPosition(field.value, useLanguage());
   const position = 'value' in reading ? reading.value : undefined;
-  const understood = position && writePosition(position);
+  const understood = position && !PLAIN_DECIMALS.test(field.value) && writePosition(position);
 
   function change(text: string, isPin = false): void {
     field.onChange(text);
@@ -43,11 +45,7 @@ export function PositionField({ prefix = '', ...input }: PositionFieldProps): Re
         autoComplete="off"
         autoCorrect={false}
         error={fieldState.error?.message}
-        success={
-          understood && understood !== field.value
-            ? t('places.readAs', { position: understood })
-            : undefined
-        }
+        success={understood ? t('places.readAs', { position: understood }) : undefined}
         hint={t(approximate.value ? 'places.pin.approximate' : 'format.position.blank')}
         trailing={
           <Button

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../device/locale';
-import { Card, Divider, Icon, Row, useIsDesk } from '../../../ui';
+import { Card, Icon, Row, useIsDesk } from '../../../ui';
 import { WizardContext } from '../use-wizard';
 import { StopFields } from './StopFields';
 import { StopLine } from './StopLine';
@@ -27,7 +27,6 @@ export function StopCard({
   return isOpen ? (
     <Card aria-label={t('booking.stop.name', { number: index + 1 })}>
       <StopFields index={index} />
-      <Divider />
       {children}
     </Card>
   ) : (

@@ -13,9 +13,10 @@ export function StopsStep(): ReactElement {
   const { control, clearErrors } = useFormContext<TypedBooking>();
   const { fields, append, move, remove } = useFieldArray({ control, name: 'stops' });
 
-  // Errors are known by their stop's place in the list.
+  // Errors and the cursor's target are known by their stop's place in the list.
   function rearrange(change: () => void): void {
     clearErrors();
+    goTo('stops', 'stops');
     change();
   }
 

@@ -1,0 +1,123 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
+import { aContainer, aDelivery, aPickup, FRANKFURT, ROTTERDAM } from '@wayload/test/freight';
+import { Platform } from 'react-native';
+
+const type = async (label, text, scope = screen) =>
+  fireEvent.changeText(await scope.findByLabelText(label), text);
+const part = async (name) => within(await screen.findByLabelText(name));
+
+async function press(words, scope = screen) {
+  await waitFor(() => expect(scope.getByText(words)).toBeEnabled());
+  fireEvent.press(scope.getByText(words));
+}
+
+async function pick(field, wallClock) {
+  const date = new Date(`${wallClock}Z`);
+  fireEvent.press(field);
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+    return press('Done');
+  }
+  for (const mode of ['date', 'time']) {
+    const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+    expect(dialog.mode).toBe(mode);
+    act(() => dialog.onValueChange({}, date));
+  }
+}
+
+test("a dispatcher books the own fleet from saved places, with the phone's pickers", async () => {
+  const api = fakeApi();
+  const { dispatcher } = api.shipper;
+  for (const input of [ROTTERDAM, FRANKFURT]) api.as(dispatcher, 'addPlace', { input });
+  await openApp(api, dispatcher, { path: '/book/road' });
+
+  await type('Name', 'Mainmarkt', await part('Consignee'));
+  expect(screen.queryByText('Warta Trans')).toBeNull();
+  await press('Continue');
+  for (const [index, { town, siteName }] of [ROTTERDAM, FRANKFURT].entries()) {
+    const stop = await part(`Stop ${index + 1}`);
+    await type('Address', town, stop);
+    await press(siteName, stop);
+    await pick(stop.getByLabelText('From: Choose'), `2031-07-0${index + 1}T08:00`);
+  }
+  await press('Continue');
+  await type('Description', 'Cheese');
+  await type('Pieces', '24');
+  await type('Weight', '18 400,5');
+  await press('Continue');
+  await press('Book shipment');
+
+  await screen.findByText('Booking sent');
+  expect(api.shipments).toMatchObject([
+    {
+      carrierWorkspaceId: api.shipper.id,
+      stops: [
+        {
+          ...ROTTERDAM,
+          windowFrom: '2031-07-01T06:00:00.000Z',
+          windowTo: '2031-07-01T08:00:00.000Z',
+        },
+        FRANKFURT,
+      ],
+      cargo: [{ weightKg: 18_400.5 }],
+    },
+  ]);
+});
+
+test('a 403, a timeout and a 422 each show where they belong, and lose nothing', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'requested');
+  await openApp(api, api.shipper.booker, { path: `/book/road?copyOf=${id}` });
+
+  api.failNext('bookShipment', 403);
+  await press('Book shipment');
+  await screen.findByText("Your role doesn't allow this.");
+
+  api.failNext('bookShipment', 'timeout');
+  await press('Book shipment');
+  await screen.findByText(/took too long to answer/);
+
+  api.failNext('bookShipment', 422, 'stops.1.lat');
+  await press('Book shipment');
+  await (await part('Stop 2')).findByText('Not a valid value');
+
+  await press('Continue');
+  await press('Book shipment');
+  await screen.findByText('Booking sent');
+  const [first, ...retries] = api.callsTo('bookShipment');
+  expect(first.timeout).toBe(15_000);
+  expect(retries).toEqual([first, first, first]);
+});
+
+test('reordering stops warns of releasing the driver, and outlasts a 409', async () => {
+  const api = fakeApi();
+  const stops = [aPickup(), aDelivery(), aDelivery({ siteName: 'Osthafen' })];
+  const shipment = shipmentIn(api, 'assigned', { stops, container: aContainer() });
+  await openApp(api, api.shipper.booker, { path: `/shipments/${shipment.id}/amend` });
+
+  await press('Osthafen');
+  fireEvent.press(await screen.findByLabelText('Move up'));
+  await press('Continue');
+  await screen.findByText('Saving takes Piotr Kowalski off this trip');
+
+  api.as(api.shipper.admin, 'amendShipment', {
+    params: shipment,
+    input: { ...shipment, notes: 'Ring first' },
+  });
+  await press('Save changes');
+  await screen.findByText('Changed by someone else — reload');
+  await press('Reload');
+  await (await part('Changed by Anouk de Vries')).findByText('Ring first');
+  await press('Save changes');
+
+  await screen.findByText('Amendment saved');
+  expect(api.shipments).toMatchObject([
+    {
+      status: 'accepted',
+      notes: 'Ring first',
+      stops: [0, 2, 1].map((was) => ({ id: shipment.stops[was].id })),
+    },
+  ]);
+});
