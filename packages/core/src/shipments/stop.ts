@@ -9,6 +9,9 @@ export const STOP_EXCEPTIONS = ['not_carried_out', 'refused', 'partial'] as cons
 
 export const MAX_SIGNATURE_LENGTH = 20_000;
 
+/** The space in which the points of a signature lie. */
+export const SIGNATURE_BOX = { width: 600, height: 240 } as const;
+
 export const proofSchema = z.object({
   outcome: z.enum(HANDOVER_OUTCOMES).default('complete'),
   signerName: optionalText,
