@@ -126,7 +126,7 @@ test("a mail that cannot be sent is told, and uses up none of the address's code
   const sending = vi
     .spyOn(server.options.mailer, 'send')
     .mockRejectedValue(new Error('ECONNREFUSED'));
-  for (const _ of range(6)) {
+  for (let tries = 0; tries < 6; tries++) {
     expect((await post('/auth/code', { email })).body).toMatchObject({
       status: 503,
       code: 'mail_failed',

@@ -43,7 +43,8 @@ export async function queueInvitationMail(
 
   // Past this limit the invitation still shows in the app. Refusing it would tell the sender about
   // other companies' invitations, and let them shut each other out.
-  const receiving = daily(10, `invitations to ${email}`);
+  const inbox = email.replace(/\+[^@]*/, '');
+  const receiving = daily(10, `invitations to ${inbox}`);
   if ((await secondsUntilAllowed(context, receiving)) > 0) return;
   await Promise.all([
     countDeed(context, [receiving]),

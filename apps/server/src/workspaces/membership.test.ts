@@ -126,15 +126,18 @@ test('a workspace mails one address three times a day, and no colleague at all',
   });
 });
 
-test('an address gets ten invitation mails a day, and still sees every invitation', async () => {
+test('an inbox gets ten invitation mails a day, and still sees every invitation', async () => {
   const person = await server.person('Ruud Bakker');
   await Promise.all(range(12).map(async () => invite(await founder(), person)));
+  const alias = person.email.replace('@', '+again@');
+  await invite(await founder(), { email: alias });
   await vi.waitUntil(
     async () => !(await server.db.row('select from graphile_worker.jobs')),
     20_000,
   );
 
   expect(server.mailsTo(person.email)).toHaveLength(10);
+  expect(server.mailsTo(alias)).toEqual([]);
   expect(await itemsAt(person, '/me/invites')).toHaveLength(12);
 });
 

@@ -32,12 +32,12 @@ export function SignOutRows(): ReactElement {
     <Stack>
       <FailureBanner error={everywhere.error} />
       <ListGroup title={t('profile.account')}>
-        <ListRow icon="log-out" title={t('profile.signOut')} onPress={leaveHere} />
+        <ListRow icon="log-out" title={t('profile.signOut')} trailing={false} onPress={leaveHere} />
         <ListRow
           icon="smartphone"
           title={t('profile.signOutEverywhere')}
           subtitle={t('profile.everywhereHint')}
-          trailing={everywhere.isPending ? <Spinner size="small" /> : undefined}
+          trailing={everywhere.isPending && <Spinner size="small" />}
           onPress={leaveEverywhere}
         />
       </ListGroup>

@@ -61,7 +61,6 @@ export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElemen
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        selectTextOnFocus
         onSubmitEditing={submit}
         style={styles.code}
       />

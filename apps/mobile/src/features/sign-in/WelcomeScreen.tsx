@@ -1,13 +1,12 @@
-import { newcomerSchema, WORKSPACE_KINDS } from '@wayload/core';
+import { newcomerSchema } from '@wayload/core';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useApi, useApiMutation, useApiQuery, useSchemaForm, useUser } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, ChoiceGroup, FormTextField, Stack, Text } from '../../ui';
+import { Banner, Button, Divider, FormTextField, Stack, Text } from '../../ui';
 import { InvitationCard } from '../workspace/InvitationCard';
-import { KIND_ICONS } from '../workspace/kind-icons';
 import { Entrance } from './Entrance';
+import { NewCompanyFields } from './NewCompanyFields';
 import { signOutHere } from './sign-out';
 
 // There is no event stream without a workspace, and an admin may be inviting at this very moment.
@@ -26,7 +25,6 @@ export function WelcomeScreen(): ReactElement {
     defaultValues: { name: user.name, company: { name: '' } },
     mode: 'onChange',
   });
-  const kind = useController({ control: form.control, name: 'company.kind' });
   const { submit, busy, failure } = useSubmit(form, async ({ name, company }) => {
     await updateMe.mutateAsync({ input: { name } });
     await createWorkspace.mutateAsync({ input: company });
@@ -40,25 +38,8 @@ export function WelcomeScreen(): ReactElement {
 
   const newCompany = (
     <>
-      <FormTextField
-        control={form.control}
-        name="company.name"
-        label={t('workspace.company.name')}
-        autoComplete="organization"
-      />
-      <ChoiceGroup
-        ref={kind.field.ref}
-        label={t('signIn.welcome.kind')}
-        options={WORKSPACE_KINDS.map((value) => ({
-          value,
-          icon: KIND_ICONS[value],
-          label: t(`common.workspaceKind.${value}`),
-          description: t(`signIn.welcome.kinds.${value}`),
-        }))}
-        value={kind.field.value}
-        onChange={kind.field.onChange}
-        error={kind.fieldState.error?.message}
-      />
+      {founding && <Divider />}
+      <NewCompanyFields control={form.control} />
       {failure ? <Banner tone="danger" message={failure} /> : null}
       <Button
         label={t('signIn.welcome.create')}

@@ -22,7 +22,7 @@ export function CompanyCard(): ReactElement {
             {name}
           </Text>
           <Text variant="small" color="secondary">
-            {compact([t(`common.workspaceKind.${kind}`), address]).join(' · ')}
+            {compact([t(`common.workspaceKind.${kind}`), address]).join('\n')}
           </Text>
         </Stack>
         {worksIn('admin', viewer) && (

@@ -1,9 +1,9 @@
-import { foldText, nameOrAddressOf, worksIn, type Colleague } from '@wayload/core';
-import { compact, sortBy } from 'es-toolkit';
+import { foldText, type Colleague } from '@wayload/core';
+import { sortBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMember } from '../../api';
-import { Avatar, Button, EmptyState, ListGroup, ListRow, SearchField } from '../../ui';
+import { Button, EmptyState, ListGroup, SearchField } from '../../ui';
+import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 
 const SEARCH_FROM = 10;
@@ -11,7 +11,6 @@ const ROWS_AT_A_TIME = 40;
 
 export function MemberList({ members }: { members: Colleague[] }): ReactElement {
   const { t } = useTranslation();
-  const viewer = useMember();
   const [search, setSearch] = useState('');
   const [rows, setRows] = useState(ROWS_AT_A_TIME);
   const [openId, setOpenId] = useState<string>();
@@ -38,18 +37,8 @@ export function MemberList({ members }: { members: Colleague[] }): ReactElement 
         />
       ) : (
         <ListGroup>
-          {matches.slice(0, rows).map(({ member, name }) => (
-            <ListRow
-              key={member.id}
-              leading={<Avatar name={name} />}
-              title={member.id === viewer.id ? t('workspace.members.you', { name }) : name}
-              subtitle={compact([
-                t(`common.role.${member.role}`),
-                member.name && member.email,
-                member.phone,
-              ]).join(' · ')}
-              onPress={worksIn('admin', viewer) ? () => setOpenId(member.id) : undefined}
-            />
+          {matches.slice(0, rows).map(({ member }) => (
+            <MemberRow key={member.id} member={member} onManage={() => setOpenId(member.id)} />
           ))}
         </ListGroup>
       )}
@@ -66,10 +55,9 @@ export function MemberList({ members }: { members: Colleague[] }): ReactElement 
 }
 
 /** The members by name, each with the text that a search looks through. */
-function indexOf(members: Colleague[]): { member: Colleague; name: string; text: string }[] {
+function indexOf(members: Colleague[]): { member: Colleague; text: string }[] {
   const entries = members.map((member) => ({
     member,
-    name: nameOrAddressOf(member),
     text: foldText(`${member.name} ${member.email}`),
   }));
   return sortBy(entries, ['text']);

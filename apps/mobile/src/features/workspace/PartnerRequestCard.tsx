@@ -1,4 +1,5 @@
 import { worksIn, type Partnership } from '@wayload/core';
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner, useApiMutation, useMember } from '../../api';
@@ -20,10 +21,12 @@ export function PartnerRequestCard({
   const decline = useApiMutation('declinePartnership');
   if (!partner) return null;
 
-  const onSuccess = (): void => {
-    toast(t('workspace.partners.accepted', { company: partner.name }));
-    onAccepted();
-  };
+  // By promise, as a live update may take this card away before the answer arrives.
+  const becomePartners = (): Promise<void> =>
+    accept.mutateAsync({ params: { id } }).then(() => {
+      toast(t('workspace.partners.accepted', { company: partner.name }));
+      onAccepted();
+    }, noop);
 
   return (
     <RequestCard from={partner} request={t('workspace.partners.request', { email })}>
@@ -36,11 +39,7 @@ export function PartnerRequestCard({
             busy={decline.isPending}
             onPress={() => decline.mutate({ params: { id } })}
           />
-          <Button
-            label={t('workspace.accept')}
-            busy={accept.isPending}
-            onPress={() => accept.mutate({ params: { id } }, { onSuccess })}
-          />
+          <Button label={t('workspace.accept')} busy={accept.isPending} onPress={becomePartners} />
         </ButtonRow>
       ) : (
         <Banner tone="neutral" message={t('workspace.partners.adminAnswers')} />
