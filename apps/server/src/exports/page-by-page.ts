@@ -1,5 +1,10 @@
-/** Few enough that turning them into cells holds up no other request. */
-const PAGE_ROWS = 250;
+import { setImmediate } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
+
+const PAGE_ROWS = 500;
+
+/** After this many rows have been turned into cells, other requests get their turn. */
+const ROWS_AT_A_TIME = 20;
 
 /** Every row of a keyset query. No connection is held between pages, however slow the reader. */
 export async function* pageByPage<Row>(
@@ -8,6 +13,9 @@ export async function* pageByPage<Row>(
   let page: Row[] = [];
   do {
     page = await readAfter(page.at(-1), PAGE_ROWS);
-    yield* page;
+    for (const rows of chunk(page, ROWS_AT_A_TIME)) {
+      yield* rows;
+      await setImmediate();
+    }
   } while (page.length >= PAGE_ROWS);
 }

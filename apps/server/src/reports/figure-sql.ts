@@ -20,11 +20,11 @@ const VISITS = `
 
 const latenessAt = (kind: 'pickup' | 'delivery'): string => `
   select id, serial, partner_id as key, max(${minutesBetween('window_to', 'arrived_at')}) as amount
-  from visits where kind = '${kind}' group by id, serial, partner_id`;
+  from visits where kind = '${kind}' group by serial, id, partner_id`;
 
 // A stop that was finished without "Arrived" has both at one instant, so its wait is unknown.
 const WAITING = `
-  select id, serial, lower(concat(address, ', ', town)) collate "C" as key,
+  select id, serial, lower(address || ', ' || coalesce(town, '')) collate "C" as key,
          ${minutesBetween('greatest(arrived_at, window_from)', 'done_at')} as amount,
          site_name, address, town
   from visits where arrived_at < done_at`;

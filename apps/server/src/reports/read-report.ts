@@ -41,7 +41,17 @@ const CATEGORIES = `
   select key, count(*) as issues, count(*) filter (where status <> 'resolved') as unresolved
   from issues group by key order by count(*) desc, key`;
 
+const listOf = (rows: string): string =>
+  `(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
+
+const OF_LOADS = `
+  ${WITH_FIGURES}
+  select (select to_json(totals) from (${TOTALS}) totals) as totals,
+         ${listOf(WEEKS)} as weeks, ${listOf(PARTNERS)} as partners, ${listOf(PLACES)} as places,
+         ${listOf(CATEGORIES)} as categories`;
+
 const VEHICLES = `
+  ${WITH_FIGURES}
   select key, min(plate) as plate, count(*) as "fuelStops", ${TOTAL_AMOUNT} as litres,
          case when bool_or(measured) then json_build_object(
            'litresPer100Km',
@@ -50,16 +60,11 @@ const VEHICLES = `
          ) end as consumption
   from fuel group by key order by litres desc, key limit ${MAX_REPORT_ROWS}`;
 
-const listOf = (rows: string): string =>
-  `(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
-
-const REPORT = `
-  ${WITH_FIGURES}
-  select (select to_json(totals) from (${TOTALS}) totals) as totals,
-         ${listOf(WEEKS)} as weeks, ${listOf(PARTNERS)} as partners, ${listOf(PLACES)} as places,
-         ${listOf(CATEGORIES)} as categories, ${listOf(VEHICLES)} as vehicles`;
-
 export async function readReport(context: MemberContext, period: Period): Promise<Report> {
-  const [report] = await queryPeriod<Report>(context, period, REPORT);
-  return found(report);
+  // The two share no rows, so they run side by side.
+  const [[ofLoads], vehicles] = await Promise.all([
+    queryPeriod<Omit<Report, 'vehicles'>>(context, period, OF_LOADS),
+    queryPeriod<Report['vehicles'][number]>(context, period, VEHICLES),
+  ]);
+  return { ...found(ofLoads), vehicles };
 }

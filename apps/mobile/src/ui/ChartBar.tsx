@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles, useColor, type ColorRole } from './theme';
+import { radius, space, TOUCH_TARGET } from './tokens';
+
+interface ChartBarProps {
+  label: string;
+  figure: string;
+  /** How much of the track is filled, from 0 to 1. */
+  share: number;
+  note?: string;
+  color?: ColorRole;
+  grow?: boolean;
+  onPress: () => void;
+  'aria-label'?: string;
+}
+
+/** One bar of a ranking. Its words say all that its length and colour do. */
+export function ChartBar({
+  label,
+  figure,
+  share,
+  note,
+  color = 'primary',
+  grow,
+  ...button
+}: ChartBarProps): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useColor(color);
+  return (
+    <Tappable {...button} style={[styles.target, grow && styles.abreast]}>
+      <View style={styles.words}>
+        <Text variant="small" numberOfLines={3} grow>
+          {label}
+        </Text>
+        <Text variant="small" weight="semibold" color={color}>
+          {figure}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor }]} />
+      </View>
+      {note ? (
+        <Text variant="caption" color="secondary">
+          {note}
+        </Text>
+      ) : null}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: {
+    gap: space.xs,
+    minHeight: TOUCH_TARGET,
+    marginHorizontal: -space.sm,
+    padding: space.sm,
+    borderRadius: radius.sm,
+  },
+  abreast: { flexGrow: 1, flexBasis: 144 },
+  words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  track: { borderRadius: radius.pill, backgroundColor: palette.tones.neutral.fill },
+  bar: { height: 6, borderRadius: radius.pill },
+}));
