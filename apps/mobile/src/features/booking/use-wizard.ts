@@ -82,9 +82,13 @@ export function useWizard(
   function check(): { booking?: Booking; flaws: Flaw[] } {
     const reading = readBooking(form.getValues(), { language });
     if ('value' in reading) return { booking: reading.value, flaws: [] };
-    return {
-      flaws: Object.entries(reading.flaws).map(([path, flaw]) => flawAt(path, say(t, flaw))),
-    };
+    const flaws = Object.entries(reading.flaws).map(([path, flaw]) =>
+      // At the gross weight, this would bar the only way to the cargo, which may be what is wrong.
+      flaw.key === 'fields.grossBelowCargo' && !isPrefilled
+        ? flawAt('cargo', t('booking.cargo.aboveGross'))
+        : flawAt(path, say(t, flaw)),
+    );
+    return { flaws };
   }
 
   function mark(flaws: Flaw[]): void {

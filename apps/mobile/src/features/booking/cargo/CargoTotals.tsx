@@ -3,7 +3,6 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats, useLanguage } from '../../../device/locale';
 import { Fact } from '../../../ui';
-import { dotted } from '../../home/summary-words';
 import { quantityOf } from '../../shipment/cargo-words';
 import { TypedSoFar } from '../LiveBooking';
 
@@ -13,16 +12,14 @@ export function CargoTotals(): ReactElement {
   const { pieces, pallets, weightKg } = runningTotalsOf(use(TypedSoFar).cargo, {
     language: useLanguage(),
   });
+  const quantity = quantityOf({ pieces, pallets: pallets || null }, t, formats);
   const excess = weightKg - MAX_WEIGHT_KG;
   return (
     <Fact
       label={t('shipment.total')}
-      value={dotted(
-        quantityOf({ pieces, pallets: pallets || null }, t, formats),
-        formats.kg(weightKg),
-      )}
-      note={excess > 0 ? t('booking.cargo.excess', { weight: formats.kg(excess) }) : undefined}
-      noteColor="danger"
+      value={formats.kg(weightKg)}
+      note={excess > 0 ? t('booking.cargo.excess', { weight: formats.kg(excess) }) : quantity}
+      noteColor={excess > 0 ? 'danger' : 'secondary'}
     />
   );
 }

@@ -41,11 +41,13 @@ export function StopFields({ index }: { index: number }): ReactElement {
 
   return (
     <>
-      <Row gap="md">
-        <StopMarker kind={kind} number={index + 1} />
-        <Text variant="overline" color="secondary" heading={2} grow>
-          {t(`common.stopKind.${kind}`)}
-        </Text>
+      <Row justify="between" gap="none" wrap>
+        <Row gap="md">
+          <StopMarker kind={kind} number={index + 1} />
+          <Text variant="overline" color="secondary" heading={2}>
+            {t(`common.stopKind.${kind}`)}
+          </Text>
+        </Row>
         <Button
           variant="link"
           icon="book"
