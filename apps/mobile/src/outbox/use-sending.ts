@@ -8,12 +8,16 @@ import { startSending } from './start-sending';
 import { useOutbox } from './use-outbox';
 
 /** Sends the signed-in user's queue for as long as the caller is mounted. */
-export function useSending(describeStranded: Courier['describeStranded']): void {
+export function useSending({
+  describeStranded,
+  onAnswer,
+}: Pick<Courier, 'describeStranded' | 'onAnswer'>): void {
   const outbox = useOutbox();
   const api = useApi();
   const client = useQueryClient();
   const { id: userId } = useUser();
   const describe = useEffectEvent(describeStranded);
+  const passOn = useEffectEvent(onAnswer);
 
   useEffect(() => {
     const sending = new AbortController();
@@ -24,7 +28,10 @@ export function useSending(describeStranded: Courier['describeStranded']): void 
         api,
         userId,
         describeStranded: (events) => describe(events),
-        onAnswer: ({ endpoint }, answer) => absorbWrite(client, endpoints[endpoint], answer),
+        onAnswer(entry, answer) {
+          passOn(entry, answer);
+          absorbWrite(client, endpoints[entry.endpoint], answer);
+        },
         onRefusal: ({ shipmentId }) => void refresh(client, { topic: 'shipments', id: shipmentId }),
       },
       signal,

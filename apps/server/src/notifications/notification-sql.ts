@@ -18,6 +18,11 @@ export const READABLE_FACTS = `
           where id = (n.notice ->> 'driverId')::uuid and deleted_at is null) as "driverName",
          (select reason from timeline_entries
           where n.notice ->> 'event' in ('rejected', 'cancelled', 'abandoned')
-            and shipment_id = s.id and type = n.notice ->> 'event' limit 1) as reason
+            and shipment_id = s.id and type = n.notice ->> 'event' limit 1) as reason,
+         (select json_build_object(
+            'senderName', (select name from users where id = sender_id and deleted_at is null),
+            'text', case when length(text) > 140 then left(text, 140) || '…' else text end,
+            'phrase', phrase
+          ) from messages where id = (n.notice ->> 'messageId')::uuid) as message
   from notifications n join shipments s on s.id = n.shipment_id
   where ${READABLE}`;

@@ -40,6 +40,7 @@ const NOTIFY = `
            case when id = released_driver_id then $6 else digest end, $1, $2, $4, $5
     from s, concerned
     where id is distinct from $3 and notify_prefs -> ($2 ->> 'type') is distinct from 'false'
+    on conflict (shipment_id, user_id) where notice ->> 'type' = 'message' do nothing
     returning id, user_id
   )
   select announce(array[user_id], json_build_object('topic', 'notifications', 'id', id)) from created`;
@@ -56,6 +57,23 @@ export async function notify(
   earlierDigest?: Digest,
 ): Promise<void> {
   await db.rows(NOTIFY, [shipmentId, notice, actorId, now, isWorthMailing(notice), earlierDigest]);
+}
+
+/** An unread notification of a thread stands for the later messages too. A read one is replaced. */
+export async function notifyOfMessage(
+  context: MemberContext,
+  shipmentId: string,
+  messageId: string,
+): Promise<void> {
+  const { db, viewer } = context;
+  await Promise.all([
+    db.rows(
+      `delete from notifications
+       where shipment_id = $1 and user_id <> $2 and notice ->> 'type' = 'message' and read`,
+      [shipmentId, viewer.id],
+    ),
+    notify(context, shipmentId, { type: 'message', messageId }, viewer.id),
+  ]);
 }
 
 export async function notifyOfChange(

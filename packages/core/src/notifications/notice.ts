@@ -28,7 +28,7 @@ export type Notice =
   | ChangeNotice
   | ({ type: 'issue'; issueId: string } & Pick<IssueReport, 'category' | 'status'>)
   | { type: 'eta_slip'; eta: string; slipMinutes: number }
-  | { type: 'message' };
+  | { type: 'message'; messageId: string };
 
 const TYPE_OF_EVENT: Partial<Record<ChangeNotice['event'], ChangeNotice['type']>> = {
   amended: 'amendment',

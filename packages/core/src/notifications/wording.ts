@@ -1,6 +1,7 @@
 import { compact, pick } from 'es-toolkit';
 import type { Member } from '../accounts/user';
-import { translatorFor, type Language } from '../i18n/translations';
+import { translatorFor, type Language, type Translate } from '../i18n/translations';
+import { textOfMessage, type Message } from '../messages/message';
 import { actsAs, hasRight, type ShipmentSides } from '../shipments/permissions';
 import type { ShipmentSummary } from '../shipments/summary';
 import { formatsFor } from '../values/formats';
@@ -21,6 +22,7 @@ export interface NotificationFacts
   driverName: string | null;
   /** Why the shipment was rejected, cancelled or abandoned. */
   reason: string | null;
+  message: Pick<Message, 'senderName' | 'text' | 'phrase'> | null;
 }
 
 export type Reader = Member & { language: Language };
@@ -44,12 +46,22 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
     title: t(`notifications.story.${story}.title`, { replace }),
     body: compact([
       `${ref} · ${digest.origin.town} → ${digest.destination.town}`,
-      t(`notifications.story.${story}.body`, { replace }),
+      quoteFor(reader, facts, t) ?? t(`notifications.story.${story}.body`, { replace }),
       reason && t('notifications.reason', { reason }),
     ]).join('\n'),
     setback: isSetback(story),
     link: linkFor(reader, facts),
   };
+}
+
+/** A driver who has lost the trip has lost its messages too. */
+function quoteFor(
+  reader: Member,
+  { message, ...sides }: NotificationFacts,
+  t: Translate,
+): string | null {
+  if (!message || !hasRight('see', reader, sides)) return null;
+  return `${message.senderName ?? t('common.formerMember')}: ${textOfMessage(message, t)}`;
 }
 
 function blanksOf(facts: NotificationFacts, language: Language): Record<string, unknown> {
@@ -81,7 +93,9 @@ function blanksOf(facts: NotificationFacts, language: Language): Record<string, 
 
 function linkFor(reader: Member, { shipmentId, notice, ...sides }: NotificationFacts): string {
   if (!hasRight('see', reader, sides)) return '/trips';
-  if (actsAs(['driver'], reader, sides)) return `/trips/${shipmentId}`;
+  if (actsAs(['driver'], reader, sides)) {
+    return `/trips/${shipmentId}${notice.type === 'message' ? '/messages' : ''}`;
+  }
   const tab = TAB_OF_TYPE[notice.type];
   return `/shipments/${shipmentId}${tab ? `?tab=${tab}` : ''}`;
 }

@@ -1,7 +1,10 @@
+import { compact, uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { happenedAt } from '../api/device-clock';
 import { instantField } from '../api/fields';
 import { found, Refusal } from '../api/problems';
+import { instantOf, wallClockOf } from '../values/local-time';
+import type { Reading } from '../values/reading';
 import { withEntry, type Act } from './act';
 import { statusAfter } from './lifecycle';
 import type { Shipment } from './shipment';
@@ -58,6 +61,24 @@ export function isReachable(stop: Stop, stops: readonly Stop[]): boolean {
   );
 }
 
+/** The time that a dispatcher types for a stop's next event, on the stop's own clock. */
+export function readStopTime(
+  wallClock: string,
+  { arrivedAt, timeZone }: Pick<Stop, 'arrivedAt' | 'timeZone'>,
+  { timeline }: Pick<Shipment, 'timeline'>,
+  now: string,
+): Reading<string> {
+  const typed = instantOf(wallClock, timeZone);
+  if ('flaw' in typed) return typed;
+  if (typed.value > now) return { flaw: { key: 'shipment.record.inFuture' } };
+
+  const earliest = arrivedAt ?? timeline.find(({ type }) => type === 'started')?.at;
+  if (!earliest || typed.value >= earliest) return typed;
+  // A typed time has no seconds.
+  if (wallClockOf(earliest, timeZone) === wallClock) return { value: earliest };
+  return { flaw: { key: `shipment.record.${arrivedAt ? 'beforeArrival' : 'beforeStart'}` } };
+}
+
 function advance(stop: Stop, { type, proof }: StopEvent, at: string): Stop {
   if (type === 'arrived') return { ...stop, status: 'arrived', arrivedAt: at };
 
@@ -69,8 +90,14 @@ function advance(stop: Stop, { type, proof }: StopEvent, at: string): Stop {
 /** A signature from a phone that was offline still counts after the office has closed its stop. */
 function addLateProof(shipment: Shipment, stop: Stop, proof: Proof, act: Act): Shipment {
   statusAfter('addProof', act.viewer, shipment);
-  if (stop.proof || stop.outcome === 'not_carried_out') throw new Refusal('illegal_transition');
-  return { ...withStop(shipment, withProof(stop, proof)), updatedAt: act.now };
+  const isWanted = !stop.proof || (proof.signature && !stop.proof.signature);
+  if (!isWanted || stop.outcome === 'not_carried_out') throw new Refusal('illegal_transition');
+
+  // It takes back no exception and no remark that is already on record.
+  const outcome = proof.outcome === 'complete' ? (stop.outcome ?? 'complete') : proof.outcome;
+  const remarks = uniq(compact([stop.proof?.remarks, proof.remarks])).join('\n');
+  const proven = withProof(stop, { ...proof, outcome, remarks });
+  return { ...withStop(shipment, proven), updatedAt: act.now };
 }
 
 function withProof(stop: Stop, { outcome, ...proof }: Proof): Stop {

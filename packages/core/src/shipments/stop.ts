@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { instantField, noteField, optionalText } from '../api/fields';
+import { MINUTE_MS } from '../values/instant';
 import { stopTermsSchema } from './booking';
 
 export const HANDOVER_OUTCOMES = ['complete', 'partial', 'refused'] as const;
@@ -64,4 +65,36 @@ export function exceptionOf(stops: readonly Stop[]): StopException | null {
 
 export function townOf({ town, address }: Pick<Stop, 'town' | 'address'>): string {
   return town ?? address;
+}
+
+export function siteNameOf(stop: Pick<Stop, 'siteName' | 'town' | 'address'>): string {
+  return stop.siteName ?? townOf(stop);
+}
+
+export function isCarriedOut({ status, outcome }: Stop): boolean {
+  return status === 'done' && outcome !== 'not_carried_out';
+}
+
+/** Finishing this stop delivers the load. */
+export function isLastOpen(stop: Stop, stops: readonly Stop[]): boolean {
+  return stops.every(({ id, status }) => id === stop.id || status === 'done');
+}
+
+/** A proof that says nothing is left out, so that a real one can still follow. */
+export function proofUnlessBlank(proof: Proof): Proof | undefined {
+  const { outcome, signerName, signature, remarks } = proof;
+  return outcome !== 'complete' || signerName || signature || remarks ? proof : undefined;
+}
+
+/**
+ * From the later of arrival and the window's start, until the stop is done or else until now.
+ * Null if no arrival was recorded: finishing a stop without one sets both to the same instant.
+ */
+export function minutesWaitedAt(
+  { arrivedAt, doneAt, windowFrom }: Pick<Stop, 'arrivedAt' | 'doneAt' | 'windowFrom'>,
+  now: string,
+): number | null {
+  if (!arrivedAt || arrivedAt === doneAt) return null;
+  const since = Math.max(Date.parse(arrivedAt), Date.parse(windowFrom));
+  return Math.max(0, Math.round((Date.parse(doneAt ?? now) - since) / MINUTE_MS));
 }

@@ -1,17 +1,26 @@
-import { openURL } from 'expo-linking';
-import type { ReactElement } from 'react';
+import { phoneLinkOf } from '@wayload/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device';
 import { IconButton, toast } from '../../ui';
 
-export function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
+interface CallButtonProps {
+  name: string | null;
+  phone: string | null;
+}
+
+export function CallButton({ name, phone }: CallButtonProps): ReactNode {
   const { t } = useTranslation();
-  // The zero in "+49 (0)69" is dialled only from inside the country.
-  const dialled = phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const { appLauncher } = useDevice();
+  const link = phoneLinkOf(phone);
+  if (!phone || !link) return null;
+
   return (
     <IconButton
       icon="phone"
-      label={t('shipment.call', { name })}
-      onPress={() => openURL(`tel:${dialled}`).catch(() => toast(t('shipment.cannotCall')))}
+      label={t('shipment.call', { name: name ?? phone })}
+      // A tablet cannot call, so it shows the number to dial elsewhere.
+      onPress={() => void appLauncher.open(link).catch(() => toast(phone))}
     />
   );
 }

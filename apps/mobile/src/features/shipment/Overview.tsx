@@ -1,20 +1,18 @@
 import type { Shipment } from '@wayload/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { Card, Divider, Fact, Text } from '../../ui';
+import { Card, Divider, Text } from '../../ui';
 import { FuelStopList } from '../fuel/FuelStopList';
 import { TrackingCard } from '../tracking/TrackingCard';
-import { containerFacts } from './cargo-words';
 import { CargoCard } from './CargoCard';
+import { ContainerFacts } from './ContainerFacts';
 import { Notices } from './Notices';
 import { StopDetails } from './StopDetails';
 import { TitledCard } from './TitledCard';
 
 export function Overview({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
   const now = useNow();
   const { stops, cargo, container, notes } = shipment;
   const underWay = shipment.status === 'in_transit';
@@ -27,15 +25,13 @@ export function Overview({ shipment }: { shipment: Shipment }): ReactElement {
         {stops.map((stop, index) => (
           <Fragment key={stop.id}>
             {index > 0 && <Divider />}
-            <StopDetails stop={stop} now={now} />
+            <StopDetails shipment={shipment} stop={stop} now={now} />
           </Fragment>
         ))}
       </Card>
       {container && (
         <TitledCard title={t('common.shipmentType.container')}>
-          {containerFacts(container, t, formats).map(([field, words]) =>
-            words ? <Fact key={field} label={t(`shipment.term.${field}`)} value={words} /> : null,
-          )}
+          <ContainerFacts container={container} />
         </TitledCard>
       )}
       <CargoCard cargo={cargo} />

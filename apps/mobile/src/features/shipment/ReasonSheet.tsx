@@ -2,13 +2,21 @@ import { reasonedDecisionSchema, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useSchemaForm } from '../../api';
-import { Button, FormTextField, Sheet, toast } from '../../ui';
+import { Button, FormTextField, Sheet, Text, toast } from '../../ui';
 import { RefusalBanner } from './RefusalBanner';
 
 const reasonSchema = reasonedDecisionSchema.pick({ reason: true });
 
+const ENDPOINTS = {
+  cancel: 'cancelShipment',
+  reject: 'rejectShipment',
+  abandon: 'abandonTrip',
+} as const;
+
+export type FinalDecision = keyof typeof ENDPOINTS;
+
 interface ReasonSheetProps {
-  decision: 'cancel' | 'reject';
+  decision: FinalDecision;
   /** As it was when the sheet opened, since the sheet hides any later change. */
   shipment: Pick<Shipment, 'id' | 'ref' | 'version'>;
   visible: boolean;
@@ -25,7 +33,7 @@ export function ReasonSheet({
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(reasonSchema, { defaultValues: { reason: '' } });
-  const sending = useApiMutation(`${decision}Shipment`);
+  const sending = useApiMutation(ENDPOINTS[decision]);
 
   function close(): void {
     if (sending.isError) sending.reset();
@@ -61,6 +69,7 @@ export function ReasonSheet({
         </>
       }
     >
+      {decision === 'abandon' && <Text color="secondary">{t('shipment.abandon.effect')}</Text>}
       <FormTextField
         control={form.control}
         name="reason"

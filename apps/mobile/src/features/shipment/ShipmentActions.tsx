@@ -6,7 +6,7 @@ import { useApiMutation, useMember } from '../../api';
 import { toast, type ButtonProps } from '../../ui';
 import { ActionBar } from './ActionBar';
 import { actionsOffered, type OfferedAction } from './offered-actions';
-import { ReasonSheet } from './ReasonSheet';
+import { ReasonSheet, type FinalDecision } from './ReasonSheet';
 import { RefusalBanner } from './RefusalBanner';
 
 const BOOKING_SCREENS = { road: 'RoadBooking', container: 'ContainerBooking' } as const;
@@ -17,7 +17,7 @@ interface ShipmentActionsProps {
 }
 
 interface Question {
-  decision: 'cancel' | 'reject';
+  decision: FinalDecision;
   shipment: Shipment;
   visible: boolean;
 }
@@ -30,8 +30,7 @@ export function ShipmentActions({ shipment, onReload }: ShipmentActionsProps): R
   const [question, setQuestion] = useState<Question>();
   const { id, version, type } = shipment;
 
-  const ask = (decision: Question['decision']): void =>
-    setQuestion({ decision, shipment, visible: true });
+  const ask = (decision: FinalDecision): void => setQuestion({ decision, shipment, visible: true });
   const accept = (): void =>
     accepting.mutate(
       { params: { id }, input: { version } },
@@ -47,6 +46,11 @@ export function ShipmentActions({ shipment, onReload }: ShipmentActionsProps): R
       onPress: () => navigate('AssignDriver', { id }),
     },
     reassign: { icon: 'users', onPress: () => navigate('AssignDriver', { id }) },
+    handOver: {
+      icon: 'repeat',
+      variant: shipment.driverId ? 'outline' : 'primary',
+      onPress: () => navigate('AssignDriver', { id }),
+    },
     amend: {
       icon: 'edit-3',
       variant: offered[0] === 'amend' ? 'primary' : 'outline',
@@ -56,6 +60,7 @@ export function ShipmentActions({ shipment, onReload }: ShipmentActionsProps): R
     bookAgain: { icon: 'copy', onPress: () => navigate(BOOKING_SCREENS[type], { copyOf: id }) },
     reject: { icon: 'x', variant: 'danger', onPress: () => ask('reject') },
     cancel: { icon: 'slash', variant: 'danger', onPress: () => ask('cancel') },
+    abandon: { icon: 'slash', variant: 'danger', onPress: () => ask('abandon') },
   };
 
   return (

@@ -6,7 +6,9 @@ import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../..
 import { Columns, PillTabs, Screen, Spinner, StatusBadge, useIsDesk } from '../../ui';
 import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
+import { useUnreadMessages } from '../messages/use-thread';
 import { Byline } from './Byline';
+import { MessagesTab } from './MessagesTab';
 import { Overview } from './Overview';
 import { Particulars } from './Particulars';
 import { ShipmentActions } from './ShipmentActions';
@@ -16,6 +18,7 @@ const TABS = [
   { key: 'overview', Content: Overview },
   { key: 'history', Content: Timeline },
   { key: 'issues', Content: IssueList },
+  { key: 'messages', Content: MessagesTab },
 ] as const;
 
 const REF_AND_BADGE_WIDTH = 360;
@@ -45,6 +48,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
   const summary = shipment && summaryOf(shipment);
   const badge = summary && <StatusBadge status={shownStatusOf(summary)} testID="shipment-status" />;
   const { key: tab, Content } = TABS.find(({ key }) => key === params.tab) ?? TABS[0];
+  const isChatting = tab === 'messages';
 
   return (
     <Screen
@@ -53,6 +57,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
       onBack={navigation.goBack}
       actions={!isCramped && badge}
       width="wide"
+      scroll={!isChatting}
       scrollKey={tab}
       pinned={
         <>
@@ -67,20 +72,25 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
         </>
       }
       dock={
-        shipment && (
+        shipment &&
+        (isDesk || !isChatting) && (
           <ShipmentActions key={shipment.id} shipment={shipment} onReload={query.refetch} />
         )
       }
       testID="shipment-screen"
     >
       <Loaded query={query}>
-        {(loaded) => (
-          <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
-            {isCramped && badge}
-            {!isDesk && tab === 'overview' && <Byline shipment={loaded} />}
+        {(loaded) =>
+          isChatting ? (
             <Content shipment={loaded} />
-          </Columns>
-        )}
+          ) : (
+            <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
+              {isCramped && badge}
+              {!isDesk && tab === 'overview' && <Byline shipment={loaded} />}
+              <Content shipment={loaded} />
+            </Columns>
+          )
+        }
       </Loaded>
     </Screen>
   );
@@ -95,11 +105,14 @@ interface SubheaderProps {
 function Subheader({ shipment, tab, onTab }: SubheaderProps): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const unresolved = shipment.issues.filter(({ status }) => status !== 'resolved').length;
+  const counts: Partial<Record<TabKey, number>> = {
+    issues: shipment.issues.filter(({ status }) => status !== 'resolved').length,
+    messages: useUnreadMessages(shipment.id).length,
+  };
   const tabs = TABS.map(({ key }) => ({
     key,
     label: t(`shipment.tab.${key}`),
-    count: key === 'issues' && unresolved > 0 ? unresolved : undefined,
+    count: counts[key] || undefined,
   }));
 
   return (

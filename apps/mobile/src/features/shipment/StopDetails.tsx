@@ -1,28 +1,31 @@
-import { townOf, type Stop } from '@wayload/core';
-import type { ReactElement, ReactNode } from 'react';
+import { isCarriedOut, siteNameOf, type Shipment, type Stop } from '@wayload/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
-import { Badge, Icon, Row, Stack, StopMarker, Text, type IconName } from '../../ui';
+import { Row, Stack, StopMarker, Text } from '../../ui';
 import { DelayNote } from '../home/DelayNote';
 import { dotted } from '../home/summary-words';
+import { StopProof } from '../proof/StopProof';
 import { CallButton } from './CallButton';
+import { IconLine } from './IconLine';
+import { RecordForDriver } from './RecordForDriver';
+import { StopTimes } from './StopTimes';
 
-export function StopDetails({ stop, now }: { stop: Stop; now: string }): ReactElement {
+interface StopDetailsProps {
+  shipment: Shipment;
+  stop: Stop;
+  now: string;
+}
+
+export function StopDetails({ shipment, stop, now }: StopDetailsProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { kind, eta, arrivedAt, doneAt, outcome, gateRef, contactName, contactPhone } = stop;
-  const site = stop.siteName ?? townOf(stop);
-  const at = (instant: string): { time: string } => ({
-    time: formats.moment(instant, now, stop.timeZone),
-  });
+  const { kind, eta, gateRef, contactName, contactPhone } = stop;
+  const site = siteNameOf(stop);
 
   return (
     <Row gap="md" align="start">
-      <StopMarker
-        kind={kind}
-        number={stop.seq}
-        done={doneAt !== null && outcome !== 'not_carried_out'}
-      />
+      <StopMarker kind={kind} number={stop.seq} done={isCarriedOut(stop)} />
       <Stack gap="sm" grow>
         <Stack gap="xxs">
           <Text variant="overline" color="secondary">
@@ -38,39 +41,27 @@ export function StopDetails({ stop, now }: { stop: Stop; now: string }): ReactEl
           )}
         </Stack>
         <Stack gap="xs">
-          <Line
+          <IconLine
             icon="calendar"
             text={t('shipment.stop.window', { time: formats.window(stop, now) })}
           />
           {eta && stop.status === 'pending' ? (
             <Row wrap>
-              <Line icon="clock" text={t('home.when.eta', at(eta))} />
+              <IconLine
+                icon="clock"
+                text={t('home.when.eta', { time: formats.moment(eta, now, stop.timeZone) })}
+              />
               <DelayNote eta={eta} windowTo={stop.windowTo} now={now} />
             </Row>
           ) : null}
-          <Line icon="map-pin" text={arrivedAt && t('shipment.stop.arrived', at(arrivedAt))} />
-          {(outcome === 'complete' || outcome === 'partial') && (
-            <Line icon="check-circle" text={doneAt && t(`shipment.stop.${kind}`, at(doneAt))} />
-          )}
-          <Line icon="hash" text={gateRef && `${t('shipment.term.gateRef')} ${gateRef}`} />
-          <Line icon="user" text={dotted(contactName, contactPhone)} />
+          <StopTimes stop={stop} now={now} />
+          <IconLine icon="hash" text={gateRef && `${t('shipment.term.gateRef')} ${gateRef}`} />
+          <IconLine icon="user" text={dotted(contactName, contactPhone)} />
         </Stack>
-        {outcome && outcome !== 'complete' && (
-          <Badge tone="danger" icon="alert-triangle" label={t(`shipment.exception.${outcome}`)} />
-        )}
+        <StopProof shipment={shipment} stop={stop} />
+        <RecordForDriver shipment={shipment} stop={stop} />
       </Stack>
-      {contactPhone ? <CallButton name={contactName ?? site} phone={contactPhone} /> : null}
+      <CallButton name={contactName ?? site} phone={contactPhone} />
     </Row>
   );
-}
-
-function Line({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
-  return text ? (
-    <Row>
-      <Icon name={icon} size={14} color="secondary" />
-      <Text variant="small" selectable>
-        {text}
-      </Text>
-    </Row>
-  ) : null;
 }

@@ -5,6 +5,7 @@ import {
   type Shipment,
   type Translate,
 } from '@wayload/core';
+import { sumBy } from 'es-toolkit';
 import { dotted } from '../home/summary-words';
 
 export function quantityOf(
@@ -16,6 +17,14 @@ export function quantityOf(
     t('shipment.pieces', { count: pieces, amount: formats.number(pieces) }),
     pallets !== null && t('shipment.pallets', { count: pallets, amount: formats.number(pallets) }),
   );
+}
+
+/** What a driver checks at the ramp: the container, or pallets if all is on them, or else pieces. */
+export function loadOf({ container, cargo }: Shipment, t: Translate): string {
+  if (container) return formatContainerNumber(container.containerNo);
+  const unit = cargo.every(({ pallets }) => pallets) ? 'pallets' : 'pieces';
+  const count = sumBy(cargo, (line) => line[unit] ?? 0);
+  return t(`shipment.${unit}`, { count, amount: count });
 }
 
 type Container = NonNullable<Shipment['container']>;

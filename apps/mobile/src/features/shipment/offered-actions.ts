@@ -6,11 +6,13 @@ export type OfferedAction =
   | 'openTrip'
   | 'assign'
   | 'reassign'
+  | 'handOver'
   | 'amend'
   | 'reject'
   | 'report'
   | 'bookAgain'
-  | 'cancel';
+  | 'cancel'
+  | 'abandon';
 
 /** What someone in the office can do with a shipment, their likeliest next step first. */
 export function actionsOffered(member: Member, shipment: Shipment): OfferedAction[] {
@@ -20,12 +22,22 @@ export function actionsOffered(member: Member, shipment: Shipment): OfferedActio
   return compact([
     may('accept', member, shipment) && 'accept',
     drives && underWay && 'openTrip',
-    may('assign', member, shipment) && (shipment.driverId ? 'reassign' : 'assign'),
+    may('assign', member, shipment) && assignmentOf(shipment),
     may('amend', member, shipment) && 'amend',
     may('reject', member, shipment) && 'reject',
     books && 'bookAgain',
     'report',
     !books && 'bookAgain',
     may('cancel', member, shipment) && 'cancel',
+    may('abandon', member, shipment) && 'abandon',
   ] as const);
+}
+
+/** What giving a shipment to a driver is called in its present state. */
+export function assignmentOf({
+  status,
+  driverId,
+}: Pick<Shipment, 'status' | 'driverId'>): 'assign' | 'reassign' | 'handOver' {
+  if (status === 'in_transit') return 'handOver';
+  return driverId ? 'reassign' : 'assign';
 }

@@ -1,16 +1,33 @@
-import { nameOn, townOf, type Shipment, type TimelineEntry, type Translate } from '@wayload/core';
+import {
+  nameOn,
+  siteNameOf,
+  type Shipment,
+  type TimelineEntry,
+  type Translate,
+} from '@wayload/core';
 import { dotted } from '../home/summary-words';
 
 /** What happened. */
 export function titleOf(entry: TimelineEntry, shipment: Shipment, t: Translate): string {
   const stop = shipment.stops.find(({ id }) => id === entry.stopId);
-  const place = stop && (stop.siteName ?? townOf(stop));
+  const place = stop && siteNameOf(stop);
   if (entry.type === 'done') {
     const deed = stop?.outcome === 'refused' ? 'refused' : (stop?.kind ?? 'delivery');
     return t(`shipment.event.${deed}`, { place });
   }
   const driver = entry.driverId && nameOn(shipment, entry.driverId, t);
-  return t(`shipment.event.${entry.type}`, { place, driver });
+  const event = entry.type === 'assigned' ? kindOfAssignment(entry, shipment) : entry.type;
+  return t(`shipment.event.${event}`, { place, driver });
+}
+
+function kindOfAssignment(
+  entry: TimelineEntry,
+  { timeline }: Shipment,
+): 'assigned' | 'handedOver' | 'vehicleChanged' {
+  if (entry.status !== 'in_transit') return 'assigned';
+  const assignments = timeline.filter(({ type }) => type === 'assigned');
+  const previous = assignments[assignments.indexOf(entry) - 1];
+  return previous?.driverId === entry.driverId ? 'vehicleChanged' : 'handedOver';
 }
 
 /** Who did it, and what it meant for the driver. */

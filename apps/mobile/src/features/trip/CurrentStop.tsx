@@ -30,7 +30,7 @@ function NextStep({ trip, stop }: CurrentStopProps): ReactElement {
 
   if (trip.status === 'assigned') return <StartTripButton trip={trip} />;
   if (!isReachable(stop, trip.stops)) return <Banner message={t('problems.nothingLoaded')} />;
-  if (stop.status === 'arrived') return <FinishStopButton trip={trip} stop={stop} />;
+  if (stop.status === 'arrived') return <FinishStopButton key={stop.id} trip={trip} stop={stop} />;
 
   const arrive = (): void => void record(stop, 'arrived');
   return (

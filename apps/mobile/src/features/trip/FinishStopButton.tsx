@@ -1,34 +1,61 @@
-import type { Shipment, Stop } from '@wayload/core';
-import type { ReactElement } from 'react';
+import { isLastOpen, type Shipment, type Stop } from '@wayload/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm } from '../../ui';
+import { Banner, Button, confirm } from '../../ui';
+import { ProofSheet } from '../proof/ProofSheet';
+import { useProofDraft, type Evidence } from '../proof/use-proof-draft';
 import { useTripSteps } from './use-trip-steps';
 
-/** Loaded or Unloaded. The last stop delivers the load for good, so it asks first. */
+/** Loaded or Unloaded, with whatever proof has been taken. The last stop is final, so it asks first. */
 export function FinishStopButton({ trip, stop }: { trip: Shipment; stop: Stop }): ReactElement {
   const { t } = useTranslation();
   const { record, justStepped } = useTripSteps();
-  const endsTrip = trip.stops.every(({ id, status }) => id === stop.id || status === 'done');
+  const draft = useProofDraft(stop);
+  const [isTakingProof, setTakingProof] = useState(false);
 
-  async function finish(): Promise<void> {
+  async function finish(evidence: Evidence): Promise<boolean> {
     const isMeant =
-      !endsTrip ||
+      !isLastOpen(stop, trip.stops) ||
       (await confirm({
         title: t('trip.lastStop.title'),
         message: t('trip.lastStop.message', { ref: trip.ref }),
         confirmLabel: t('trip.lastStop.confirm'),
         cancelLabel: t('trip.lastStop.cancel'),
       }));
-    if (isMeant) await record(stop, 'done');
+    return isMeant && record(stop, 'done', evidence);
   }
 
-  return (
+  const isRefused = draft.form.getValues('outcome') === 'refused';
+  const button = (
     <Button
       size="large"
       icon="check"
-      label={t(`trip.finish.${stop.kind}`)}
+      label={t(isRefused ? 'proof.recordRefusal' : `trip.finish.${stop.kind}`)}
       disabled={justStepped}
-      onPress={() => void finish()}
+      busy={draft.isBusy}
+      onPress={() => draft.submit(finish, () => setTakingProof(true))}
     />
+  );
+
+  return (
+    <>
+      {button}
+      {draft.hasLostPhotos && <Banner tone="warning" message={t('photos.draft.lostPhotos')} />}
+      <Button
+        variant="soft"
+        icon={draft.hasEntries ? 'check-circle' : 'edit-2'}
+        label={t(draft.hasEntries ? 'proof.review' : 'proof.add')}
+        onPress={() => setTakingProof(true)}
+      />
+      {isTakingProof && (
+        <ProofSheet
+          shipment={trip}
+          stop={stop}
+          draft={draft}
+          footer={button}
+          onClose={() => setTakingProof(false)}
+        />
+      )}
+    </>
   );
 }

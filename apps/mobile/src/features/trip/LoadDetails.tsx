@@ -1,8 +1,10 @@
-import { formatContainerNumber, type Shipment } from '@wayload/core';
+import type { Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Card, Divider, Fact, Section } from '../../ui';
+import { quantityOf } from '../shipment/cargo-words';
+import { ContainerFacts } from '../shipment/ContainerFacts';
 
 export function LoadDetails({ trip }: { trip: Shipment }): ReactElement {
   const { t } = useTranslation();
@@ -12,39 +14,34 @@ export function LoadDetails({ trip }: { trip: Shipment }): ReactElement {
   return (
     <Section title={t('trip.load.title')}>
       <Card gap="sm">
-        {trip.cargo.map(({ description, pieces, pallets, weightKg }, index) => (
+        {trip.cargo.map((line, index) => (
           <Fact
             key={index}
-            label={description}
-            value={`${t('trip.load.pieces', { count: pieces })} · ${formats.kg(weightKg)}`}
-            note={pallets ? t('trip.load.pallets', { count: pallets }) : undefined}
+            label={line.description}
+            value={formats.kg(line.weightKg)}
+            note={quantityOf(line, t, formats)}
           />
         ))}
         <Divider />
         {container && (
           <>
-            <Fact
-              label={t('trip.load.container')}
-              value={`${t(`common.containerType.${container.containerType}`)} · ${formatContainerNumber(container.containerNo)}`}
-            />
-            {container.sealNo && <Fact label={t('trip.load.seal')} value={container.sealNo} />}
-            <Fact label={t('trip.load.gross')} value={formats.kg(container.grossKg)} />
-            <Fact label={t('trip.load.terminal')} value={container.terminal} />
-            <Fact label={t('trip.load.returnDepot')} value={container.returnDepot} />
+            <ContainerFacts container={container} />
             <Divider />
           </>
         )}
         <Fact
-          label={t('trip.load.shipper')}
+          label={t('shipment.term.shipper')}
           value={trip.shipper.name}
           note={trip.shipper.contact ?? undefined}
         />
         <Fact
-          label={t('trip.load.consignee')}
+          label={t('shipment.term.consignee')}
           value={trip.consignee.name}
           note={trip.consignee.contact ?? undefined}
         />
-        {trip.customerRef && <Fact label={t('trip.load.customerRef')} value={trip.customerRef} />}
+        {trip.customerRef && (
+          <Fact label={t('shipment.term.customerRef')} value={trip.customerRef} />
+        )}
         {vehiclePlate && <Fact label={t('trip.load.vehicle')} value={vehiclePlate} />}
       </Card>
     </Section>

@@ -1,9 +1,11 @@
-import { isDrivenBy, MAX_NOTE_LENGTH, say } from '@wayload/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { isDrivenBy, MAX_NOTE_LENGTH, say, type Message } from '@wayload/core';
 import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { ReaderTimeZone, useFormats } from '../../device/locale';
 import { useOutbox, useSending } from '../../outbox';
+import { absorbMessage } from '../messages/use-thread';
 import { useLostTripWatch } from './lost-trips';
 import { useServerTrips } from './use-trips';
 
@@ -12,18 +14,23 @@ export function OutboxSender(): null {
   const { t } = useTranslation();
   const formats = useFormats();
   const zone = use(ReaderTimeZone);
+  const client = useQueryClient();
   const outbox = useOutbox();
   const { id: userId } = useMember();
   const { data: trips, dataUpdatedAt } = useServerTrips();
 
-  useSending((events) =>
-    [
-      t('outbox.stranded.intro', { zone }),
-      ...events.map(({ at, label }) => `${formats.moment(at)} · ${say(t, label)}`),
-    ]
-      .join('\n')
-      .slice(0, MAX_NOTE_LENGTH),
-  );
+  useSending({
+    onAnswer({ endpoint }, answer) {
+      if (endpoint === 'sendMessage') absorbMessage(client, answer as Message);
+    },
+    describeStranded: (events) =>
+      [
+        t('outbox.stranded.intro', { zone }),
+        ...events.map(({ at, label }) => `${formats.moment(at)} · ${say(t, label)}`),
+      ]
+        .join('\n')
+        .slice(0, MAX_NOTE_LENGTH),
+  });
 
   useLostTripWatch(trips?.items);
   useEffect(() => {

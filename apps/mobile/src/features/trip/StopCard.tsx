@@ -1,19 +1,19 @@
-import { townOf, type Shipment, type Stop } from '@wayload/core';
+import { siteNameOf, type Shipment, type Stop } from '@wayload/core';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Card, Divider, Fact, Row, Stack, Text } from '../../ui';
-import { CallButton } from './CallButton';
-import { loadOf } from './wording';
+import { CallButton } from '../shipment/CallButton';
+import { loadOf } from '../shipment/cargo-words';
 
 /** What a driver needs to find a stop and get through its gate. */
 export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
-  const name = stop.siteName ?? townOf(stop);
+  const name = siteNameOf(stop);
   const releaseRef = stop.kind === 'pickup' ? trip.container?.releaseRef : null;
   const contact = compact([stop.contactName, stop.contactPhone]);
 
@@ -35,14 +35,14 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
       <Divider />
       <Row wrap align="start" gap="xl">
         {stop.gateRef && (
-          <Fact variant="stacked" label={t('trip.load.gateRef')} value={stop.gateRef} />
+          <Fact variant="stacked" label={t('shipment.term.gateRef')} value={stop.gateRef} />
         )}
         {releaseRef && (
-          <Fact variant="stacked" label={t('trip.load.releaseRef')} value={releaseRef} />
+          <Fact variant="stacked" label={t('shipment.term.releaseRef')} value={releaseRef} />
         )}
         <Fact
           variant="stacked"
-          label={t(trip.container ? 'trip.load.container' : 'trip.load.cargo')}
+          label={t(trip.container ? 'common.shipmentType.container' : 'shipment.cargo')}
           value={loadOf(trip, t)}
         />
       </Row>

@@ -1,5 +1,4 @@
-import { isDrivenBy, townOf, type Shipment, type Stop } from '@wayload/core';
-import { compact } from 'es-toolkit';
+import { isCarriedOut, isDrivenBy, siteNameOf, type Shipment, type Stop } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
@@ -7,6 +6,8 @@ import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, useUnsent } from '../../outbox';
 import { Badge, Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
+import { StopProof } from '../proof/StopProof';
+import { StopTimes } from '../shipment/StopTimes';
 
 interface StopListProps {
   trip: Shipment;
@@ -21,47 +22,55 @@ export function StopList({ trip, onChoose }: StopListProps): ReactElement {
       {trip.stops.map((stop) =>
         isOpen && stop.status !== 'done' ? (
           <Tappable key={stop.id} onPress={() => onChoose(stop)}>
-            <StopLine stop={stop} isChoosable />
+            <StopLine trip={trip} stop={stop} isChoosable />
           </Tappable>
         ) : (
-          <StopLine key={stop.id} stop={stop} />
+          <StopLine key={stop.id} trip={trip} stop={stop} />
         ),
       )}
     </ListGroup>
   );
 }
 
-function StopLine({ stop, isChoosable }: { stop: Stop; isChoosable?: boolean }): ReactElement {
+function StopLine({
+  trip,
+  stop,
+  isChoosable,
+}: {
+  trip: Shipment;
+  stop: Stop;
+  isChoosable?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
+  // An event's photos carry the mark themselves.
   const unsent = useUnsent('recordStopEvent', stop.shipmentId).find(
-    ({ request }) => request.params.stopId === stop.id,
+    ({ request, photos }) => request.params.stopId === stop.id && !(stop.doneAt && photos.length),
   );
 
-  const name = stop.siteName ?? townOf(stop);
-  const isSkipped = stop.outcome === 'not_carried_out';
-  const when = (at: string): string => formats.moment(at, now, stop.timeZone);
-  const events = compact([
-    stop.arrivedAt && `${t('trip.arrive')} ${when(stop.arrivedAt)}`,
-    !isSkipped && stop.doneAt && `${t(`trip.finish.${stop.kind}`)} ${when(stop.doneAt)}`,
-  ]);
+  const name = siteNameOf(stop);
 
   return (
     <Row gap="md" padding="lg" align="start">
-      <StopMarker kind={stop.kind} number={stop.seq} done={stop.status === 'done' && !isSkipped} />
-      <Stack gap="xxs" grow>
-        <Text variant="subtitle">{name}</Text>
-        {name !== stop.address && (
-          <Text variant="small" color="secondary">
-            {stop.address}
-          </Text>
-        )}
-        <Text variant="small" weight="medium">
-          {events.join(' · ') ||
-            `${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
-        </Text>
-        {isSkipped && <Badge tone="danger" label={t('common.status.not_carried_out')} />}
+      <StopMarker kind={stop.kind} number={stop.seq} done={isCarriedOut(stop)} />
+      <Stack gap="sm" grow>
+        <Stack gap="xxs">
+          <Text variant="subtitle">{name}</Text>
+          {name !== stop.address && (
+            <Text variant="small" color="secondary">
+              {stop.address}
+            </Text>
+          )}
+          {stop.status !== 'done' && (
+            <Text
+              variant="small"
+              weight="medium"
+            >{`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}</Text>
+          )}
+          <StopTimes stop={stop} now={now} />
+        </Stack>
+        {stop.status === 'done' && <StopProof shipment={trip} stop={stop} />}
         {unsent && <SyncBadge state={unsent.state} />}
       </Stack>
       {isChoosable && <Icon name="chevron-right" color="secondary" />}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   currentStopOf,
+  digestOf,
   shownStatusOf,
+  siteNameOf,
   summaryOf,
   totalWeightKg,
-  townOf,
   tripEndOf,
   type AgendaGroup,
   type Shipment,
@@ -30,16 +31,19 @@ import {
   Text,
   space,
 } from '../../ui';
+import { routeOf } from '../home/summary-words';
+import { UnreadBadge } from '../messages/UnreadBadge';
+import { loadOf } from '../shipment/cargo-words';
 import { StartTripButton } from './StartTripButton';
-import { loadOf, routeOf } from './wording';
 
 interface TripCardProps {
   trip: Shipment;
   group: AgendaGroup;
   now: string;
+  hasUnread: boolean;
 }
 
-export function TripCard({ trip, group, now }: TripCardProps): ReactElement {
+export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
@@ -58,11 +62,12 @@ export function TripCard({ trip, group, now }: TripCardProps): ReactElement {
         <Stack padding="lg">
           <Row wrap>
             <StatusBadge status={shownStatusOf(summaryOf(trip))} />
+            {hasUnread && <UnreadBadge shipmentId={trip.id} />}
             {unsent && <SyncBadge state={unsent.state} />}
           </Row>
           <Row>
             <Stack gap="xxs" grow>
-              <Text variant="title">{routeOf(trip)}</Text>
+              <Text variant="title">{routeOf(digestOf(trip))}</Text>
               <Text variant="small" color="secondary">
                 {compact([trip.ref, end ? formats.moment(end.at, now) : trip.vehiclePlate]).join(
                   ' · ',
@@ -95,7 +100,7 @@ export function TripCard({ trip, group, now }: TripCardProps): ReactElement {
 }
 
 /** The next stop and the last, and what is carried between them. */
-function WayAhead({ trip, now }: Omit<TripCardProps, 'group'>): ReactElement {
+function WayAhead({ trip, now }: Pick<TripCardProps, 'trip' | 'now'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const stops: Stop[] = uniq(compact([currentStopOf(trip.stops), trip.stops.at(-1)]));
@@ -112,7 +117,7 @@ function WayAhead({ trip, now }: Omit<TripCardProps, 'group'>): ReactElement {
         <Row key={stop.id} gap="md">
           <StopMarker kind={stop.kind} number={stop.seq} />
           <Stack gap="none" grow>
-            <Text variant="subtitle">{stop.siteName ?? townOf(stop)}</Text>
+            <Text variant="subtitle">{siteNameOf(stop)}</Text>
             <Text color={stop.status === 'pending' && stop.windowTo < now ? 'danger' : 'secondary'}>
               {`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
             </Text>

@@ -1,13 +1,21 @@
-import { currentStopOf, dispatcherOf, isDrivenBy, type Shipment, type Stop } from '@wayload/core';
+import {
+  currentStopOf,
+  digestOf,
+  dispatcherOf,
+  isDrivenBy,
+  type Shipment,
+  type Stop,
+} from '@wayload/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Card, Columns, Screen, Section, Text, useIsDesk } from '../../ui';
 import { FuelStopList } from '../fuel/FuelStopList';
+import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
+import { CallButton } from '../shipment/CallButton';
 import { AllStopsButton } from './AllStopsButton';
-import { CallButton } from './CallButton';
 import { CurrentStop } from './CurrentStop';
 import { LoadDetails } from './LoadDetails';
 import { LostTripNotices } from './LostTripNotices';
@@ -16,7 +24,6 @@ import { SyncBanner } from './SyncBanner';
 import { TripEnd } from './TripEnd';
 import { TripIssues } from './TripIssues';
 import { TripTiles } from './TripTiles';
-import { routeOf } from './wording';
 
 export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +39,11 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
   return (
     <Screen
       width={isDesk ? 'wide' : 'regular'}
-      title={stop ? t('trip.stopOf', { seq: stop.seq, total: trip.stops.length }) : routeOf(trip)}
+      title={
+        stop
+          ? t('trip.stopOf', { seq: stop.seq, total: trip.stops.length })
+          : routeOf(digestOf(trip))
+      }
       subtitle={trip.ref}
       onBack={onBack}
       actions={

@@ -3,11 +3,13 @@ import type { Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTile, Row } from '../../ui';
+import { useUnreadMessages } from '../messages/use-thread';
 
 /** What a driver can add to a trip at any time, also after it has ended. */
 export function TripTiles({ trip: { id } }: { trip: Shipment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unread = useUnreadMessages(id);
   return (
     <Row gap="md" wrap>
       <ActionTile
@@ -19,6 +21,12 @@ export function TripTiles({ trip: { id } }: { trip: Shipment }): ReactElement {
         icon="alert-triangle"
         label={t('trip.reportIssue')}
         onPress={() => navigation.navigate('ReportIssue', { id })}
+      />
+      <ActionTile
+        icon="message-circle"
+        label={t('messages.title')}
+        badge={unread.length}
+        onPress={() => navigation.navigate('Messages', { id })}
       />
     </Row>
   );

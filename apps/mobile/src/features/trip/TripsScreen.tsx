@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, useMember } from '../../api';
 import { useNow } from '../../device/use-now';
 import { EmptyState, Screen, Section, Stack, useIsDesk } from '../../ui';
+import { useUnreadThreads } from '../messages/use-thread';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { LostTripNotices } from './LostTripNotices';
 import { SyncBanner } from './SyncBanner';
@@ -16,6 +17,7 @@ export function TripsScreen(): ReactElement {
   const isDesk = useIsDesk();
   const now = useNow();
   const trips = useTrips();
+  const unread = useUnreadThreads(trips.data?.map(({ id }) => id) ?? []);
   const [isPulled, setPulled] = useState(false);
 
   function refresh(): void {
@@ -47,7 +49,13 @@ export function TripsScreen(): ReactElement {
               {agendaOf(all, now).map(({ group, trips: members }) => (
                 <Section key={group} title={t(`trip.group.${group}`)}>
                   {members.map((trip) => (
-                    <TripCard key={trip.id} trip={trip} group={group} now={now} />
+                    <TripCard
+                      key={trip.id}
+                      trip={trip}
+                      group={group}
+                      now={now}
+                      hasUnread={unread.includes(trip.id)}
+                    />
                   ))}
                 </Section>
               ))}

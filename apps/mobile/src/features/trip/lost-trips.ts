@@ -1,9 +1,10 @@
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { isDrivenBy, tripEndOf, type Shipment } from '@wayload/core';
+import { digestOf, isDrivenBy, tripEndOf, type Shipment } from '@wayload/core';
 import { unionBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useMember } from '../../api';
-import { routeOf } from './wording';
+import { routeOf } from '../home/summary-words';
+import { forgetThread } from '../messages/use-thread';
 
 interface LostTrip {
   id: string;
@@ -46,6 +47,7 @@ export function useLostTripWatch(trips: Shipment[] | undefined): void {
     const losses = openBefore.current.filter(isClosed).flatMap((trip) => lossOf(trip, trips));
 
     openBefore.current = open;
+    for (const { id, how } of losses) if (how === 'withdrawn') forgetThread(client, id);
     client.setQueryData(lostTrips.queryKey, (earlier = []) =>
       unionBy(losses, earlier.filter(isClosed), ({ id }) => id),
     );
@@ -56,5 +58,5 @@ function lossOf(before: Shipment, trips: Shipment[]): LostTrip[] {
   const { id, ref } = before;
   const after = trips.find((trip) => trip.id === id);
   const how = (after && tripEndOf(after)?.type) ?? 'withdrawn';
-  return how === 'delivered' ? [] : [{ id, ref, route: routeOf(before), how }];
+  return how === 'delivered' ? [] : [{ id, ref, route: routeOf(digestOf(before)), how }];
 }

@@ -1,5 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
+export const DOUBLE_TAP_MS = 1200;
+
 /** Whether `at` was less than `ms` ago. The caller renders again when that ends. */
 export function useIsRecent(at: string | undefined, ms: number): boolean {
   const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);

@@ -1,21 +1,17 @@
-import { townOf, type Proof, type Shipment, type Stop, type StopEvent } from '@wayload/core';
+import { siteNameOf, type Shipment, type Stop, type StopEvent } from '@wayload/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTripEntry, useEntries, useOutbox, type Action } from '../../outbox';
 import { confirm } from '../../ui';
-import { useIsRecent } from './use-is-recent';
-
-const DOUBLE_TAP_MS = 1200;
+import type { Evidence } from '../proof/use-proof-draft';
+import { DOUBLE_TAP_MS, useIsRecent } from './use-is-recent';
 
 interface TripSteps {
   /** Each step's button takes the place of the last one, so a second tap must find it disabled. */
   justStepped: boolean;
   start(trip: Shipment): Promise<boolean>;
-  record(
-    stop: Stop,
-    type: StopEvent['type'],
-    evidence?: { proof?: Proof; photos?: string[] },
-  ): Promise<boolean>;
+  record(stop: Stop, type: StopEvent['type'], evidence?: Partial<Evidence>): Promise<boolean>;
+  addPhotos(stop: Stop, photos: string[]): Promise<boolean>;
 }
 
 /** Puts a trip's steps in the queue, each with the time of its tap. False if it wasn't stored. */
@@ -25,9 +21,9 @@ export function useTripSteps(): TripSteps {
   const isStoring = useRef(false);
   const justStepped = useIsRecent(useEntries().filter(isTripEntry).at(-1)?.at, DOUBLE_TAP_MS);
 
-  async function store(action: Action): Promise<boolean> {
+  async function store(enqueue: () => Promise<void>): Promise<boolean> {
     try {
-      await outbox.submit(action);
+      await enqueue();
       return true;
     } catch {
       const triesAgain = await confirm({
@@ -35,18 +31,20 @@ export function useTripSteps(): TripSteps {
         message: t('outbox.notStored.message'),
         confirmLabel: t('common.retry'),
       });
-      return triesAgain && store(action);
+      return triesAgain && store(enqueue);
     }
   }
 
   async function storeOnce(action: Action): Promise<boolean> {
     if (isStoring.current) return false;
     isStoring.current = true;
-    return store(action).finally(() => (isStoring.current = false));
+    return store(() => outbox.submit(action)).finally(() => (isStoring.current = false));
   }
 
   return {
     justStepped,
+    addPhotos: ({ id: stopId, shipmentId }, photos) =>
+      store(() => outbox.addStopPhotos({ shipmentId, stopId, photos })),
     start: ({ id, ref }) =>
       storeOnce({
         endpoint: 'startTrip',
@@ -64,7 +62,7 @@ export function useTripSteps(): TripSteps {
         shipmentId: stop.shipmentId,
         label: {
           key: `trip.event.${type === 'arrived' ? type : stop.kind}`,
-          values: { place: stop.siteName ?? townOf(stop) },
+          values: { place: siteNameOf(stop) },
         },
         photos,
       }),

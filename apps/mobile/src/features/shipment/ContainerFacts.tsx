@@ -1,0 +1,17 @@
+import type { Shipment } from '@wayload/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../device/locale';
+import { Fact } from '../../ui';
+import { containerFacts } from './cargo-words';
+
+export function ContainerFacts({
+  container,
+}: {
+  container: NonNullable<Shipment['container']>;
+}): ReactNode {
+  const { t } = useTranslation();
+  return containerFacts(container, t, useFormats()).map(([field, words]) =>
+    words ? <Fact key={field} label={t(`shipment.term.${field}`)} value={words} /> : null,
+  );
+}
