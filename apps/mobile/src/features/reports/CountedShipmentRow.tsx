@@ -24,7 +24,7 @@ export function CountedShipmentRow({ shipment, figure }: CountedShipmentRowProps
   return (
     <ListRow
       title={routeOf(digest)}
-      subtitle={dotted(ref, pickupDay, partnerOn(shipment, member, t))}
+      subtitle={`${dotted(ref, partnerOn(shipment, member, t))}\n${pickupDay}`}
       trailing={
         <Text variant="small" weight="semibold" color={color}>
           {words}

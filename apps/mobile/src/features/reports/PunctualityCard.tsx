@@ -1,10 +1,10 @@
 import type { Report } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
-import { Row, space, Stack, Text } from '../../ui';
+import { space, Stack, Text } from '../../ui';
 import { ChartBar } from '../../ui/ChartBar';
 import type { ReportPartProps } from './opened-figure';
 import { punctualityOf } from './punctuality';
@@ -55,15 +55,15 @@ function PartnerBars({ partner, onOpen }: PartnerBarsProps): ReactElement {
       <Text weight="semibold" heading={3} numberOfLines={2}>
         {title}
       </Text>
-      <Row wrap align="start" style={styles.pair}>
+      <View style={styles.pair}>
         {barOf('pickups')}
         {barOf('deliveries')}
-      </Row>
+      </View>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   partner: { paddingTop: space.sm },
-  pair: { columnGap: space.xl, rowGap: space.none },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl },
 });

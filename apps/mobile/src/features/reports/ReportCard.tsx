@@ -34,4 +34,4 @@ export function ReportCard({ name, action, children }: ReportCardProps): ReactEl
 }
 
 // Neighbours' titles line up whether or not they have a button.
-const styles = StyleSheet.create({ head: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({ head: { minHeight: TOUCH_TARGET, alignContent: 'center' } });
