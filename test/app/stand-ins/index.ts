@@ -7,6 +7,7 @@ import { fakePhotoStore } from './photo-store';
 
 export const fakeDevice = () => ({
   appLauncher: fakeAppLauncher(),
+  documentPicker: { pick: jest.fn(async () => null) },
   eventStream: fakeEventStream(),
   fileSaver: { save: jest.fn(async () => undefined) },
   locator: fakeLocator(),

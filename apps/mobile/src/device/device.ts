@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { deviceAppLauncher, type AppLauncher } from './app-launcher';
+import { deviceDocumentPicker, type DocumentPicker } from './document-picker';
 import { deviceEventStream, type EventStream } from './event-stream';
 import { deviceFileSaver, type FileSaver } from './file-saver';
 import { deviceLocator, type Locator } from './locator';
@@ -11,6 +12,7 @@ import type { PushGateway } from './push-gateway';
 /** What the app asks of the phone or browser that it runs on. */
 export interface Device {
   appLauncher: AppLauncher;
+  documentPicker: DocumentPicker;
   eventStream: EventStream;
   fileSaver: FileSaver;
   locator: Locator;
@@ -22,6 +24,7 @@ export interface Device {
 
 export const thisDevice: Device = {
   appLauncher: deviceAppLauncher,
+  documentPicker: deviceDocumentPicker,
   eventStream: deviceEventStream,
   fileSaver: deviceFileSaver,
   locator: deviceLocator,

@@ -1,0 +1,44 @@
+import { totalWeightKg, type PreviewLoad } from '@wayload/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../device/locale';
+import { Card, Row, Text } from '../../ui';
+import { dotted } from '../home/summary-words';
+import { routeInWords, rowsInWords, windowInWords } from './load-words';
+import { LoadBadge } from './LoadBadge';
+import { Remarks } from './Remarks';
+
+export interface LoadItemProps {
+  load: PreviewLoad;
+  now: string;
+  onOpen: (load: PreviewLoad) => void;
+}
+
+export const LoadCard = memo(function LoadCard({ load, now, onOpen }: LoadItemProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const booking = load.ready?.booking;
+
+  return (
+    <Card gap="xs" onPress={booking && (() => onOpen(load))}>
+      <Row align="start">
+        <Text variant="subtitle" numberOfLines={3} grow>
+          {routeInWords(load, t)}
+        </Text>
+        <LoadBadge load={load} />
+      </Row>
+      <Text variant="caption" color="secondary" numberOfLines={2}>
+        {dotted(rowsInWords(load, t), load.bookedAs?.ref, load.customerRef)}
+      </Text>
+      {booking && (
+        <Text variant="small">
+          {dotted(
+            windowInWords(booking.stops[0], formats, now),
+            formats.kg(totalWeightKg(booking.cargo)),
+          )}
+        </Text>
+      )}
+      <Remarks load={load} />
+    </Card>
+  );
+});

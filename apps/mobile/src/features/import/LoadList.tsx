@@ -1,0 +1,81 @@
+import type { PreviewLoad } from '@wayload/core';
+import { groupBy } from 'es-toolkit';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useFormats } from '../../device/locale';
+import { useNow } from '../../device/use-now';
+import { Banner, PillTabs, space, Stack, TableHeader, useIsDesk } from '../../ui';
+import { LOAD_STATES, stateOf, type LoadState } from './load-state';
+import { LoadCard } from './LoadCard';
+import { LoadSheet } from './LoadSheet';
+import { LoadTableRow, useLoadColumns } from './LoadTableRow';
+
+type Tab = LoadState | 'all';
+
+interface LoadListProps {
+  loads: PreviewLoad[];
+  /** Stands above the loads and scrolls away with them, which leaves a phone its room. */
+  children: ReactNode;
+}
+
+export function LoadList({ loads, children }: LoadListProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useNow();
+  const isDesk = useIsDesk();
+  const columns = useLoadColumns();
+  const [chosenTab, setTab] = useState<Tab>('all');
+  const [opened, setOpened] = useState<PreviewLoad>();
+
+  const under = useMemo((): Partial<Record<Tab, PreviewLoad[]>> => {
+    const byState: Partial<Record<Tab, PreviewLoad[]>> = groupBy(loads, stateOf);
+    const sound = loads.filter((load) => stateOf(load) !== 'faulty');
+    return { ...byState, all: [...(byState.faulty ?? []), ...sound] };
+  }, [loads]);
+  const tab = under[chosenTab] ? chosenTab : 'all';
+  const tabs = (['all', ...LOAD_STATES] as const).flatMap((key) => {
+    const count = under[key]?.length;
+    return count ? { key, label: t(`importing.state.${key}`), count: formats.number(count) } : [];
+  });
+
+  return (
+    <>
+      <FlatList
+        data={under[tab]}
+        keyExtractor={({ rows }) => String(rows[0])}
+        renderItem={({ item }) =>
+          isDesk ? (
+            <LoadTableRow load={item} now={now} columns={columns} onOpen={setOpened} />
+          ) : (
+            <LoadCard load={item} now={now} onOpen={setOpened} />
+          )
+        }
+        ListHeaderComponent={
+          <Stack gap="md">
+            {children}
+            {under.faulty && (
+              <Banner
+                tone="warning"
+                message={t('importing.leftOut', { count: under.faulty.length })}
+              />
+            )}
+            <PillTabs
+              label={t('importing.column.state')}
+              tabs={tabs}
+              value={tab}
+              onChange={setTab}
+            />
+            {isDesk && <TableHeader columns={columns} />}
+          </Stack>
+        }
+        initialNumToRender={isDesk ? 14 : 6}
+        windowSize={7}
+        contentContainerStyle={!isDesk && styles.cards}
+      />
+      <LoadSheet load={opened} onClose={() => setOpened(undefined)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: space.md, paddingBottom: space.md } });

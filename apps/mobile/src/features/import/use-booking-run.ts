@@ -1,0 +1,82 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  MAX_LOADS_AT_ONCE,
+  type BookedLoad,
+  type ImportPreview,
+  type PreviewLoad,
+  type ReadyLoad,
+} from '@wayload/core';
+import { keyBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { problemIn, refresh, useApi } from '../../api';
+
+export interface BookingRun {
+  /** The preview's loads, with those that were booked since. */
+  loads: PreviewLoad[];
+  unbooked: number;
+  booked: number;
+  isRunning: boolean;
+  error: Error | null;
+  start: () => void;
+}
+
+const MAX_RETRIES = 2;
+/** Keeps a request of unusually long loads below the server's limit. */
+const MAX_CHUNK_CHARACTERS = 250_000;
+
+/** Books a preview's ready loads, a chunk at a time. The server books none of them twice. */
+export function useBookingRun(preview: ImportPreview): BookingRun {
+  const api = useApi();
+  const client = useQueryClient();
+  const [answers, setAnswers] = useState<{ to: ImportPreview; loads: BookedLoad[] }[]>([]);
+
+  const { loads, booked } = useMemo(() => {
+    const since = answers.flatMap((answer) => (answer.to === preview ? answer.loads : []));
+    return { loads: withBooked(preview.loads, since), booked: since.length };
+  }, [preview, answers]);
+  const unbooked = loads.flatMap(({ ready, bookedAs }) => (ready && !bookedAs ? ready : []));
+
+  const sending = useMutation({
+    mutationFn: (chunk: ReadyLoad[]) => api.call('bookImportedLoads', { input: { loads: chunk } }),
+    retry: (failures, error) => failures < MAX_RETRIES && !problemIn(error),
+  });
+  const run = useMutation({
+    async mutationFn(to: ImportPreview) {
+      for (const chunk of chunksOf(unbooked)) {
+        const answer = await sending.mutateAsync(chunk);
+        setAnswers((earlier) => [...earlier, { to, ...answer }]);
+      }
+    },
+    onSettled: () => void refresh(client, { topic: 'shipments' }),
+  });
+
+  return {
+    loads,
+    booked,
+    unbooked: unbooked.length,
+    isRunning: run.isPending,
+    error: run.variables === preview ? run.error : null,
+    start: () => run.mutate(preview),
+  };
+}
+
+function withBooked(loads: PreviewLoad[], booked: BookedLoad[]): PreviewLoad[] {
+  const byKey = keyBy(booked, ({ key }) => key);
+  return loads.map((load) => {
+    const bookedAs = load.ready && byKey[load.ready.key];
+    return bookedAs ? { ...load, bookedAs, warnings: [] } : load;
+  });
+}
+
+function* chunksOf(loads: ReadyLoad[]): Generator<ReadyLoad[]> {
+  let chunk: ReadyLoad[] = [];
+  let room = MAX_CHUNK_CHARACTERS;
+  for (const load of loads) {
+    chunk.push(load);
+    room -= JSON.stringify(load).length;
+    if (room > 0 && chunk.length < MAX_LOADS_AT_ONCE) continue;
+    yield chunk;
+    [chunk, room] = [[], MAX_CHUNK_CHARACTERS];
+  }
+  if (chunk.length > 0) yield chunk;
+}

@@ -1,0 +1,34 @@
+import { invalidField, type SheetRow } from '@wayload/core';
+import { detectDelimiter } from 'hucre/csv';
+import Papa from 'papaparse';
+import { SheetRows } from './sheet-rows';
+
+/** Exports, ours included, put an apostrophe before text that looks like a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@])/;
+
+export function readCsv(bytes: Buffer): SheetRow[] {
+  const sheet = new SheetRows();
+  let row = 0;
+  Papa.parse<string[]>(textOf(bytes).replace(/\r\n?/g, '\n'), {
+    // Papa Parse's own guess is misled by a title above the headings.
+    delimiter: detectDelimiter,
+    step({ data, errors }) {
+      row += 1;
+      if (errors.length > 0)
+        throw invalidField('file', { key: 'importing.file.strayQuote', values: { row } });
+      sheet.add(
+        row,
+        data.map((cell) => cell.replace(FORMULA_GUARD, '')),
+      );
+    },
+  });
+  return sheet.rows;
+}
+
+function textOf(bytes: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw invalidField('file', { key: 'importing.file.notText' });
+  }
+}

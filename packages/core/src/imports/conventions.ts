@@ -1,0 +1,49 @@
+import { uniq } from 'es-toolkit';
+import { STOP_KINDS } from '../shipments/booking';
+import { isAmbiguousNumber, readNumber, type DecimalMark } from '../values/typed-number';
+import { QUANTITY_FIELDS, textsIn, type LoadRow } from './load-rows';
+import type { DateOrder } from './preview';
+import { isAmbiguousDay, typedDayIn } from './typed-day';
+
+/** How a file writes something: settled by its own cells, or else asked with one as the example. */
+interface Convention<Answer> {
+  settled?: Answer;
+  question: string | null;
+}
+
+/** 13/04/2027 anywhere in a file settles its 03/04/2027. */
+export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
+  const fields = STOP_KINDS.flatMap(
+    (kind) => [`${kind}.day`, `${kind}.windowFrom`, `${kind}.windowTo`] as const,
+  );
+  return conventionAmong(textsIn(rows, fields), (text) => {
+    const day = typedDayIn(text);
+    if (!day || day.meanings.dayFirst === day.meanings.monthFirst) return undefined;
+    if (isAmbiguousDay(day)) return 'either';
+    return day.meanings.dayFirst ? 'dayFirst' : 'monthFirst';
+  });
+}
+
+/** 300,5 settles 24.000. Coordinates settle nothing, as they are pasted with points everywhere. */
+export function decimalMarkIn(rows: readonly LoadRow[]): Convention<DecimalMark> {
+  return conventionAmong(textsIn(rows, QUANTITY_FIELDS), (text) => {
+    if (isAmbiguousNumber(text)) return 'either';
+    const [last, before] = (text.match(/[.,](?=\d)/g) ?? []).reverse();
+    if (!last || last === before || 'flaw' in readNumber(text, 'en')) return undefined;
+    return last === '.' ? '.' : ',';
+  });
+}
+
+function conventionAmong<Answer extends string>(
+  cells: string[],
+  verdictOn: (text: string) => Answer | 'either' | undefined,
+): Convention<Answer> {
+  const texts = uniq(cells);
+  const verdicts = texts.map(verdictOn);
+  const proven = uniq(verdicts).filter(
+    (verdict): verdict is Answer => !!verdict && verdict !== 'either',
+  );
+  return proven.length === 1
+    ? { settled: proven[0], question: null }
+    : { question: texts[verdicts.indexOf('either')] ?? null };
+}

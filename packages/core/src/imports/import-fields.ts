@@ -1,0 +1,82 @@
+import type { Translate } from '../i18n/translations';
+import { STOP_KINDS } from '../shipments/booking';
+import type { Stop } from '../shipments/stop';
+
+export const STOP_PARTS = [
+  'siteName',
+  'address',
+  'town',
+  'position',
+  'lat',
+  'lng',
+  'day',
+  'windowFrom',
+  'windowTo',
+  'contactName',
+  'contactPhone',
+  'gateRef',
+] as const;
+
+export const PARTY_FIELDS = [
+  'carrier',
+  'shipper',
+  'shipperAddress',
+  'shipperContact',
+  'consignee',
+  'consigneeAddress',
+  'consigneeContact',
+] as const;
+
+export const CARGO_FIELDS = ['description', 'pieces', 'pallets', 'weightKg'] as const;
+
+export const CONTAINER_FIELDS = [
+  'containerType',
+  'containerNo',
+  'sealNo',
+  'grossKg',
+  'terminal',
+  'releaseRef',
+  'returnDepot',
+] as const;
+
+export type StopPart = (typeof STOP_PARTS)[number];
+export type StopField = `${Stop['kind']}.${StopPart}`;
+
+export function stopFieldsOf(kind: Stop['kind']): StopField[] {
+  return STOP_PARTS.map((part) => `${kind}.${part}` as const);
+}
+
+/** Everything that a column can stand for. */
+export const IMPORT_FIELDS = [
+  'load',
+  'customerRef',
+  ...PARTY_FIELDS,
+  ...STOP_KINDS.flatMap(stopFieldsOf),
+  ...CARGO_FIELDS,
+  ...CONTAINER_FIELDS,
+  'notes',
+] as const;
+
+export type ImportField = (typeof IMPORT_FIELDS)[number];
+
+/** A field's name on screen and in the template. */
+export function headingOf(field: ImportField, t: Translate): string {
+  return t(`importing.field.${field}`);
+}
+
+const NEEDED: [field: ImportField, ...substitutes: ImportField[]][] = [
+  ['pickup.siteName', 'pickup.address'],
+  ['pickup.windowFrom', 'pickup.day'],
+  ['delivery.siteName', 'delivery.address'],
+  ['delivery.windowFrom', 'delivery.day'],
+  ['description'],
+  ['pieces'],
+  ['weightKg'],
+];
+
+/** The fields without which no row at all could be booked. */
+export function missingAmong(matched: readonly (ImportField | null)[]): ImportField[] {
+  return NEEDED.filter((fields) => !fields.some((field) => matched.includes(field))).map(
+    ([field]) => field,
+  );
+}
