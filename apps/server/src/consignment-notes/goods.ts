@@ -11,13 +11,13 @@ import type { FormPart, Line, Row } from './form';
 import { numbered } from './wording';
 
 const COLUMNS = [
-  { number: 6, span: 3.1 },
-  { number: 7, span: 2.3, align: 'right' },
-  { number: 8, span: 2.7 },
-  { number: 9, span: 6 },
-  { number: 10, span: 2.4 },
-  { number: 11, span: 2.6, align: 'right' },
-  { number: 12, span: 2 },
+  { number: 6, span: 80 },
+  { number: 7, span: 68, align: 'right' },
+  { number: 8, span: 66 },
+  { number: 9, span: 131 },
+  { number: 10, span: 62 },
+  { number: 11, span: 70, align: 'right' },
+  { number: 12, span: 54 },
 ] as const;
 
 type Cells = Partial<Record<(typeof COLUMNS)[number]['number'], Line>>;

@@ -1,1 +1,3 @@
+export * from './duty';
 export * from './endpoints';
+export * from './vehicle';

@@ -10,8 +10,13 @@ export const decisionSchema = z.object({ version: versionField });
 export const reasonedDecisionSchema = decisionSchema.extend({ reason: requiredText });
 
 export const plateField = requiredText.overwrite((plate) =>
-  plate.toUpperCase().replace(/\s+/g, ' '),
+  plate.normalize().toUpperCase().replace(/\s+/g, ' ').replace(/[‐-―]/g, '-'),
 );
+
+/** A plate however it is spaced, as the database's `plate_key` has it. */
+export function plateKeyOf(plate: string): string {
+  return plateField.safeParse(plate).data?.replace(/[ .-]/g, '') ?? '';
+}
 
 export const assignmentSchema = decisionSchema.extend({
   driverId: idField,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWithheld, Loaded, OfflineBanner, useApiList, useApiQuery, useMember } from '../../api';
 import { Button, EmptyState, Screen, Spinner } from '../../ui';
+import { useFleet } from '../fleet/use-fleet';
 import { dotted, routeOf } from '../home/summary-words';
 import { AssignmentForm } from './AssignmentForm';
 
@@ -12,6 +13,12 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
   const { id } = route.params;
   const query = useApiQuery('getShipment', { params: { id } }, { refetchOnMount: 'always' });
   const colleagues = useApiList('listMembers', { input: { limit: 200 } }, { whole: true });
+  const fleet = useFleet();
+  const advice = useApiQuery(
+    'getCrewAdvice',
+    { params: { id } },
+    { refetchOnMount: 'always', meta: { offline: 'never' } },
+  );
 
   const shipment = isWithheld(query.error) ? undefined : query.data;
   const frame = {
@@ -42,11 +49,14 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
   }
 
   // The form keeps the version and the driver that it opens with, so it waits for current ones.
-  const catchingUp = !query.isFetchedAfterMount || (colleagues.hasNextPage && !colleagues.isError);
-  if (!shipment || !colleagues.data || catchingUp) {
+  const catchingUp =
+    [query, advice].some((each) => !each.isFetchedAfterMount) ||
+    [colleagues, fleet].some((list) => list.hasNextPage && !list.isError);
+  if (!shipment || !colleagues.data || !fleet.data || !advice.data || catchingUp) {
+    const awaited = shipment && [colleagues, fleet, advice].find(({ data }) => !data);
     return (
       <Screen {...frame}>
-        <Loaded<unknown> query={shipment ? colleagues : query}>{() => <Spinner />}</Loaded>
+        <Loaded<unknown> query={awaited ?? query}>{() => <Spinner />}</Loaded>
       </Screen>
     );
   }
@@ -57,6 +67,8 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
       frame={frame}
       shipment={shipment}
       colleagues={colleagues.data}
+      fleet={fleet.data}
+      advice={advice.data}
       reload={async () => (await query.refetch()).data}
       onAssigned={navigation.goBack}
     />

@@ -1,21 +1,23 @@
-import { foldText, type Colleague } from '@wayload/core';
+import { foldText, lastPlateOf, type Colleague, type CrewAdvice } from '@wayload/core';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Avatar, ChoiceGroup, SearchField, Text, type FieldHandle } from '../../ui';
+import { dotted } from '../home/summary-words';
 
 const SEARCH_FROM = 7;
 const MAX_SHOWN = 30;
 
 interface DriverChoiceProps {
   drivers: Colleague[];
+  advice: CrewAdvice;
   value: string | undefined;
   onChange: (driverId: string) => void;
   error: string | undefined;
   ref: Ref<FieldHandle>;
 }
 
-export function DriverChoice({ drivers, ...field }: DriverChoiceProps): ReactElement {
+export function DriverChoice({ drivers, advice, ...field }: DriverChoiceProps): ReactElement {
   const { t } = useTranslation();
   const member = useMember();
   const [typed, setTyped] = useState('');
@@ -26,12 +28,19 @@ export function DriverChoice({ drivers, ...field }: DriverChoiceProps): ReactEle
   const shown = drivers.filter(
     (driver) => driver.id === field.value || firstFound.includes(driver),
   );
-  const options = shown.map(({ id, name, phone, email }) => ({
-    value: id,
-    label: id === member.id ? t('shipment.assign.myself', { name }) : name,
-    description: phone ?? email,
-    leading: <Avatar name={name} />,
-  }));
+  const options = shown.map(({ id, name, phone, email }) => {
+    const plate = lastPlateOf(advice, id);
+    const isBusy = advice.overlapping.some(({ driverId }) => driverId === id);
+    return {
+      value: id,
+      label: id === member.id ? t('shipment.assign.myself', { name }) : name,
+      description: dotted(
+        plate ? t('fleet.assign.lastVehicle', { plate }) : (phone ?? email),
+        isBusy && t('fleet.assign.busy'),
+      ),
+      leading: <Avatar name={name} />,
+    };
+  });
 
   return (
     <>

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, Card, Divider, IconButton, IconTile, ListRow, Row, space } from '../../ui';
+import { routeOf } from '../home/summary-words';
+import { DutyBadge } from './DutyBadge';
+import { useVehicleWords } from './use-vehicle-words';
+import type { VehicleListProps } from './vehicle-list';
+
+export function VehicleCards({
+  vehicles,
+  onEdit,
+  onOpenTracker,
+  onOpenTrip,
+}: VehicleListProps): ReactElement {
+  const { t } = useTranslation();
+  const { trailerOf, trackerOf, timingOf } = useVehicleWords();
+
+  return (
+    <FlatList
+      data={vehicles}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      renderItem={({ item: vehicle, item: { plate, duty } }) => (
+        <Card padding="none" gap="none">
+          <ListRow
+            leading={<IconTile icon="truck" />}
+            title={plate}
+            subtitle={trailerOf(vehicle)}
+            trailing={<DutyBadge duty={duty} />}
+          />
+          <Divider />
+          {duty && (
+            <>
+              <ListRow
+                title={routeOf(duty.digest)}
+                subtitle={timingOf(duty)}
+                onPress={() => onOpenTrip(duty)}
+              />
+              <Divider />
+            </>
+          )}
+          <Row style={styles.actions}>
+            <Button
+              variant="link"
+              icon="radio"
+              label={trackerOf(vehicle)}
+              aria-label={`${trackerOf(vehicle)}, ${plate}`}
+              onPress={() => onOpenTracker(vehicle)}
+            />
+            <IconButton
+              variant="plain"
+              icon="edit-2"
+              label={t('fleet.editPlate', { plate })}
+              onPress={() => onEdit(vehicle)}
+            />
+          </Row>
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md, paddingBottom: space.md },
+  actions: { justifyContent: 'space-between', paddingHorizontal: space.sm },
+});
