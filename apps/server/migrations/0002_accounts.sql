@@ -18,6 +18,8 @@ create table users (
   workspace_id uuid references workspaces,
   role member_role,
   push_token text,
+  -- The session of the device that the push token belongs to.
+  push_session_hash text,
   notify_prefs jsonb not null default '{}',
   created_at timestamptz not null default now(),
   deleted_at timestamptz,
@@ -50,11 +52,13 @@ create index on sign_in_codes (email);
 create table allowance_uses (
   deed_id uuid not null,
   allowance_hash text not null,
+  address_hash text,
   expires_at timestamptz not null,
   primary key (deed_id, allowance_hash)
 );
 
 create index on allowance_uses (allowance_hash, expires_at);
+create index on allowance_uses (address_hash) where address_hash is not null;
 
 create table idempotency_keys (
   user_id uuid not null,

@@ -21,4 +21,6 @@ create table issues (
 );
 
 create index on issues (shipment_id, serial);
-create index on issues (reporter_id);
+create index on issues (reporter_id, serial);
+create index on issues (acknowledged_by, serial) where acknowledged_by is not null;
+create index on issues (resolved_by, serial) where resolved_by is not null;

@@ -13,4 +13,4 @@ create table fuel_stops (
 );
 
 create index on fuel_stops (shipment_id, serial);
-create index on fuel_stops (driver_id);
+create index on fuel_stops (driver_id, serial);

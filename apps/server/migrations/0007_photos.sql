@@ -16,5 +16,6 @@ create table photos (
 alter table photos alter image set storage external, alter thumbnail set storage external;
 
 create index on photos (subject_id, serial);
+create index on photos (added_by, serial);
 -- For the foreign key's check when an amendment drops a stop.
 create index on photos (stop_id) where stop_id is not null;

@@ -6,6 +6,8 @@ create table followers (
   primary key (shipment_id, user_id)
 );
 
+create index on followers (user_id, shipment_id);
+
 create table notifications (
   id uuid primary key default gen_random_uuid(),
   serial bigint generated always as identity,

@@ -8,6 +8,8 @@ import { hashOf } from './hash-of';
 export interface Allowance {
   /** What is counted, and for whom. It may hold an address, so only its hash is stored. */
   name: string;
+  /** The e-mail address in the name, by which deleting its account finds the counts. */
+  email?: string;
   limit: number;
   periodMs: number;
   refusal?: TextKey;
@@ -44,12 +46,13 @@ export async function requireAllowances(context: Context, allowances: Allowance[
 export async function countDeed({ db, now }: Context, allowances: Allowance[]): Promise<string> {
   const deedId = randomUUID();
   await db.rows(
-    `insert into allowance_uses (deed_id, allowance_hash, expires_at)
-     select $1, * from unnest($2::text[], $3::timestamptz[])`,
+    `insert into allowance_uses (deed_id, allowance_hash, expires_at, address_hash)
+     select $1, * from unnest($2::text[], $3::timestamptz[], $4::text[])`,
     [
       deedId,
       allowances.map(({ name }) => hashOf(name)),
       allowances.map(({ periodMs }) => isoOf(epochMsOf(now) + periodMs)),
+      allowances.map(({ email }) => email && hashOf(email)),
     ],
   );
   return deedId;

@@ -1,5 +1,6 @@
 import { epochMsOf, isoOf } from '@wayload/core';
 import type { Job } from '../platform/jobs';
+import { eraseLateTraces } from '../privacy/traces';
 import { IDLE_LIMIT_MS } from './sessions';
 
 export const forgetDeadSignIns: Job = {
@@ -14,4 +15,4 @@ export const forgetDeadSignIns: Job = {
   },
 };
 
-export const accountJobs: Job[] = [forgetDeadSignIns];
+export const accountJobs: Job[] = [forgetDeadSignIns, eraseLateTraces];

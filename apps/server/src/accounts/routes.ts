@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import { bearerTokenOf, type Routes } from '../platform/call';
 import { atomically } from '../platform/idempotency';
 import { sendCode, type VisitorContext } from './send-code';
-import { endAllSessions, endSession } from './sessions';
+import { endAllSessions, endSession, tiePushTokenTo } from './sessions';
 import { signInWithCode, signInWithLink } from './sign-in';
 import { readUser, updateProfile } from './users';
 
@@ -19,7 +19,10 @@ export const accountRoutes: Routes<typeof accountEndpoints> = {
   signOutEverywhere: atomically(({ db, viewer }) => endAllSessions(db, viewer.id)),
   getMe: ({ db, viewer }) => readUser(db, viewer.id),
   updateMe: atomically(
-    (call) => updateProfile(call, call.input),
+    async (call) => {
+      if (call.input.pushToken) await tiePushTokenTo(call, bearerTokenOf(call.request));
+      return updateProfile(call, call.input);
+    },
     ({ db }, id) => readUser(db, id),
   ),
 };

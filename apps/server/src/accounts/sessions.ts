@@ -28,14 +28,26 @@ export async function startSession(
   return token;
 }
 
+/** So that signing out on this device, and on no other, takes the push token away. */
+export async function tiePushTokenTo({ db, viewer }: UserContext, token: string): Promise<void> {
+  await db.rows('update users set push_session_hash = $2 where id = $1', [
+    viewer.id,
+    hashOf(token),
+  ]);
+}
+
+const CLEAR_PUSH_TOKEN =
+  'update users set push_token = null, push_session_hash = null where id = $1';
+
 export async function endSession({ db, viewer }: UserContext, token: string): Promise<void> {
+  await db.rows(`${CLEAR_PUSH_TOKEN} and push_session_hash = $2`, [viewer.id, hashOf(token)]);
   await db.rows('delete from sessions where token_hash = $1', [hashOf(token)]);
   await announce(db, accountChanged(viewer.id));
 }
 
 /** The push token goes too, as no device is the user's any more. */
 export async function endAllSessions(db: Database, userId: string): Promise<void> {
-  await db.rows('update users set push_token = null where id = $1', [userId]);
+  await db.rows(CLEAR_PUSH_TOKEN, [userId]);
   await db.rows('delete from sessions where user_id = $1', [userId]);
   await announce(db, accountChanged(userId));
 }

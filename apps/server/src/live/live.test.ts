@@ -63,6 +63,7 @@ test('a change made through one server process reaches a stream on another', asy
 describe('a stream carries only what its user may see now', () => {
   test.each([
     ['signs out', ({ dispatcher }) => dispatcher.post('/auth/sign-out')],
+    ['deletes their account', ({ dispatcher }) => dispatcher.delete('/me')],
     ['is removed', ({ admin, dispatcher }) => admin.delete(`/members/${dispatcher.id}`)],
     [
       'becomes a driver',

@@ -36,7 +36,10 @@ export async function queueInvitationMail(
   const sending = [
     daily(500, `invitations from ${workspaceId}`, 'workspace.flaws.tooManyInvitations'),
     daily(200, `invitations from ${senderId}`, 'workspace.flaws.tooManyInvitations'),
-    daily(3, `invitations from ${workspaceId} to ${email}`, 'workspace.flaws.invitedTooOften'),
+    {
+      ...daily(3, `invitations from ${workspaceId} to ${email}`, 'workspace.flaws.invitedTooOften'),
+      email,
+    },
   ];
   await requireAllowances(context, sending);
   await countDeed(context, sending);
@@ -44,7 +47,7 @@ export async function queueInvitationMail(
   // Past this limit the invitation still shows in the app. Refusing it would tell the sender about
   // other companies' invitations, and let them shut each other out.
   const inbox = email.replace(/\+[^@]*/, '');
-  const receiving = daily(10, `invitations to ${inbox}`);
+  const receiving = { ...daily(10, `invitations to ${inbox}`), email };
   if ((await secondsUntilAllowed(context, receiving)) > 0) return;
   await Promise.all([
     countDeed(context, [receiving]),

@@ -4,6 +4,7 @@ import {
   Refusal,
   releaseDriver,
   type Colleague,
+  type Member,
   type Page,
   type PageQuery,
   type Role,
@@ -12,6 +13,7 @@ import { endAllSessions } from '../accounts/sessions';
 import { accountChanged } from '../accounts/users';
 import { announce } from '../platform/announce';
 import type { MemberContext } from '../platform/context';
+import type { Database } from '../platform/database';
 import { pageBounds, toPage, type Numbered } from '../platform/paging';
 import { changeShipment } from '../shipments/change-shipment';
 import { workspaceChanged } from './workspace-changed';
@@ -61,14 +63,18 @@ export function leaveWorkspace(caller: MemberContext, id: string): Promise<void>
     const member = await lockMembership(context, id);
     await requireAnotherAdmin(context, member);
     await freeTrips(context, member);
-    await Promise.all([
-      db.rows('update users set workspace_id = null, role = null where id = $1', [id]),
-      // They tell of this company's shipments, and must not follow the person to the next one.
-      db.rows('delete from notifications where user_id = $1', [id]),
-      announce(db, workspaceChanged(member.workspaceId)),
-      endAllSessions(db, id),
-    ]);
+    await Promise.all([dismiss(db, id), announce(db, workspaceChanged(member.workspaceId))]);
   });
+}
+
+/** For a member who has no open trip, in a workspace that is locked. */
+export async function dismiss(db: Database, id: string): Promise<void> {
+  await Promise.all([
+    db.rows('update users set workspace_id = null, role = null where id = $1', [id]),
+    // They tell of this company's shipments, and must not follow the person to the next one.
+    db.rows('delete from notifications where user_id = $1', [id]),
+    endAllSessions(db, id),
+  ]);
 }
 
 async function lockMembership(context: MemberContext, id: string): Promise<Colleague> {
@@ -79,13 +85,17 @@ async function lockMembership(context: MemberContext, id: string): Promise<Colle
   return member;
 }
 
-async function requireAnotherAdmin({ db }: MemberContext, member: Colleague): Promise<void> {
-  if (member.role !== 'admin') return;
+export async function hasAnotherAdmin(db: Database, { id, workspaceId }: Member): Promise<boolean> {
   const successor = await db.row(
     `select id from users where workspace_id = $1 and role = 'admin' and id <> $2 limit 1`,
-    [member.workspaceId, member.id],
+    [workspaceId, id],
   );
-  if (!successor) throw new Refusal('last_admin');
+  return successor !== undefined;
+}
+
+async function requireAnotherAdmin({ db }: MemberContext, member: Colleague): Promise<void> {
+  if (member.role === 'admin' && !(await hasAnotherAdmin(db, member)))
+    throw new Refusal('last_admin');
 }
 
 const LOCK_OPEN_TRIPS = `

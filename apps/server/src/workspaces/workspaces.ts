@@ -78,7 +78,7 @@ export async function updateWorkspace(
   return workspace;
 }
 
-/** For a workspace that loses its last member: nobody can join it or book it any more. */
+/** For a workspace that loses its last member: nobody can join or book it, and what it alone saw goes. */
 export async function retireWorkspace(db: Database, id: string): Promise<void> {
   const [, ended] = await Promise.all([
     db.rows('delete from invites where workspace_id = $1', [id]),
@@ -88,6 +88,7 @@ export async function retireWorkspace(db: Database, id: string): Promise<void> {
        returning array[workspace_a, workspace_b] as sides`,
       [id],
     ),
+    db.rows('delete from places where workspace_id = $1', [id]),
   ]);
   await announce(db, ...ended.map(({ sides }) => workspaceChanged(...sides)));
 }

@@ -1,1 +1,2 @@
+export * from './confirmation';
 export * from './endpoints';

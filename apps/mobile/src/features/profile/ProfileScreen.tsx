@@ -6,6 +6,7 @@ import { OfflineBanner, useMember } from '../../api';
 import { ListGroup, ListRow, Screen, Stack, useIsDesk } from '../../ui';
 import { useSections } from '../sections/use-sections';
 import { InvitationsToMove } from '../workspace/InvitationsToMove';
+import { DataRows } from './DataRows';
 import { IdentityCard } from './IdentityCard';
 import { LanguageRow } from './LanguageRow';
 import { NotificationSettings } from './NotificationSettings';
@@ -45,6 +46,14 @@ export function ProfileScreen(): ReactElement {
         </Stack>
         <NotificationSettings />
         <SignOutRows />
+        <DataRows />
+        <ListGroup>
+          <ListRow
+            icon="info"
+            title={t('privacy.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListGroup>
       </Stack>
     </Screen>
   );

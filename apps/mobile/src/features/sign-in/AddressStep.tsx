@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { codeRequestSchema } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useSchemaForm, useSession } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, FormTextField, useIsDesk } from '../../ui';
+import { Banner, Button, FormTextField, Stack, useIsDesk } from '../../ui';
 import { EMAIL_INPUT } from '../../ui/email-input';
 import { Entrance } from './Entrance';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -18,6 +19,7 @@ export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElemen
   const api = useApi();
   const isDesk = useIsDesk();
   const expired = useSession((state) => state.ending === 'expired');
+  const deleted = useSession((state) => state.deletion === 'done');
   const form = useSchemaForm(codeRequestSchema, { defaultValues: { email } });
   const { submit, busy, failure } = useSubmit(form, async (input) => {
     await api.call('requestCode', { input });
@@ -27,7 +29,8 @@ export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElemen
   const skipSending = form.handleSubmit((input) => onHasCode(input.email));
 
   return (
-    <Entrance title={t('signIn.title')} lead={t('signIn.lead')} foot={<LanguageSwitch />}>
+    <Entrance title={t('signIn.title')} lead={t('signIn.lead')} foot={<VisitorChoices />}>
+      {deleted && <Banner tone="success" message={t('privacy.deletion.done')} />}
       {expired && <Banner message={t('signIn.expired')} />}
       <FormTextField
         {...EMAIL_INPUT}
@@ -44,5 +47,21 @@ export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElemen
       <Button label={t('signIn.sendCode')} busy={busy} onPress={submit} />
       <Button variant="link" label={t('signIn.haveCode')} onPress={() => skipSending()} />
     </Entrance>
+  );
+}
+
+function VisitorChoices(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Stack gap="none" align="center">
+      <LanguageSwitch />
+      <Button
+        variant="link"
+        size="small"
+        label={t('privacy.notice.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </Stack>
   );
 }

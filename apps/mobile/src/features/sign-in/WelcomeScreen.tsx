@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useApi, useApiMutation, useApiQuery, useSchemaForm, useUser } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, Divider, FormTextField, Stack, Text } from '../../ui';
+import { Banner, Button, Divider, FormTextField, Row, Stack, Text } from '../../ui';
+import { DeletionForm } from '../privacy/DeletionForm';
 import { InvitationCard } from '../workspace/InvitationCard';
 import { Entrance } from './Entrance';
 import { NewCompanyFields } from './NewCompanyFields';
@@ -20,6 +21,7 @@ export function WelcomeScreen(): ReactElement {
   const updateMe = useApiMutation('updateMe');
   const createWorkspace = useApiMutation('createWorkspace');
   const [founding, setFounding] = useState(false);
+  const [leaving, setLeaving] = useState(false);
 
   const form = useSchemaForm(newcomerSchema, {
     defaultValues: { name: user.name, company: { name: '' } },
@@ -35,6 +37,8 @@ export function WelcomeScreen(): ReactElement {
     if (isGiven) await updateMe.mutateAsync({ input: { name: form.getValues('name') } });
     return isGiven;
   }
+
+  if (leaving) return <DeletionForm onBack={() => setLeaving(false)} />;
 
   const newCompany = (
     <>
@@ -53,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
     <Entrance
       title={t('signIn.welcome.title')}
       lead={t(invites.data?.items.length ? 'signIn.welcome.invited' : 'signIn.welcome.lead')}
-      foot={<SignedInAs email={user.email} />}
+      foot={<SignedInAs email={user.email} onLeave={() => setLeaving(true)} />}
     >
       <FormTextField
         control={form.control}
@@ -84,7 +88,7 @@ export function WelcomeScreen(): ReactElement {
   );
 }
 
-function SignedInAs({ email }: { email: string }): ReactElement {
+function SignedInAs({ email, onLeave }: { email: string; onLeave: () => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   return (
@@ -92,7 +96,15 @@ function SignedInAs({ email }: { email: string }): ReactElement {
       <Text variant="caption" color="secondary" align="center">
         {t('signIn.welcome.signedInAs', { email })}
       </Text>
-      <Button variant="link" label={t('profile.signOut')} onPress={() => signOutHere(api)} />
+      <Row justify="center" wrap>
+        <Button
+          variant="link"
+          size="small"
+          label={t('profile.signOut')}
+          onPress={() => signOutHere(api)}
+        />
+        <Button variant="link" size="small" label={t('privacy.deletion.title')} onPress={onLeave} />
+      </Row>
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@wayload/core';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
@@ -86,5 +87,32 @@ test('signing out works offline, after a warning of what is unsent', async () =>
   fireEvent.press(screen.getByLabelText('Sign out'));
 
   await screen.findByText('Send code');
+  expect(await tokenVault.read()).toBeNull();
+});
+
+test('deleting an account warns of what is unsent, and leaves nothing of it on the device', async () => {
+  const api = fakeApi();
+  const { driver } = api.carrier;
+  const theirKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(driver.id));
+  await AsyncStorage.setItem(`wayload.draft.${driver.id}.issue`, '{}');
+  api.failNext('recordStopEvent', 422, 'at');
+  await openApp(api, driver, { path: `/trips/${shipmentIn(api, 'in_transit').id}` });
+  fireEvent.press(await screen.findByText('Arrived'));
+  await waitFor(() => expect(api.callsTo('recordStopEvent')).toHaveLength(1));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByLabelText('Profile'));
+  fireEvent.press(await screen.findByText('Delete account'));
+  await screen.findByText(/1 item is still pending sync, and will be lost/);
+  await type('Type DELETE to confirm', 'DELETE');
+  api.failNext('deleteMe', 500);
+  fireEvent.press(screen.getByText('Delete my account'));
+  await screen.findByText(/went wrong/);
+  expect(await theirKeys()).toContainEqual(expect.stringContaining('outbox'));
+
+  fireEvent.press(screen.getByText('Delete my account'));
+  await screen.findByText('Your account has been deleted.');
+  await waitFor(async () => expect(await theirKeys()).toEqual([]));
   expect(await tokenVault.read()).toBeNull();
 });

@@ -9,12 +9,11 @@ import { CompanyCard } from './CompanyCard';
 import { InvitationsToMove } from './InvitationsToMove';
 import { InviteColleagueSheet } from './InviteColleagueSheet';
 import { InvitePartnerSheet } from './InvitePartnerSheet';
+import { LARGE_PAGES } from './large-pages';
 import { MemberList } from './MemberList';
 import { OpenInvites } from './OpenInvites';
 import { PartnerList } from './PartnerList';
 import { PartnerRequestCard } from './PartnerRequestCard';
-
-const LARGE_PAGES = { input: { limit: 200 } };
 
 export function WorkspaceScreen(): ReactElement {
   const { t } = useTranslation();
