@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 
-const PAGE_ROWS = 500;
+const PAGE_ROWS = 250;
 
 /** After this many rows have been turned into cells, other requests get their turn. */
 const ROWS_AT_A_TIME = 20;

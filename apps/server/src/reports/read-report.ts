@@ -5,20 +5,10 @@ import { queryPeriod } from './period-query';
 
 const TOTAL_AMOUNT = 'round(coalesce(sum(amount), 0)::numeric, 3)';
 
-const TOTALS = `
-  select count(*) as loads, ${TOTAL_AMOUNT} as "weightKg",
-         (select count(*) from pickups where amount = 0) as "pickupsOnTime",
-         (select count(*) from deliveries where amount = 0) as "deliveriesOnTime",
-         (select round(avg(amount)::numeric) from waiting) as "averageWaitMinutes",
-         (select count(*) from issues) as issues
-  from loads`;
-
 const WEEKS = `
-  select monday::date as key, date_part('week', monday) as week,
-         count(id) as loads, ${TOTAL_AMOUNT} as "weightKg"
-  from generate_series(date_trunc('week', $3::timestamp), $4::timestamp, '1 week') monday
-  left join loads on key = monday::date
-  group by monday order by monday`;
+  select key, date_part('week', key) as week, coalesce(loads, 0) as loads, coalesce(kg, 0) as "weightKg"
+  from (select generate_series(date_trunc('week', $3::timestamp), $4::timestamp, '1 week')::date as key) monday
+  left join (select key, count(*) as loads, ${TOTAL_AMOUNT} as kg from loads group by key) busy using (key)`;
 
 const onTimeOf = (figure: string): string =>
   `(select key, count(*) as loads, count(*) filter (where amount = 0) as on_time from ${figure} group by key)`;
@@ -26,29 +16,42 @@ const onTimeOf = (figure: string): string =>
 const PARTNERS = `
   select key, (select name from workspaces where id = key) as name, pickup.loads,
          pickup.on_time as "pickupsOnTime", delivery.on_time as "deliveriesOnTime"
-  from ${onTimeOf('pickups')} pickup join ${onTimeOf('deliveries')} delivery using (key)
-  order by loads desc, name limit ${MAX_REPORT_ROWS}`;
+  from ${onTimeOf('pickups')} pickup join ${onTimeOf('deliveries')} delivery using (key)`;
+
+const PLACES = `
+  select key, coalesce(min(site_name), min(address)) as name, min(town) as town, count(*) as stops,
+         sum(amount) as "totalMinutes", round(avg(amount)::numeric) as "averageMinutes",
+         max(amount) as "longestMinutes"
+  from waiting group by key`;
 
 // Chosen by the time lost in all, so that single bad days don't crowd out the regular places.
-const PLACES = `
-  select * from (
-    select key, coalesce(min(site_name), min(address)) as name, min(town) as town, count(*) as stops,
-           round(avg(amount)::numeric) as "averageMinutes", max(amount) as "longestMinutes"
-    from waiting group by key order by sum(amount) desc, key limit ${MAX_REPORT_ROWS}
-  ) place order by "averageMinutes" desc, key`;
+const COSTLIEST_PLACES = `(select * from places order by "totalMinutes" desc, key limit ${MAX_REPORT_ROWS}) place`;
 
 const CATEGORIES = `
   select key, count(*) as issues, count(*) filter (where status <> 'resolved') as unresolved
-  from issues group by key order by count(*) desc, key`;
+  from issues group by key`;
 
-const listOf = (rows: string): string =>
-  `(select coalesce(json_agg(line), '[]') from (${rows}) line)`;
+const TOTALS = `
+  select coalesce(sum(loads), 0) as loads,
+         coalesce(sum("pickupsOnTime"), 0) as "pickupsOnTime",
+         coalesce(sum("deliveriesOnTime"), 0) as "deliveriesOnTime",
+         (select sum("weightKg") from weeks) as "weightKg",
+         (select round(sum("totalMinutes")::numeric / sum(stops)) from places) as "averageWaitMinutes",
+         (select coalesce(sum(issues), 0) from categories) as issues
+  from partners`;
+
+const listOf = (rows: string, order: string): string => `(
+  select coalesce(json_agg(line), '[]')
+  from (select * from ${rows} order by ${order} limit ${MAX_REPORT_ROWS}) line)`;
 
 const OF_LOADS = `
-  ${WITH_FIGURES}
+  ${WITH_FIGURES},
+  weeks as (${WEEKS}), partners as (${PARTNERS}), places as (${PLACES}), categories as (${CATEGORIES})
   select (select to_json(totals) from (${TOTALS}) totals) as totals,
-         ${listOf(WEEKS)} as weeks, ${listOf(PARTNERS)} as partners, ${listOf(PLACES)} as places,
-         ${listOf(CATEGORIES)} as categories`;
+         ${listOf('weeks', 'key')} as weeks,
+         ${listOf('partners', 'loads desc, name')} as partners,
+         ${listOf(COSTLIEST_PLACES, '"averageMinutes" desc, key')} as places,
+         ${listOf('categories', 'issues desc, key')} as categories`;
 
 const VEHICLES = `
   ${WITH_FIGURES}

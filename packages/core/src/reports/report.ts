@@ -32,6 +32,7 @@ export const reportSchema = z.object({
       name: z.string(),
       town: z.string().nullable(),
       stops: z.int(),
+      totalMinutes: z.number(),
       averageMinutes: z.number(),
       longestMinutes: z.number(),
     }),
