@@ -17,12 +17,16 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  /** Any uncaught error fails a test, unless its message matches this. */
+  expectedCrash: [undefined, { option: true }],
+
   world: ({ stack }, use) => use(worldOn(stack)),
 
   /** Opens a path in a browser of its own, signed in as `person` if there is one. */
-  async open({ browser, stack }, use) {
+  async open({ browser, stack, expectedCrash }, use) {
     const contexts = [];
     const crashes = [];
+    const policyViolations = [];
 
     await use(async (person?, path = '/', options = {}) => {
       const context = await browser.newContext({
@@ -34,15 +38,26 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context.on('weberror', (crash) => crashes.push(crash.error())));
+      await collectPolicyViolations(context, policyViolations);
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(crashes).toEqual([]);
+    expect(policyViolations).toEqual([]);
+    expect(crashes.filter(({ message }) => !expectedCrash?.test(message))).toEqual([]);
   },
 });
+
+async function collectPolicyViolations(context, violations) {
+  await context.exposeFunction('recordPolicyViolation', (violation) => violations.push(violation));
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) =>
+      globalThis.recordPolicyViolation({ effectiveDirective, blockedURI, sourceFile }),
+    ),
+  );
+}
 
 async function signedIn(person, origin) {
   const localStorage = [

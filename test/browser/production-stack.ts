@@ -9,7 +9,7 @@ import { createDatabase } from '../databases';
 const SERVER = join(import.meta.dirname, '../../apps/server/dist/main.js');
 
 /** The built server and browser app, over HTTPS, on a database and an SMTP mailbox of their own. */
-export async function startProductionStack() {
+export async function startProductionStack(settings = {}) {
   const [database, mailbox] = await Promise.all([createDatabase(), openMailbox()]);
   const server = spawn(process.execPath, ['--enable-source-maps', SERVER], {
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -22,6 +22,7 @@ export async function startProductionStack() {
       HOST: '127.0.0.1',
       PORT: '0',
       LOG_LEVEL: 'info',
+      ...settings,
     },
   });
 

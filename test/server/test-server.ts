@@ -1,10 +1,11 @@
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { JOBS } from '@wayload/server/jobs';
 import { contextOf } from '@wayload/server/platform/context';
-import { smtpMailer } from '@wayload/server/platform/mail';
+import { createSmtpMailer } from '@wayload/server/platform/mail';
 import { startServer } from '@wayload/server/server';
+import { once } from 'es-toolkit';
 import { pino } from 'pino';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { createDatabase } from '../databases';
 import { worldOn } from '../world';
 
@@ -19,7 +20,7 @@ export async function testServer(overrides = {}) {
 
   const options = {
     database: { connectionString: database.url },
-    mailer: smtpMailer(mailbox.smtpUrl, 'Wayload <no-reply@wayload.example>'),
+    mailer: createSmtpMailer(mailbox.smtpUrl, 'Wayload <no-reply@wayload.example>'),
     log: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
     publicUrl: 'https://wayload.example',
     host: '127.0.0.1',
@@ -47,6 +48,14 @@ export async function testServer(overrides = {}) {
     now: () => services.clock().toISOString(),
     /** Moves the server's clock on, until the test ends. */
     skipAhead: (ms: number) => void (clockAheadMs += ms),
+    /** Starts a second server on the same database, and stops it when the test ends. */
+    async startSecondServer(optionOverrides = {}) {
+      const other = await startServer({ ...options, ...optionOverrides });
+      const stopOnce = once(other.stop);
+      onTestFinished(() => stopOnce());
+      const otherUrl = `http://127.0.0.1:${other.port}`;
+      return { ...worldOn({ url: otherUrl, ...services }), url: otherUrl, stop: stopOnce };
+    },
     runJob: (job, payload?) => job.run(contextOf(services), payload),
   };
 }

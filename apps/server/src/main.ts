@@ -1,7 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { once } from 'es-toolkit';
+import { createHttpsGate } from './platform/https-gate';
 import { createLog } from './platform/log';
-import { smtpMailer } from './platform/mail';
+import { createSmtpMailer } from './platform/mail';
 import { readSettings } from './platform/settings';
 import { startServer } from './server';
 
@@ -11,19 +12,28 @@ async function main(): Promise<void> {
   const log = createLog(settings.LOG_LEVEL);
 
   const server = await startServer({
-    database: settings.DATABASE_URL,
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    database: { ...settings.DATABASE_URL, max: settings.DATABASE_POOL_SIZE },
+    statementTimeoutMs: settings.DATABASE_TIMEOUT_SECONDS * 1000,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, settings.SMTP_CA_FILE),
     log,
     publicUrl: settings.PUBLIC_URL,
     host: settings.HOST,
     port: settings.PORT,
-    tls: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : undefined,
+    tls: cert ? { cert, key } : undefined,
     trustProxy: settings.TRUST_PROXY,
+    gates: [createHttpsGate(settings.PUBLIC_URL, settings.EXPO_PUBLIC_SENTRY_DSN)],
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     webRoot: join(import.meta.dirname, '../../mobile/dist'),
   });
-  log.info({ port: server.port }, 'listening');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  // Node's default handler prints the error message, which may contain personal data.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'crashed');
+    process.exit(1);
+  });
+  const shutDown = once(() => void server.stop().then(() => process.exit()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, shutDown);
+  log.info({ port: server.port }, 'listening');
 }
 
 main().catch((error: unknown) => {

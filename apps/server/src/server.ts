@@ -1,29 +1,31 @@
-import { once } from 'node:events';
-import http from 'node:http';
-import https from 'node:https';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { HEARTBEAT_MS } from '@wayload/core';
+import { withTimeout } from 'es-toolkit';
 import express, { type RequestHandler } from 'express';
 import type pg from 'pg';
 import { authenticate } from './accounts/sessions';
 import { JOBS } from './jobs';
-import { apiRouter } from './platform/api-router';
+import { createApiRouter } from './platform/api-router';
 import type { Services } from './platform/context';
-import { openDatabase } from './platform/database';
+import { openDatabase, DEFAULT_STATEMENT_TIMEOUT_MS, addTimeouts } from './platform/database';
 import { startJobs, type Job } from './platform/jobs';
+import { startListener, type ListenerOptions } from './platform/listener';
 import { migrate } from './platform/migrate';
+import { createRateLimiter, DEFAULT_REQUESTS_PER_MINUTE } from './platform/rate-limit';
 import { openSwitchboard } from './platform/switchboard';
 import { webApp } from './platform/web-app';
 import { routes } from './routes';
 
 export const MIGRATIONS_DIR = join(import.meta.dirname, '../migrations');
 
-export interface ServerOptions extends Pick<Services, 'mailer' | 'log' | 'publicUrl'> {
+// Below the 10 s that Docker allows between SIGTERM and SIGKILL.
+const DEFAULT_SHUTDOWN_TIMEOUT_MS = 8000;
+
+export interface ServerOptions
+  extends ListenerOptions, Pick<Services, 'mailer' | 'log' | 'publicUrl'> {
   database: pg.PoolConfig;
-  host: string;
-  port: number;
-  tls?: https.ServerOptions;
+  statementTimeoutMs?: number;
+  requestsPerMinute?: number;
   trustProxy?: boolean | number | string;
   /** Every request passes these first. */
   gates?: RequestHandler[];
@@ -32,12 +34,13 @@ export interface ServerOptions extends Pick<Services, 'mailer' | 'log' | 'public
   clock?: Services['clock'];
   jobs?: Job[];
   heartbeatMs?: number;
+  shutdownTimeoutMs?: number;
 }
 
 export interface RunningServer {
   port: number;
   services: Services;
-  /** Ends the event streams, and lets other requests and jobs under way finish. */
+  /** Ends the event streams, and waits up to `shutdownTimeoutMs` for running requests and jobs. */
   stop(): Promise<void>;
 }
 
@@ -51,10 +54,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     gates = [],
     jobs = JOBS,
     heartbeatMs = HEARTBEAT_MS,
+    statementTimeoutMs = DEFAULT_STATEMENT_TIMEOUT_MS,
+    requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+    shutdownTimeoutMs = DEFAULT_SHUTDOWN_TIMEOUT_MS,
   } = options;
 
   await migrate(database, MIGRATIONS_DIR);
-  const db = openDatabase(database);
+  const db = openDatabase(addTimeouts(database, statementTimeoutMs));
   const switchboard = await openSwitchboard({ database, heartbeatMs, log });
   const services: Services = { db, switchboard, mailer, log, publicUrl, clock };
   const stopJobs = await startJobs(jobs, services, database);
@@ -64,18 +70,24 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     .disable('etag')
     .set('trust proxy', options.trustProxy ?? false);
   for (const gate of gates) app.use(gate);
-  app.use('/api', apiRouter(services, routes, authenticate));
+  const rateLimiter = createRateLimiter(requestsPerMinute);
+  app.use('/api', createApiRouter(services, routes, { authenticate, rateLimiter }));
   if (options.webRoot) app.use(webApp(options.webRoot));
 
-  const listener = options.tls ? https.createServer(options.tls, app) : http.createServer(app);
-  await once(listener.listen(options.port, options.host), 'listening');
+  const listener = await startListener(app, options);
+
+  async function closeResources(): Promise<void> {
+    await Promise.all([listener.drainConnections(), switchboard.close(), stopJobs()]);
+    await db.close();
+  }
 
   return {
-    port: (listener.address() as AddressInfo).port,
+    port: listener.port,
     services,
-    async stop() {
-      await Promise.all([once(listener.close(), 'close'), switchboard.close(), stopJobs()]);
-      await db.close();
-    },
+    stop: () =>
+      withTimeout(closeResources, shutdownTimeoutMs).catch((error: unknown) => {
+        log.warn({ err: error }, 'graceful shutdown failed');
+        listener.destroyConnections();
+      }),
   };
 }

@@ -1,5 +1,5 @@
 import { createLog } from '@wayload/server/platform/log';
-import { smtpMailer } from '@wayload/server/platform/mail';
+import { createSmtpMailer } from '@wayload/server/platform/mail';
 import { startServer } from '@wayload/server/server';
 import { appCors } from './app-cors';
 import { prepareDemoDatabase } from './demo-database';
@@ -21,7 +21,7 @@ async function main(flags: string[]): Promise<void> {
   const mailbox = await openMailbox();
   const server = await startServer({
     database: { connectionString: DATABASE_URL },
-    mailer: smtpMailer(mailbox.smtpUrl, 'Wayload <no-reply@wayload.example>'),
+    mailer: createSmtpMailer(mailbox.smtpUrl, 'Wayload <no-reply@wayload.example>'),
     log: createLog('warn'),
     publicUrl: appUrl,
     host: takesPhones ? '0.0.0.0' : '127.0.0.1',

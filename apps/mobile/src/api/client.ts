@@ -20,10 +20,20 @@ import { ApiFailure } from './failure';
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;
 
+/** The reportable fields of a failed call. `route` is the path pattern, never the URL. */
+export interface FailedCall {
+  method: Endpoint['method'];
+  route: string;
+  status: number | NetworkFailure;
+}
+
+type NetworkFailure = 'unreachable' | 'timeout';
+
 /** Where the API is. `origin` has no `/api` and no trailing slash. */
 export interface Backend {
   origin: string;
   adapter?: AxiosAdapter;
+  onFailedCall?: (call: FailedCall) => void;
 }
 
 /** `{ [key]: Value }`, where the key may be left out if the value needs nothing. */
@@ -63,7 +73,7 @@ interface Caller {
 type AnyRequest = { params?: Record<string, string>; input?: unknown };
 
 export function createApi(
-  { origin, adapter }: Backend,
+  { origin, adapter, onFailedCall }: Backend,
   { headers, onUnauthenticated }: Caller,
 ): Api {
   const http = axios.create({
@@ -94,21 +104,42 @@ export function createApi(
     });
   }
 
+  function reportFailedCall({ method, path }: Endpoint, status: FailedCall['status']): void {
+    onFailedCall?.({ method, route: path, status });
+  }
+
+  /** Marks the app offline. Only the first network failure of an outage is reported. */
+  function handleNetworkFailure(
+    endpoint: Endpoint,
+    cause: NetworkFailure,
+    proxyStatus?: number,
+  ): ApiFailure {
+    if (onlineManager.isOnline()) reportFailedCall(endpoint, proxyStatus ?? cause);
+    onlineManager.setOnline(false);
+    return new ApiFailure(cause);
+  }
+
   async function call<Name extends EndpointName>(
     name: Name,
     request: RequestOf<Name>,
     options?: CallOptions,
   ): Promise<AnswerOf<Name>> {
-    const response = await send(endpoints[name], request as AnyRequest, options).catch(
+    const endpoint: Endpoint = endpoints[name];
+    const response = await send(endpoint, request as AnyRequest, options).catch(
       (error: AxiosError) => {
-        throw noAnswer(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');
+        throw handleNetworkFailure(
+          endpoint,
+          error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable',
+        );
       },
     );
-    if (!response.headers[API_HEADER.toLowerCase()]) throw noAnswer('unreachable');
+    if (!response.headers[API_HEADER.toLowerCase()])
+      throw handleNetworkFailure(endpoint, 'unreachable', response.status);
 
     const failure = response.status >= 400 ? new ApiFailure(problemOf(response)) : undefined;
     onlineManager.setOnline(failure?.code !== 'unavailable');
     if (!failure) return response.data as AnswerOf<Name>;
+    reportFailedCall(endpoint, response.status);
     if (failure.code === 'unauthenticated') onUnauthenticated?.();
     throw failure;
   }
@@ -120,9 +151,4 @@ function problemOf({ data }: AxiosResponse<unknown>): Problem {
   return (
     data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data
   ) as Problem;
-}
-
-function noAnswer(why: 'unreachable' | 'timeout'): ApiFailure {
-  onlineManager.setOnline(false);
-  return new ApiFailure(why);
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@wayload/core';
+import { networkOf } from '../platform/network-of';
 import type { Allowance } from './allowances';
-import { networkOf } from './network-of';
 
 export const WRONG_TRIES_THAT_VOID = 5;
 

@@ -5,7 +5,7 @@ import { testServer } from '@wayload/test/server/test-server';
 import { ok, worldOn } from '@wayload/test/world';
 import { countBy, range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
-import { smtpMailer } from '../platform/mail';
+import { createSmtpMailer } from '../platform/mail';
 import { startServer } from '../server';
 import { countDeed } from './allowances';
 import { forgetDeadSignIns } from './jobs';
@@ -137,7 +137,7 @@ test.each([
 
 test("while SMTP is down sign-in says so, and uses up none of the address's codes", async () => {
   const closed = await openMailbox();
-  const mailer = smtpMailer(closed.smtpUrl, 'no-reply@wayload.example');
+  const mailer = createSmtpMailer(closed.smtpUrl, 'no-reply@wayload.example');
   const { port, stop } = await startServer({ ...server.options, mailer });
   onTestFinished(() => stop());
   await closed.close();

@@ -12,22 +12,52 @@ import {
   type Endpoints,
   type Language,
 } from '@wayload/core';
-import { Router, type ErrorRequestHandler, type Request, type RequestHandler } from 'express';
+import {
+  Router,
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import { bearerTokenOf, type Reply, type Routes } from './call';
 import { contextOf, type Context, type Services, type Viewer } from './context';
 import { answerWithProblem } from './problem-reply';
+import type { RateLimiter } from './rate-limit';
 import { readRequest } from './request-input';
 
-type Authenticate = (context: Context, token: string) => Promise<Viewer>;
+interface AccessControl {
+  authenticate: (context: Context, token: string) => Promise<Viewer>;
+  rateLimiter: RateLimiter;
+}
 
 /** Serves the endpoint table. Every request takes the same steps: admit, read, run, answer, log. */
-export function apiRouter(
+export function createApiRouter(
   services: Services,
   routes: Routes<Endpoints>,
-  authenticate: Authenticate,
-): Router {
-  async function admit(access: Access, context: Context, request: Request): Promise<Viewer | null> {
-    return access === 'public' ? null : authenticate(context, bearerTokenOf(request));
+  { authenticate, rateLimiter }: AccessControl,
+): [Router, ErrorRequestHandler] {
+  /** Authenticates the request and counts it against its caller's rate limit. */
+  async function admitRequest(
+    endpoint: Endpoint,
+    context: Context,
+    request: Request,
+  ): Promise<Viewer | null> {
+    // A 429 would make a load balancer take a healthy process out of service.
+    if (endpoint === endpoints.checkHealth) return null;
+    if (endpoint.access === 'public') {
+      await rateLimiter.countRequest(request);
+      return null;
+    }
+
+    const viewer = await authenticate(context, bearerTokenOf(request)).catch(
+      async (error: unknown) => {
+        if (error instanceof Refusal && error.code === 'unauthenticated')
+          await rateLimiter.countRequest(request);
+        throw error;
+      },
+    );
+    await rateLimiter.countRequest(request, viewer.id);
+    return viewer;
   }
 
   function serve(endpoint: Endpoint, route: (call: never) => Promise<unknown>): RequestHandler {
@@ -36,7 +66,7 @@ export function apiRouter(
       const context = contextOf(services);
       let viewer: Viewer | null = null;
       try {
-        viewer = await admit(endpoint.access, context, request);
+        viewer = await admitRequest(endpoint, context, request);
         requireRole(endpoint.access, viewer);
         const call = {
           ...context,
@@ -71,18 +101,23 @@ export function apiRouter(
     };
   }
 
-  const refuse: ErrorRequestHandler = (error, request, response, _next) =>
-    answerWithProblem(response, error, languageAskedFor(request), services.log);
+  // Mounted after the router, not in it, so that it also handles errors from earlier middleware.
+  const handleError: ErrorRequestHandler = (error, request, response, _next) =>
+    answerWithProblem(setApiHeaders(response), error, languageAskedFor(request), services.log);
 
   const router = Router().use((_request, response, next) => {
-    response.setHeader(API_HEADER, '1').setHeader('Cache-Control', 'no-store');
+    setApiHeaders(response);
     next();
   });
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
     router[method](endpoint.path, serve(endpoint, routes[name as EndpointName]));
   }
-  return router.use((_request, _response, next) => next(new Refusal('not_found'))).use(refuse);
+  return [router.use((_request, _response, next) => next(new Refusal('not_found'))), handleError];
+}
+
+function setApiHeaders(response: Response): Response {
+  return response.setHeader(API_HEADER, '1').setHeader('Cache-Control', 'no-store');
 }
 
 function requireRole(access: Access, viewer: Viewer | null): void {

@@ -19,6 +19,19 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** Below the app's 15 s request timeout, so that the app receives the 503. */
+export const DEFAULT_STATEMENT_TIMEOUT_MS = 10_000;
+
+/** `query_timeout` is enforced by the client, so it also covers a silently dropped connection. */
+export function addTimeouts(config: pg.PoolConfig, statementTimeoutMs: number): pg.PoolConfig {
+  return {
+    ...config,
+    statement_timeout: statementTimeoutMs,
+    query_timeout: statementTimeoutMs + 1000,
+    idle_in_transaction_session_timeout: 60_000,
+  };
+}
+
 export function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: 5000, keepAlive: true, ...config });
   // A cut connection also fails the query that needed it, and is reported there.
@@ -33,9 +46,13 @@ export function openDatabase(config: pg.PoolConfig): Database & { close(): Promi
   ): Promise<Result> {
     const client = await pool.connect().catch(refuseAsUnavailable);
     try {
-      return await use(client);
-    } finally {
+      const result = await use(client);
       client.release();
+      return result;
+    } catch (error) {
+      const shouldDestroy = error instanceof Refusal && error.code === 'unavailable';
+      client.release(shouldDestroy);
+      throw error;
     }
   }
 
@@ -99,11 +116,11 @@ async function run<Row extends object>(
   return result.rows;
 }
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const OUTAGE = /^(08|53|57)/;
+// Retryable SQLSTATEs: lost connection, read-only standby, deadlock, no resources, timeout, shutdown.
+const RETRYABLE_SQLSTATE = /^(08|25006|25P03|40|53|57)/;
 
 function explainFailure(error: unknown): never {
-  if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '')) throw error;
+  if (error instanceof pg.DatabaseError && !RETRYABLE_SQLSTATE.test(error.code ?? '')) throw error;
   refuseAsUnavailable(error);
 }
 

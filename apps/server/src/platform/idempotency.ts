@@ -1,5 +1,10 @@
 import { createHash } from 'node:crypto';
-import { IDEMPOTENCY_HEADER, invalidField, Refusal } from '@wayload/core';
+import {
+  IDEMPOTENCY_HEADER,
+  invalidField,
+  MAX_IDEMPOTENCY_KEY_LENGTH,
+  Refusal,
+} from '@wayload/core';
 import type { Request } from 'express';
 import type { UserContext } from './context';
 import type { Job } from './jobs';
@@ -12,8 +17,6 @@ export interface WriteCall extends UserContext {
 
 type Write<C, Written> = (call: C) => Promise<Written>;
 type Reread<C, Written> = (call: C, id: string) => Promise<Written>;
-
-const MAX_KEY_LENGTH = 255;
 
 /**
  * Makes a route of a write: one transaction, carried out once for each Idempotency-Key. A repeat
@@ -31,10 +34,10 @@ export function atomically<C extends WriteCall>(
   return async (call) => {
     const key = call.request.get(IDEMPOTENCY_HEADER);
     if (!key) return call.db.transaction((db) => write({ ...call, db }));
-    if (key.length > MAX_KEY_LENGTH) {
+    if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
       throw invalidField(IDEMPOTENCY_HEADER, {
         key: 'fields.tooLong',
-        values: { limit: MAX_KEY_LENGTH },
+        values: { limit: MAX_IDEMPOTENCY_KEY_LENGTH },
       });
     }
 

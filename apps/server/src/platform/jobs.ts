@@ -1,7 +1,12 @@
+import { MINUTE_MS } from '@wayload/core';
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import { contextOf, type Context, type Services } from './context';
-import { createPool, type Database } from './database';
+import { createPool, openDatabase, addTimeouts, type Database } from './database';
+
+// Nightly cleanup statements run far longer than a request's statement timeout.
+const JOB_STATEMENT_TIMEOUT_MS = 15 * MINUTE_MS;
+const JOB_CONCURRENCY = 3;
 
 export interface Job<Payload = unknown> {
   name: string;
@@ -27,17 +32,19 @@ export async function startJobs(
   services: Services,
   database: pg.PoolConfig,
 ): Promise<() => Promise<void>> {
-  const taskOf = (job: Job): [string, Task] => [
+  const config = addTimeouts({ ...database, max: JOB_CONCURRENCY + 1 }, JOB_STATEMENT_TIMEOUT_MS);
+  const db = openDatabase(config);
+  const createTaskEntry = (job: Job): [string, Task] => [
     job.name,
-    (payload) => job.run(contextOf(services), payload),
+    (payload) => job.run(contextOf({ ...services, db }), payload),
   ];
-  const pgPool = createPool({ ...database, max: 4 });
+  const pgPool = createPool(config);
   const runner = await run({
     pgPool,
-    concurrency: 3,
+    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: quietWorker,
-    taskList: Object.fromEntries(jobs.map(taskOf)),
+    taskList: Object.fromEntries(jobs.map(createTaskEntry)),
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
     ),
@@ -51,6 +58,6 @@ export async function startJobs(
 
   return async () => {
     await runner.stop();
-    await pgPool.end();
+    await Promise.all([pgPool.end(), db.close()]);
   };
 }

@@ -5,13 +5,16 @@ export function createLog(
   level: LevelWithSilent,
   stream: DestinationStream = destination({ sync: false }),
 ): Logger {
-  return pino({ level, base: { pid: process.pid }, serializers: { err: withoutWording } }, stream);
+  return pino({ level, base: { pid: process.pid }, serializers: { err: serializeError } }, stream);
 }
 
-/** PostgreSQL and SMTP quote people's data in their messages, so only kind and place are kept. */
-function withoutWording(error: unknown): object {
+/** Omits the message, in which PostgreSQL and SMTP servers quote personal data. */
+function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, constraint } = error as { code?: string; constraint?: string };
-  const stack = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
+  const stack = error.stack
+    ?.replace(error.message, '')
+    .split('\n')
+    .filter((line) => line.startsWith('    at '));
   return { type: error.constructor.name, code, constraint, stack };
 }

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 import { isLocalHost } from './local-host';
 
 /** Mail is plain text, so nothing that a user typed can become markup. */
@@ -12,15 +13,17 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export function smtpMailer(smtpUrl: string, from: string): Mailer {
+/** Requires verified TLS for a remote host. `ca` replaces the default root certificates. */
+export function parseSmtpUrl(smtpUrl: string, ca?: string): SMTPTransport.Options {
   const { protocol, hostname, port, username, password } = new URL(smtpUrl);
   const local = isLocalHost(hostname);
-  const transport = createTransport({
+  return {
     host: hostname.replace(/^\[|\]$/g, ''),
     port: Number(port) || undefined,
     secure: protocol === 'smtps:',
     requireTLS: !local,
     ignoreTLS: local,
+    tls: { ca, rejectUnauthorized: true },
     auth: username
       ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
       : undefined,
@@ -28,8 +31,11 @@ export function smtpMailer(smtpUrl: string, from: string): Mailer {
     connectionTimeout: 5000,
     greetingTimeout: 5000,
     socketTimeout: 10_000,
-  });
+  };
+}
 
+export function createSmtpMailer(smtpUrl: string, from: string, ca?: string): Mailer {
+  const transport = createTransport(parseSmtpUrl(smtpUrl, ca));
   return {
     async send({ to, subject, text }) {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });

@@ -5,10 +5,13 @@ import type pg from 'pg';
 import { createPool } from './database';
 import { quietWorker } from './jobs';
 
-/** Brings the schema up to date. Processes that start together take turns. */
+/** Brings the schema up to date. An advisory lock serializes processes that start together. */
 export async function migrate(database: pg.PoolConfig, dir: string): Promise<void> {
   const pgPool = createPool(database);
-  const dbClient = await pgPool.connect();
+  const dbClient = await pgPool.connect().catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${reason}`, { cause });
+  });
   try {
     await dbClient.query(`select pg_advisory_lock(hashtext('migrations'))`);
     await runMigrations({ pgPool, logger: quietWorker });

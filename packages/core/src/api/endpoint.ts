@@ -54,12 +54,21 @@ export type OutputOf<E extends Endpoint> = E extends { output: infer Schema }
   : unknown;
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 export const DEVICE_TIME_HEADER = 'Device-Time';
 /** On every answer, which tells it from one by a hotel's Wi-Fi portal or a proxy. */
 export const API_HEADER = 'Wayload-Api';
 
 export function takesJsonBody({ method, upload }: Endpoint): boolean {
   return method !== 'GET' && method !== 'DELETE' && !upload;
+}
+
+export function getParamNames({ path }: Endpoint): string[] {
+  return path.match(/:\w+/g)?.map((param) => param.slice(1)) ?? [];
+}
+
+export function isIdParam(name: string): boolean {
+  return /^id$|Id$/.test(name);
 }
 
 export function pathTo({ path }: Endpoint, params: Record<string, string> = {}): string {

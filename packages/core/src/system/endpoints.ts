@@ -10,4 +10,12 @@ export const systemEndpoints = {
     access: 'public',
     output: z.object({ status: z.literal('ok') }),
   },
+  describeApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'Read this API as an OpenAPI 3.1 document',
+    topic: 'system',
+    access: 'public',
+    produces: 'application/json',
+  },
 } as const satisfies EndpointTable;
