@@ -1,1 +1,4 @@
+export * from './attention';
+export * from './board-entry';
+export * from './board-row';
 export * from './endpoints';

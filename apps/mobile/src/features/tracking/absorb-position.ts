@@ -18,23 +18,31 @@ import { queryKeyOf } from '../../api';
 
 type Listing<Item> = Page<Item> | InfiniteData<Page<Item>>;
 
-/** Moves the truck, its trail and its ETAs wherever they are cached, without a request. */
+const listeners = new Set<(event: PositionEvent) => void>();
+
+/** Calls `listener` for every position event, so that it can batch them. Returns an unsubscribe function. */
+export function subscribeToPositions(listener: (event: PositionEvent) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Applies `event` to every cached position, trail and ETA without a request, and notifies listeners. */
 export function absorbPosition(client: QueryClient, event: PositionEvent): void {
   const { id, position } = event;
   const cache = client.getQueryCache();
-  const cached = (key: QueryKey): Query | undefined => cache.get(hashKey(key));
+  const findQuery = (key: QueryKey): Query | undefined => cache.get(hashKey(key));
 
-  revise<Shipment>(cached(queryKeyOf('getShipment', { params: { id } })), (shipment) =>
+  revise<Shipment>(findQuery(queryKeyOf('getShipment', { params: { id } })), (shipment) =>
     withPosition(shipment, event),
   );
   revise<Page<PositionPing>>(
-    cached(queryKeyOf('listPings', { params: { id }, input: {} })),
+    findQuery(queryKeyOf('listPings', { params: { id }, input: {} })),
     (trail) => {
       const items = extendTrail(trail.items, id, position);
       return items === trail.items ? trail : { ...trail, items };
     },
   );
-  revise<Listing<Shipment>>(cached(queryKeyOf('listTrips')), (trips) =>
+  revise<Listing<Shipment>>(findQuery(queryKeyOf('listTrips')), (trips) =>
     withRevised(trips, id, (trip) => withPosition(trip, event)),
   );
   for (const list of cache.findAll({ queryKey: queryKeyOf('listShipments') })) {
@@ -42,6 +50,7 @@ export function absorbPosition(client: QueryClient, event: PositionEvent): void 
       withRevised(listing, id, (summary) => withEta(summary, event.eta)),
     );
   }
+  for (const listener of listeners) listener(event);
 }
 
 /** `setQueryData` would also mark the copy as fresh, and so hide any change that it has missed. */

@@ -7,14 +7,20 @@ const CLOSEST_FRAMING_ZOOM = 8;
 /** Keeps markers clear of the edges, and of the buttons at the left. */
 const PADDING = { top: 48, bottom: 40, left: 76, right: 48 };
 
-function positionsOf({
+/** Returns the positions to keep in view. A selected trip's route excludes the other trucks. */
+function getFramedPositions({
   stops = [],
   trail = [],
   onward = [],
   trucks = [],
+  selectedTruckId,
   pin,
 }: MapContent): Coordinates[] {
-  return [...stops, ...trail, ...onward, ...trucks, ...(pin ? [pin] : [])];
+  const hasSelectedRoute = Boolean(selectedTruckId) && stops.length > 0;
+  const framedTrucks = hasSelectedRoute
+    ? trucks.filter(({ id }) => id === selectedTruckId)
+    : trucks;
+  return [...stops, ...trail, ...onward, ...framedTrucks, ...(pin ? [pin] : [])];
 }
 
 /** Changes when the map is about something else, and not when a truck merely drives on. */
@@ -55,8 +61,11 @@ export class Camera {
     } else if (this.isHeld) {
       const chosen = newlyChosen(before, content);
       if (chosen && !this.sees([chosen])) this.map.easeTo({ center: chosen });
-    } else if (subjectOf(content) !== subjectOf(before) || !this.sees(positionsOf(content))) {
-      this.frame({ animate: positionsOf(before).length > 0 });
+    } else if (
+      subjectOf(content) !== subjectOf(before) ||
+      !this.sees(getFramedPositions(content))
+    ) {
+      this.frame({ animate: getFramedPositions(before).length > 0 });
     }
   }
 
@@ -78,7 +87,7 @@ export class Camera {
 
   private frame({ animate }: { animate: boolean }): void {
     const bounds = new LngLatBounds();
-    for (const { lat, lng } of positionsOf(this.content ?? {})) bounds.extend([lng, lat]);
+    for (const { lat, lng } of getFramedPositions(this.content ?? {})) bounds.extend([lng, lat]);
     this.map.fitBounds(bounds.isEmpty() ? CENTRAL_EUROPE : bounds, {
       padding: PADDING,
       maxZoom: CLOSEST_FRAMING_ZOOM,

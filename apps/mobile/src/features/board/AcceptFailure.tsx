@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { messageOf, problemIn } from '../../api';
+import { Banner } from '../../ui';
+import { dotted } from '../home/summary-words';
+import { formatRoute } from './row-labels';
+import type { FailedAccept } from './RowAction';
+
+export function AcceptFailure({
+  row,
+  error,
+  onReload,
+}: FailedAccept & { onReload: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isConflict = problemIn(error)?.status === 409;
+  return (
+    <Banner
+      tone="danger"
+      title={dotted(row.ref, formatRoute(row))}
+      message={messageOf(error, t)}
+      action={{ label: t(isConflict ? 'common.reload' : 'common.close'), onPress: onReload }}
+    />
+  );
+}

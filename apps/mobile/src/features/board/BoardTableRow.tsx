@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../device/locale';
+import { TableRow, Text, type TableColumn } from '../../ui';
+import { useIsWide } from '../home/use-is-wide';
+import { AttentionNote } from './AttentionNote';
+import { formatCaption, formatRoute } from './row-labels';
+import { RowAction, type RowActionProps } from './RowAction';
+import { RowStatus } from './RowStatus';
+
+export const TABLE_ROW_HEIGHT = 61;
+
+const COLUMNS = [
+  { key: 'shipment', flex: 1 },
+  { key: 'status', width: 132 },
+  { key: 'attention', flex: 1 },
+  { key: 'action', width: 148, align: 'end', interactive: true },
+] as const;
+
+export function useBoardColumns(): TableColumn<(typeof COLUMNS)[number]['key']>[] {
+  const { t } = useTranslation();
+  return COLUMNS.map((column) => ({
+    ...column,
+    label: column.key === 'action' ? '' : t(`board.column.${column.key}`),
+  }));
+}
+
+interface BoardTableRowProps extends RowActionProps {
+  now: string;
+  selected: boolean;
+  onSelect: (id: string) => void;
+}
+
+/** While the map is visible, the first press selects the shipment and the second opens it. */
+export const BoardTableRow = memo(function BoardTableRow({
+  now,
+  selected,
+  onSelect,
+  ...actionProps
+}: BoardTableRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const formats = useFormats();
+  const isBesideMap = useIsWide();
+  const { row } = actionProps;
+
+  return (
+    <TableRow
+      columns={useBoardColumns()}
+      selected={selected}
+      onPress={() =>
+        isBesideMap && !selected ? onSelect(row.id) : navigate('Shipment', { id: row.id })
+      }
+      testID={`board-row-${row.id}`}
+      cells={{
+        shipment: (
+          <>
+            <Text variant="small" weight="semibold" numberOfLines={1}>
+              {formatRoute(row)}
+            </Text>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {formatCaption(row, t, formats)}
+            </Text>
+          </>
+        ),
+        status: <RowStatus row={row} />,
+        attention: <AttentionNote row={row} now={now} />,
+        action: <RowAction {...actionProps} />,
+      }}
+    />
+  );
+}, isEqual);
