@@ -12,3 +12,15 @@ export async function driveToDelivery(page) {
   for (const step of ['Arrived', 'Loaded', 'Arrived', 'Unloaded', 'Confirm delivery'])
     await tap(page, step);
 }
+
+/** Draws a three-point stroke. The stop's proof sheet must be open on `page`. */
+export async function drawSignature(page) {
+  await tap(page, 'Take signature');
+  const { x, y } = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
+  await page.mouse.move(x + 35, y + 105);
+  await page.mouse.down();
+  await page.mouse.move(x + 70, y + 35);
+  await page.mouse.move(x + 210, y + 70);
+  await page.mouse.up();
+  await tap(page, 'Done');
+}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Fact } from '../../ui';
+import { ConsignmentNoteButton } from '../consignment-note/ConsignmentNoteButton';
 import { CrewCard } from './CrewCard';
 import { PartiesCard } from './PartiesCard';
 import { TitledCard } from './TitledCard';
@@ -16,6 +17,7 @@ export function Particulars({ shipment }: { shipment: Shipment }): ReactElement 
   return (
     <>
       <CrewCard shipment={shipment} />
+      <ConsignmentNoteButton shipment={shipment} />
       <PartiesCard shipment={shipment} />
       <TitledCard title={t('shipment.booking.title')}>
         {shipment.customerRef ? (

@@ -63,3 +63,29 @@ test('a cold start offline shows the list and the shipments that were opened', a
   await press(/Rotterdam → Frankfurt/);
   expect(await screen.findByText('Ring twice')).toBeOnTheScreen();
 });
+
+test('the history names the dispatcher who recorded a stop for the driver', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'in_transit');
+  await openApp(api, api.carrier.dispatcher, { path: `/shipments/${id}` });
+  await press('Record loading');
+  await press('Record for the driver');
+  await screen.findByRole('button', { name: 'Record unloading' });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  expect(
+    await screen.findByText('Dorota Zielińska, for the driver Piotr Kowalski'),
+  ).toBeOnTheScreen();
+});
+
+test('a trip that a dispatcher ended shows their name', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'in_transit');
+  await openApp(api, api.carrier.dispatcher, { path: `/shipments/${id}` });
+  await press('More actions');
+  await press(/End trip/);
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Cooling failed');
+  await press('End trip');
+
+  expect(await screen.findByText('Trip ended early · Dorota Zielińska')).toBeOnTheScreen();
+});

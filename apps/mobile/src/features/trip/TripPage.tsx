@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Card, Columns, Screen, Section, Text, useIsDesk } from '../../ui';
+import { ConsignmentNoteButton } from '../consignment-note/ConsignmentNoteButton';
 import { FuelStopList } from '../fuel/FuelStopList';
 import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
@@ -64,6 +65,7 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
               <StopList trip={trip} onChoose={choose} />
             </Section>
             <LoadDetails trip={trip} />
+            <ConsignmentNoteButton shipment={trip} />
             <FuelStopList shipment={trip} />
             <TripIssues trip={trip} />
           </>

@@ -20,9 +20,9 @@ async function driving(status, { terms = {}, language = 'en' } = {}) {
     api,
     trip,
     launcher: app.device.appLauncher,
-    async storedCache() {
+    async readStoredCache(expectedText = 'listTrips') {
       await waitFor(async () =>
-        expect(await AsyncStorage.getItem(cacheKey)).toContain('listTrips'),
+        expect(await AsyncStorage.getItem(cacheKey)).toContain(expectedText),
       );
       return AsyncStorage.getItem(cacheKey);
     },
@@ -90,8 +90,8 @@ describe('acceptance check 8: Navigation handoff', () => {
 });
 
 test('a double tap on Arrived doesn’t complete the stop, and an older cache doesn’t undo it', async () => {
-  const { api, storedCache, restartOffline } = await driving('in_transit');
-  const cacheBeforeArriving = await storedCache();
+  const { api, readStoredCache, restartOffline } = await driving('in_transit');
+  const cacheBeforeArriving = await readStoredCache();
   const arrived = await screen.findByRole('button', { name: 'Arrived' });
 
   const stoppedClock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
@@ -111,10 +111,10 @@ test('a load cancelled while its driver was offline says so at first contact, an
     aPickup({ windowFrom: dayAt(2, '01:00'), windowTo: dayAt(2, '02:00') }),
     aDelivery(),
   ];
-  const { api, trip, storedCache, restartOffline, reconnect } = await driving('assigned', {
+  const { api, trip, readStoredCache, restartOffline, reconnect } = await driving('assigned', {
     terms: { stops },
   });
-  await restartOffline(await storedCache());
+  await restartOffline(await readStoredCache());
   await tap('Start trip');
   await tap('Start now');
   await screen.findByText(`Offline · Start of trip ${trip.ref} pending sync`);
@@ -129,4 +129,55 @@ test('a load cancelled while its driver was offline says so at first contact, an
   expect(api.shipments[0].issues).toMatchObject([
     { description: expect.stringMatching(/Europe\/Amsterdam.*\n.* \d\d:\d\d · Start of trip/) },
   ]);
+});
+
+test('offline, a driver reads the stored thread and answers with a ready phrase', async () => {
+  const { api, trip, readStoredCache, restartOffline, reconnect } = await driving('in_transit');
+  const question = { params: { id: trip.id }, input: { text: 'Where are you?' } };
+  api.as(api.shipper.booker, 'sendMessage', question);
+  await tap(/^Messages/);
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'On the A3');
+  await tap('Send');
+
+  await restartOffline(await readStoredCache('Where are you?'));
+  await tap(/^Messages/);
+  await screen.findByText('Where are you?');
+  await tap('At the gate');
+  await screen.findByText('pending sync');
+  reconnect();
+
+  await waitFor(() => expect(screen.queryAllByText(/pending sync/)).toHaveLength(0));
+  expect(api.messages).toMatchObject([
+    { phrase: 'at_gate' },
+    { text: 'On the A3' },
+    question.input,
+  ]);
+});
+
+test('a signature draft survives a restart, and is sent with the next tap on Loaded', async () => {
+  const { api, readStoredCache, restartOffline, reconnect } = await driving('in_transit');
+  await tap('Arrived');
+  await tap('Add signature or photos');
+  fireEvent.press(await screen.findByRole('radio', { name: /Partial/ }));
+  await tap('Take signature');
+
+  const surface = await screen.findByRole('img', { name: 'Sign here' });
+  fireEvent(surface, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(surface, 'responderGrant', {
+    nativeEvent: { pageX: 30, pageY: 520, locationX: 10, locationY: 20 },
+  });
+  fireEvent(surface, 'responderMove', { nativeEvent: { pageX: 70.3, pageY: 900 } });
+  fireEvent(surface, 'responderRelease');
+
+  await restartOffline(await readStoredCache());
+  await screen.findByRole('button', { name: 'Review proof' });
+  await tap('Loaded');
+  await screen.findByText('Stop 2 of 2');
+  reconnect();
+  await waitFor(() =>
+    expect(api.shipments[0].stops[0]).toMatchObject({
+      outcome: 'partial',
+      proof: { signature: 'M20 40L20 40L101 240' },
+    }),
+  );
 });
