@@ -1,12 +1,6 @@
 import { expect, PHONE, test } from './fixtures';
 import { newAddress, signUp } from './steps/sign-in';
-
-async function invite(page, button, email) {
-  await page.getByRole('button', { name: button }).click();
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
-  await page.getByRole('button', { name: 'Send invitation' }).click();
-  await expect(page.getByRole('button', { name: email })).toBeVisible();
-}
+import { sendInvitation } from './steps/workspace';
 
 test('an admin takes on a driver, lets them go, and links a partner', async ({
   open,
@@ -18,7 +12,7 @@ test('an admin takes on a driver, lets them go, and links a partner', async ({
   const admin = await open(carrier.admin, '/workspace');
 
   const email = newAddress('marek');
-  await invite(admin, 'Invite colleague', email.toUpperCase());
+  await sendInvitation(admin, 'Invite colleague', email.toUpperCase());
   const driver = await open(undefined, '/', PHONE);
   await signUp(driver, stack, { email, name: 'Marek Wiśniewski', company: 'Warta Trans' });
 
@@ -31,7 +25,7 @@ test('an admin takes on a driver, lets them go, and links a partner', async ({
   await expect(driver.getByText('Your session has ended')).toBeVisible();
 
   await admin.getByRole('tab', { name: 'Partners' }).click();
-  await invite(admin, 'Invite partner', shipper.booker.email);
+  await sendInvitation(admin, 'Invite partner', shipper.booker.email);
   const partner = await open(shipper.admin, '/workspace');
   await partner
     .getByRole('group', { name: 'Warta Trans' })

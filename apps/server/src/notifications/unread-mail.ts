@@ -61,12 +61,10 @@ export const mailUnread: Job<UnreadBatch> = {
 function mailAbout(unread: NotificationFacts[], recipient: Recipient, publicUrl: string): Mail {
   const t = translatorFor(recipient.language);
   // A typed reason stays out, since it may quote a release reference.
-  const listed = unread
-    .slice(0, MAX_LISTED)
-    .map((facts) => ({
-      ...notificationFor(recipient, { ...facts, reason: null }),
-      ref: facts.ref,
-    }));
+  const listed = unread.slice(0, MAX_LISTED).map((facts) => ({
+    ...notificationFor(recipient, { ...facts, reason: null }),
+    ref: facts.ref,
+  }));
   const more = unread.length - listed.length;
   const onlyOne = unread.length === 1 ? listed[0] : undefined;
 
