@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { red } = require('./assets/brand/mark.json');
 const { version } = require('./package.json');
+const prompts = require('./permission-prompts.json');
 const { withNavigationApps } = require('./plugins/with-navigation-apps');
 
 const APP_ID = 'app.wayload';
@@ -17,6 +18,7 @@ module.exports = {
   icon: brand('icon'),
   primaryColor: red,
   userInterfaceStyle: 'automatic',
+  locales: { en: { ios: prompts.en }, de: { ios: prompts.de }, pl: { ios: prompts.pl } },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -52,8 +54,7 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'While a trip is running, Wayload shares your position with the carrier and its customer.',
+        locationWhenInUsePermission: prompts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -62,8 +63,8 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Wayload uses the camera for photos of damage, receipts and papers.',
-        photosPermission: 'Wayload adds the photos that you choose to a shipment.',
+        cameraPermission: prompts.en.NSCameraUsageDescription,
+        photosPermission: prompts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { NAVIGATION_APPS, probeLinksOf } from '@wayload/core';
+import { LANGUAGES, NAVIGATION_APPS, probeLinksOf } from '@wayload/core';
 import { expect, test } from 'vitest';
 
 const { stdout } = await promisify(execFile)(
@@ -11,7 +11,8 @@ const { stdout } = await promisify(execFile)(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 );
-const { ios, android } = JSON.parse(stdout)._internal.modResults;
+const config = JSON.parse(stdout);
+const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
 test('both phone builds declare every scheme that the app probes for', () => {
@@ -35,4 +36,10 @@ test('neither asks for background location or the microphone', () => {
   expect(Object.keys(ios.infoPlist).join()).not.toMatch(
     /LocationAlways|Microphone|UIBackgroundModes/,
   );
+});
+
+test.each(LANGUAGES)('every iOS permission prompt has a text in %s', (language) => {
+  const promptKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  expect(Object.keys(config.locales[language].ios).sort()).toEqual(promptKeys.sort());
 });

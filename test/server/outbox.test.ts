@@ -101,6 +101,84 @@ test('an action that cannot be stored fails, and is neither shown nor sent', asy
   expect([phone.unsent(), phone.requests, [...phone.photoFolder]]).toEqual([[], [], []]);
 });
 
+describe('storage that fills up after actions were queued', () => {
+  async function syncWithFullStorage() {
+    const { trip, phone, taps } = await offlineOn('assigned');
+    await taps.start();
+    await taps.refuel(2000);
+    await taps.report('Wet cartons', [await phone.takePhoto()]);
+    await taps.refuel(300);
+    phone.isFull = true;
+    await phone.sync();
+    return { trip, phone };
+  }
+
+  test('blocks neither later actions nor photos', async () => {
+    const { trip } = await syncWithFullStorage();
+
+    expect(await litresOf(trip)).toEqual([300]);
+    expect((await reread(trip)).issues).toMatchObject([{ photoUrls: [expect.any(String)] }]);
+  });
+
+  test('duplicates nothing after a restart', async () => {
+    const { trip, phone } = await syncWithFullStorage();
+    phone.isFull = false;
+    phone.restart();
+    await phone.sync();
+
+    expect(await litresOf(trip)).toEqual([300]);
+    expect((await reread(trip)).issues).toMatchObject([{ photoUrls: [expect.any(String)] }]);
+    expect(phone.unsent()).toMatchObject([{ request: { input: { litres: 2000 } } }]);
+    expect(phone.photoFolder.size).toBe(0);
+  });
+});
+
+test('an action does not overtake one whose photo is still being copied', async () => {
+  const { trip, phone, taps } = await offlineOn('in_transit');
+  const receipt = await phone.takePhoto();
+  await Promise.all([taps.refuel(100, [receipt]), taps.refuel(200)]);
+  await phone.sync();
+
+  expect(await litresOf(trip)).toEqual([100, 200]);
+});
+
+test('positions are sent once a second start succeeds, although the first was set aside', async () => {
+  const { trip, phone, taps } = await offlineOn('assigned');
+  await taps.start(minutesAgo(10));
+  await taps.start(minutesAgo(5));
+  phone.outbox.addPing([trip.id], pingAt(1));
+  phone.fates = Array(5).fill(FATES.serverError);
+  await phone.sync();
+
+  expect(JSON.parse(phone.requests.at(-1).data)).toEqual({ pings: [pingAt(1)] });
+});
+
+test('a stored record is sent if it has format 1, and otherwise left in storage', async () => {
+  const { trip, phone } = await offlineOn('in_transit');
+  const getKey = (id) => `wayload.outbox.${driver.id}.${id}`;
+  for (const format of [1, 2]) {
+    const item = {
+      id: `format-${format}`,
+      serial: format,
+      at: minutesAgo(1),
+      state: 'waiting',
+      serverErrors: 0,
+      endpoint: 'confirmFuelStop',
+      request: { input: { shipmentId: trip.id, litres: format * 100 } },
+      shipmentId: trip.id,
+      label: { key: 'fuel.title' },
+      photos: [],
+    };
+    phone.disk.set(getKey(item.id), JSON.stringify({ format, item }));
+  }
+  phone.disk.set(getKey('truncated'), '{"format":1,"it');
+  phone.restart();
+  await phone.sync();
+
+  expect(await litresOf(trip)).toEqual([100]);
+  expect([...phone.disk.keys()]).toEqual([getKey('format-2'), getKey('truncated')]);
+});
+
 test('two tabs that send the same queue send it once', async () => {
   const { trip, phone, taps } = await offlineOn('in_transit');
   const otherTab = phoneOf(driver, server);

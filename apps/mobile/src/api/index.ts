@@ -1,3 +1,4 @@
+export * from './cached-shipments';
 export * from './client';
 export * from './connection';
 export * from './context';

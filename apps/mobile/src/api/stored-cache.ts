@@ -1,20 +1,22 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   dehydrate,
   hydrate,
   type DehydratedState,
   type Query,
   type QueryClient,
+  type QueryState,
 } from '@tanstack/react-query';
 import type { User } from '@wayload/core';
-import { noop, orderBy, throttle } from 'es-toolkit';
+import { Mutex, omit, orderBy, throttle } from 'es-toolkit';
+import { create } from 'zustand';
+import { readChunked, removeChunked, writeChunked } from './chunked-storage';
 import { isWithheld } from './failure';
 import { isLongList, topOf, type PageReader } from './long-lists';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
-      /** Whether a query is kept for use offline. Left out, it is kept while there is room. */
+      /** `first` is stored whatever its size. By default a query is stored if it fits the budget. */
       offline?: 'first' | 'never';
       /** Only an endless list has this. */
       readPage?: PageReader;
@@ -25,42 +27,76 @@ declare module '@tanstack/react-query' {
 // Rises when an answer changes shape, and only then: a driver may open an update without signal.
 const FORMAT = 1;
 
-// Android cannot read back a large value, and the driver's queue needs the rest of the storage.
-const MAX_CHARACTERS = 400_000;
+// The driver's queue needs the rest of the storage. Queries marked `first` don't count.
+const MAX_OPTIONAL_CHARACTERS = 400_000;
 const MAX_IDLE_QUERIES = 300;
 const SAVE_EVERY_MS = 500;
 
-const keyFor = (userId: string): string => `wayload.cache.${userId}`;
-const savers = new Map<string, AbortController>();
+// Constant, so that a failed refetch leaves the serialised text unchanged and causes no write.
+const RESTORED_STATE: Omit<QueryState, 'data' | 'dataUpdatedAt'> = {
+  status: 'success',
+  fetchStatus: 'idle',
+  isInvalidated: true,
+  dataUpdateCount: 1,
+  error: null,
+  errorUpdateCount: 0,
+  errorUpdatedAt: 0,
+  fetchFailureCount: 0,
+  fetchFailureReason: null,
+  fetchMeta: null,
+};
 
-/** Fills the client from this user's stored copy, and keeps that copy current until it is erased. */
+const getCacheKey = (userId: string): string => `wayload.cache.${userId}`;
+const controllersByUser = new Map<string, AbortController>();
+const storageMutex = new Mutex();
+
+export const useCacheStatus = create(() => ({ hasWriteFailed: false }));
+
+/** Hydrates `client` from the user's stored copy, and updates that copy until `controller` aborts. */
 export async function openStoredCache(
   client: QueryClient,
   { id: userId, workspaceId }: Pick<User, 'id' | 'workspaceId'>,
-  saver: AbortController,
+  controller: AbortController,
 ): Promise<void> {
   // A copy from another company is no longer theirs.
   const edition = `${FORMAT} ${workspaceId}`;
-  savers.set(userId, saver);
-  function write(): void {
-    shedIdleQueries(client);
-    AsyncStorage.setItem(keyFor(userId), serialise(client, edition)).catch(noop);
+  const { signal } = controller;
+  controllersByUser.set(userId, controller);
+  let storedText = await readChunked(getCacheKey(userId));
+
+  async function writeIfChanged(): Promise<void> {
+    await storageMutex.acquire();
+    try {
+      if (signal.aborted) return;
+      shedIdleQueries(client);
+      const text = serialiseCache(client, edition);
+      if (text !== storedText) await writeChunked(getCacheKey(userId), text);
+      storedText = text;
+      useCacheStatus.setState({ hasWriteFailed: false });
+    } catch {
+      useCacheStatus.setState({ hasWriteFailed: true });
+    } finally {
+      storageMutex.release();
+    }
   }
-  const save = throttle(write, SAVE_EVERY_MS, { signal: saver.signal, edges: ['trailing'] });
-
-  const stored = await AsyncStorage.getItem(keyFor(userId));
-  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
-    if (!saver.signal.aborted && (type === 'updated' || type === 'removed')) save();
+  const scheduleWrite = throttle(() => void writeIfChanged(), SAVE_EVERY_MS, {
+    signal,
+    edges: ['trailing'],
   });
-  saver.signal.addEventListener('abort', unsubscribe);
 
-  const cache = JSON.parse(stored ?? '{}') as DehydratedState & { edition?: string };
+  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
+    if (!signal.aborted && (type === 'updated' || type === 'removed')) scheduleWrite();
+  });
+  signal.addEventListener('abort', unsubscribe);
+
+  const cache = JSON.parse(storedText ?? '{}') as DehydratedState & { edition?: string };
   if (cache.edition === edition) hydrate(client, cache);
 }
 
 export async function eraseStoredCache(userId: string): Promise<void> {
-  savers.get(userId)?.abort();
-  await AsyncStorage.removeItem(keyFor(userId));
+  controllersByUser.get(userId)?.abort();
+  await storageMutex.acquire();
+  await removeChunked(getCacheKey(userId)).finally(() => storageMutex.release());
 }
 
 function isWorthKeeping({ state, meta }: Query): boolean {
@@ -93,19 +129,20 @@ function shedIdleQueries(client: QueryClient): void {
   for (const query of byWorth(idle).slice(MAX_IDLE_QUERIES)) cache.remove(query);
 }
 
-function serialise(client: QueryClient, edition: string): string {
+function serialiseCache(client: QueryClient, edition: string): string {
   const { queries } = dehydrate(client, { shouldDehydrateQuery: isWorthKeeping });
-  const kept: string[] = [];
-  let room = MAX_CHARACTERS;
+  const texts: string[] = [];
+  let remainingCharacters = MAX_OPTIONAL_CHARACTERS;
   for (const { state, ...query } of byWorth(queries)) {
     const data = query.meta?.readPage ? topOf(state.data) : state.data;
     const text = JSON.stringify({
-      ...query,
-      state: { ...state, data, status: 'success', error: null, isInvalidated: true },
+      ...omit(query, ['dehydratedAt']),
+      state: { ...RESTORED_STATE, data, dataUpdatedAt: state.dataUpdatedAt },
     });
-    if (text.length > room) continue;
-    kept.push(text);
-    room -= text.length;
+    const cost = query.meta?.offline === 'first' ? 0 : text.length;
+    if (cost > remainingCharacters) continue;
+    texts.push(text);
+    remainingCharacters -= cost;
   }
-  return `{"edition":"${edition}","queries":[${kept.join()}]}`;
+  return `{"edition":"${edition}","queries":[${texts.join()}]}`;
 }

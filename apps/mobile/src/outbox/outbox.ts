@@ -1,5 +1,5 @@
 import { DAY_MS, isoOf, type Ping } from '@wayload/core';
-import { difference, noop, sortBy } from 'es-toolkit';
+import { difference, Mutex, noop, sortBy } from 'es-toolkit';
 import type { PhotoStore } from '../device/photo-store';
 import {
   areEventsOfOneTrip,
@@ -63,6 +63,7 @@ const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions): Outbox {
   const entries = openShelf<Entry>(storage, `wayload.outbox.${userId}.`);
   const pings = openShelf<PingBatch>(storage, `wayload.pings.${userId}.`);
+  const enqueueMutex = new Mutex();
   const photosInUse = (): string[] => entries.all().flatMap(({ photos }) => photos);
   const unsentAmong = (ids: string[]): Entry[] =>
     entries.all().filter(({ id, state }) => ids.includes(id) && state !== 'sent');
@@ -73,23 +74,26 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
 
   type Stamp = Progress & Pick<Entry, 'id' | 'serial' | 'at' | 'photos'>;
 
-  async function enqueue(uris: string[], entriesOf: (stamp: Stamp) => Entry[]): Promise<void> {
+  async function enqueue(uris: string[], createEntries: (stamp: Stamp) => Entry[]): Promise<void> {
     const at = new Date().toISOString();
     const copies = uris.map((uri) => ({ name: newId(), uri }));
     const photos = copies.map(({ name }) => name);
+    // Without the lock, a later action would overtake one whose photos are still being copied.
+    await enqueueMutex.acquire();
     try {
       await entries.loading;
-      await Promise.all(copies.map(({ name, uri }) => photoStore.keep(name, uri)));
+      for (const { name, uri } of copies) await photoStore.keep(name, uri);
       // Counted and not timed, so that setting the clock back cannot reorder the queue.
       const serial = Math.max(0, ...entries.all().map((entry) => entry.serial)) + 1;
-      await entries.put(entriesOf({ ...WAITING, id: newId(), serial, at, photos }));
+      await entries.put(createEntries({ ...WAITING, id: newId(), serial, at, photos }));
     } finally {
+      enqueueMutex.release();
       await erasePhotosIfUnused(photos);
     }
   }
 
   function mark(ids: string[], progress: Partial<Progress>): Promise<void> {
-    return entries.put(unsentAmong(ids).map((entry) => ({ ...entry, ...progress })));
+    return entries.putBestEffort(unsentAmong(ids).map((entry) => ({ ...entry, ...progress })));
   }
 
   async function requeue(isMeant: (entry: Entry) => boolean | undefined): Promise<void> {
@@ -123,13 +127,18 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     async acknowledge(id, answer) {
       const [entry] = unsentAmong([id]);
       if (!entry) return;
-      if (entry.endpoint !== 'uploadPhoto' && entry.photos.length > 0) {
-        await entries.put(uploadsOf(entry, photoTargetOf(entry, answer)));
+      const hasPhotos = entry.endpoint !== 'uploadPhoto' && entry.photos.length > 0;
+      const uploads = hasPhotos ? uploadsOf(entry, photoTargetOf(entry, answer)) : [];
+      const sentEntry: Entry = { ...entry, state: 'sent', sentAt: new Date().toISOString() };
+      try {
+        await entries.put(uploads);
+        if (isTripEntry(entry)) await entries.put([{ ...sentEntry, photos: [] }]);
+        else await entries.drop([id]);
+      } catch {
+        // Full storage must not block the queue. The stored entry and its photos remain, and a
+        // restart sends them again under the same idempotency keys.
+        entries.putInMemory([sentEntry, ...uploads]);
       }
-      if (!isTripEntry(entry)) return discard([id]);
-      await entries.put([
-        { ...entry, state: 'sent', sentAt: new Date().toISOString(), photos: [] },
-      ]);
       await erasePhotosIfUnused(entry.photos);
     },
 

@@ -24,8 +24,9 @@ export function pingDeliveries({ outbox, api }: Courier): () => Delivery | undef
 
   return () => {
     const entries = outbox.entries.all();
-    const held = new Set(entries.filter(holdsPings).map(({ shipmentId }) => shipmentId));
-    const batches = outbox.pings.all().filter(({ shipmentId }) => !held.has(shipmentId));
+    const batches = outbox.pings
+      .all()
+      .filter(({ shipmentId }) => canSendPings(shipmentId, entries));
     const actionWaits = entries.some(
       (entry) => isWaiting(entry) && entry.endpoint !== 'uploadPhoto',
     );
@@ -37,8 +38,12 @@ export function pingDeliveries({ outbox, api }: Courier): () => Delivery | undef
 }
 
 /** Before its start a trip takes no positions, and ahead of a stop event they would read as a delay. */
-function holdsPings(entry: Entry): boolean {
-  return entry.endpoint === 'startTrip' ? isUnsent(entry) : isTripEntry(entry) && isWaiting(entry);
+function canSendPings(shipmentId: string, entries: Entry[]): boolean {
+  const events = entries.filter((entry) => isTripEntry(entry) && entry.shipmentId === shipmentId);
+  // A refused start may have been followed by one that succeeded.
+  const starts = events.filter(({ endpoint }) => endpoint === 'startTrip');
+  const isUnstarted = starts.length > 0 && starts.every(isUnsent);
+  return !isUnstarted && !events.some(isWaiting);
 }
 
 function newestOfEachTrip(batches: PingBatch[]): PingBatch[] {

@@ -18,6 +18,10 @@ export interface Shelf<Item> {
   all(): Item[];
   /** Shows the items at once, and takes them back if they cannot be stored. */
   put(items: Item[]): Promise<void>;
+  /** For changes that a restart can safely lose. */
+  putInMemory(items: Item[]): void;
+  /** Like `put`, but keeps the items in memory if they cannot be stored. */
+  putBestEffort(items: Item[]): Promise<void>;
   drop(ids: string[]): Promise<void>;
   isBeingStored(item: Item): boolean;
   /** Takes in a write that another browser tab made. */
@@ -46,7 +50,7 @@ export function openShelf<Item extends { id: string }>(
     store.setState({ items: unionBy(all(), stored, ({ id }) => id), loaded: true });
   }
 
-  return {
+  const shelf: Shelf<Item> = {
     store,
     all,
     loading: load(),
@@ -73,6 +77,13 @@ export function openShelf<Item extends { id: string }>(
       }
     },
 
+    putInMemory: (items) =>
+      replace(
+        items.map(({ id }) => id),
+        items,
+      ),
+    putBestEffort: (items) => shelf.put(items).catch(() => shelf.putInMemory(items)),
+
     async drop(ids) {
       if (ids.length === 0) return;
       replace(ids, []);
@@ -83,6 +94,7 @@ export function openShelf<Item extends { id: string }>(
       if (key.startsWith(prefix)) replace([key.slice(prefix.length)], parse<Item>(value));
     },
   };
+  return shelf;
 }
 
 /** A record that cannot be read stays in storage, and doesn't keep the others from being sent. */

@@ -54,7 +54,7 @@ async function strand(courier: Courier, shipmentId: string): Promise<void> {
     .filter(isTripEntry)
     .filter((event) => event.shipmentId === shipmentId && isWaiting(event));
 
-  await entries.put([
+  await entries.putBestEffort([
     ...reportOf(
       courier,
       events.filter(({ reported }) => !reported),

@@ -12,7 +12,7 @@ import { VISIBLE_SHIPMENTS, visibleTo } from '../shipments/visibility';
 const MAX_OPEN = 50;
 const MAX_ENDED = 10;
 const ENDED_SEARCHED = 200;
-// The app stores the answer whole or not at all, and signatures make ended trips large.
+// The app downloads and stores the whole answer, and signatures make ended trips large.
 const MAX_CHARACTERS = 300_000;
 
 const latestIn = (status: string): string => `

@@ -1,11 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isDrivenBy, MAX_NOTE_LENGTH, say, type Message } from '@wayload/core';
+import {
+  isDrivenBy,
+  MAX_NOTE_LENGTH,
+  say,
+  type FuelStop,
+  type IssueReport,
+  type Message,
+  type Photo,
+} from '@wayload/core';
 import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { ReaderTimeZone, useFormats } from '../../device/locale';
 import { useOutbox, useSending } from '../../outbox';
+import { cacheFuelStop } from '../fuel/cache-fuel-stop';
+import { cacheIssue } from '../issues/cache-issue';
 import { absorbMessage } from '../messages/use-thread';
+import { cachePhoto } from '../photos/cache-photo';
 import { useLostTripWatch } from './lost-trips';
 import { useServerTrips } from './use-trips';
 
@@ -16,12 +27,15 @@ export function OutboxSender(): null {
   const zone = use(ReaderTimeZone);
   const client = useQueryClient();
   const outbox = useOutbox();
-  const { id: userId } = useMember();
+  const member = useMember();
   const { data: trips, dataUpdatedAt } = useServerTrips();
 
   useSending({
-    onAnswer({ endpoint }, answer) {
-      if (endpoint === 'sendMessage') absorbMessage(client, answer as Message);
+    onAnswer(entry, answer) {
+      if (entry.endpoint === 'sendMessage') absorbMessage(client, answer as Message);
+      if (entry.endpoint === 'reportIssue') cacheIssue(client, answer as IssueReport, member);
+      if (entry.endpoint === 'confirmFuelStop') cacheFuelStop(client, answer as FuelStop);
+      if (entry.endpoint === 'uploadPhoto') cachePhoto(client, entry, answer as Photo);
     },
     describeStranded: (events) =>
       [
@@ -35,9 +49,9 @@ export function OutboxSender(): null {
   useLostTripWatch(trips?.items);
   useEffect(() => {
     for (const trip of trips?.items ?? []) {
-      if (isDrivenBy(userId, trip)) void outbox.resume(trip.id);
+      if (isDrivenBy(member.id, trip)) void outbox.resume(trip.id);
     }
-  }, [trips, dataUpdatedAt, outbox, userId]);
+  }, [trips, dataUpdatedAt, outbox, member.id]);
 
   return null;
 }

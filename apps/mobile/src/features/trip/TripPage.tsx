@@ -21,6 +21,7 @@ import { CurrentStop } from './CurrentStop';
 import { LoadDetails } from './LoadDetails';
 import { LostTripNotices } from './LostTripNotices';
 import { StopList } from './StopList';
+import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
 import { TripEnd } from './TripEnd';
 import { TripIssues } from './TripIssues';
@@ -58,6 +59,7 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       testID="trip-screen"
     >
       <LostTripNotices except={trip.id} />
+      <StorageWarning />
       <Columns
         aside={
           <>

@@ -7,6 +7,7 @@ import { EmptyState, Screen, Section, Stack, useIsDesk } from '../../ui';
 import { useUnreadThreads } from '../messages/use-thread';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { LostTripNotices } from './LostTripNotices';
+import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
 import { TripCard } from './TripCard';
 import { useTrips } from './use-trips';
@@ -36,6 +37,7 @@ export function TripsScreen(): ReactElement {
       testID="trips-screen"
     >
       <LostTripNotices />
+      <StorageWarning />
       <Loaded query={trips}>
         {(all) =>
           all.length === 0 ? (

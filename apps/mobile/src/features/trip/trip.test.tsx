@@ -181,3 +181,42 @@ test('a signature draft survives a restart, and is sent with the next tap on Loa
     }),
   );
 });
+
+describe('a synced record stays in view when the refetch after it gets no answer', () => {
+  async function openTripWithStalledReads() {
+    const { api } = await driving('in_transit');
+    await screen.findByRole('button', { name: 'Arrived' });
+    for (const name of ['listTrips', 'listFuelStops'])
+      api.handlers[name] = () => new Promise(() => {});
+    return api;
+  }
+
+  async function submitWithPhoto(api, submitLabel) {
+    await tap('Camera');
+    await screen.findByLabelText('Photo 1 of 1');
+    await tap(submitLabel);
+    await waitFor(() => expect(api.callsTo('uploadPhoto')).toHaveLength(1));
+    await screen.findByRole('button', { name: 'Arrived' });
+    await waitFor(() => expect(screen.queryAllByText(/pending sync/).length).toBe(0));
+  }
+
+  test('a fuel stop with its receipt', async () => {
+    const api = await openTripWithStalledReads();
+    await tap('Fuel stop');
+    fireEvent.changeText(await screen.findByLabelText('Litres'), '300');
+    await submitWithPhoto(api, 'Confirm fuel stop');
+
+    expect(screen.getByText('300 L')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('an issue with its photo', async () => {
+    const api = await openTripWithStalledReads();
+    await tap('Report issue');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Damage' }));
+    await submitWithPhoto(api, 'Send report');
+
+    expect(screen.getByText('Damage')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+});
