@@ -84,6 +84,11 @@ export default defineConfig(
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]', message: 'Use a token.' },
         { selector: 'JSXText[value=/[a-z]/i]', message: 'Use a translation.' },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native cannot render a string outside <Text>.',
+        },
       ],
     },
   },

@@ -28,7 +28,7 @@ export function StopControls({ index, count, onMove, onRemove }: StopControlsPro
 
   return (
     <>
-      <Divider />{' '}
+      <Divider />
       <Row justify="between" gap="none" wrap>
         <Row gap="xs">
           {STOP_KINDS.map((kind) => (
