@@ -10,9 +10,12 @@ create table imported_loads (
   workspace_id uuid not null references workspaces on delete cascade,
   -- A hash of the load's content, and its number among identical loads in one file.
   key text not null,
+  -- The same for its unparsed cells.
+  source_key text,
   shipment_id uuid not null unique references shipments on delete cascade,
   customer_ref text,
   primary key (workspace_id, key)
 );
 
 create index on imported_loads (workspace_id, customer_ref) where customer_ref is not null;
+create index on imported_loads (workspace_id, source_key);

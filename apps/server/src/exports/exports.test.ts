@@ -3,6 +3,7 @@ import { pastStop, pastTrip } from '@wayload/test/past-trips';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { range, zipObject } from 'es-toolkit';
+import { readXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
@@ -115,6 +116,14 @@ test('a trip that was not carried out says so, and its fuel is still on record f
     },
   ]);
   expect(await exported(shipper.admin, march)).toEqual([]);
+});
+
+test('a workbook keeps text that looks like an OOXML escape sequence', async () => {
+  const { shipper, shipment } = await server.partners();
+  await shipment('requested', { customerRef: 'EUR_x1200_800' });
+
+  const { sheets } = await readXlsx(await ok(shipper.booker.get('/exports/shipments.xlsx')));
+  expect(sheets[0].rows[1]).toContain('EUR_x1200_800');
 });
 
 test('several pages hold each row once', async () => {

@@ -28,7 +28,7 @@ export interface Spreadsheet<Row> {
 export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
   return async (response) => {
     response.attachment(`${sheet.name}.${format}`).type(SHEET_MEDIA_TYPES[format]);
-    const file = format === 'xlsx' ? workbookOf(sheet) : csvOf(sheet);
+    const file = format === 'xlsx' ? writeWorkbook(sheet) : csvOf(sheet);
     await pipeline(Readable.from(file), response).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
@@ -38,18 +38,22 @@ export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): R
 // "@" keeps a cell text even after someone edits it.
 const CELL_FORMATS = { text: '@', number: undefined, time: 'yyyy-mm-dd hh:mm' };
 
-function workbookOf<Row>({ name, columns, rows }: Spreadsheet<Row>): AsyncIterable<Uint8Array> {
-  async function* cells() {
+// Excel decodes "_x0041_" as "A" unless its first underscore is escaped, which hucre doesn't do.
+const OOXML_ESCAPE_START = /_(?=x[\da-fA-F]{4}_)/g;
+
+function writeWorkbook<Row>({ name, columns, rows }: Spreadsheet<Row>): AsyncIterable<Uint8Array> {
+  async function* generateRows() {
     for await (const row of rows) {
       yield columns.map(({ kind, value }) => {
         const cell = value(row) ?? null;
         // A workbook's dates have no zone, and are written from a Date's UTC reading.
-        return kind === 'time' && cell ? new Date(`${cell}Z`) : cell;
+        if (kind === 'time' && cell) return new Date(`${cell}Z`);
+        return typeof cell === 'string' ? cell.replace(OOXML_ESCAPE_START, '_x005F_') : cell;
       });
     }
   }
 
-  return writeXlsxStream(cells(), {
+  return writeXlsxStream(generateRows(), {
     name,
     freezePane: { rows: 1 },
     columns: columns.map(({ heading, kind = 'text', width = kind === 'number' ? 10 : 17 }) => ({

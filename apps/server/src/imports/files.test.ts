@@ -11,6 +11,7 @@ import {
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { omit } from 'es-toolkit';
+import { writeXlsx } from 'hucre/xlsx';
 import { describe, expect, test } from 'vitest';
 
 const server = await testServer();
@@ -21,7 +22,7 @@ const fileWith = (...changes) => csvOf(gridOf(changes.map(aRow)));
 const clean = gridOf([aRow()]);
 const [headings, cells] = clean;
 const headed = (words) => csvOf([words.split(', '), cells]);
-const { ready } = (await preview(csvOf(clean))).loads[0];
+const ready = omit((await preview(csvOf(clean))).loads[0].ready, ['sourceKey']);
 
 test('a clean row is read with its times local to each stop', () => {
   expect(ready.booking).toMatchObject({
@@ -46,6 +47,13 @@ test.each(
     'German thousands': fileWith({ Weight: '18.400,50 kg', Pieces: '1.200' }),
     'Polish thousands': fileWith({ Weight: '18\u00a0400,5', Pieces: '1 200' }),
     'a byte order mark': textFile(`\ufeff${csvOf(clean).buffer}`),
+    "Excel's UTF-16 text": textFile(
+      Buffer.from(`\ufeff${csvOf(clean, { delimiter: '\t' }).buffer}`, 'utf16le'),
+    ),
+    'a total row': csvOf(gridOf([aRow(), { Reference: 'Total', Pieces: 1200, Weight: 18_400.5 }])),
+    "a load's subtotal row": csvOf(
+      gridOf([aRow({ Load: 'A' }), { Load: 'A', Cargo: 'Summe:', Pieces: 1200, Weight: 18_400.5 }]),
+    ),
     'Windows line endings': csvOf(clean, { newline: '\r\n' }),
     'old Mac line endings': csvOf(clean, { newline: '\r' }),
     'mixed line endings': textFile(`Loads\r\n${csvOf(clean).buffer}\r`),
@@ -128,6 +136,11 @@ describe('what a file leaves open', () => {
     expect(weightOf(await preview(workbookOf(gridOf([aRow({ Weight: 24.125 })]))))).toBe(24.125);
   });
 
+  test("is not settled by a workbook's number cells", async () => {
+    const file = workbookOf(gridOf([aRow({ Weight: '24.000' }), aRow({ Weight: 300.5 })]));
+    expect((await preview(file)).questions.decimalMark).toBe('24.000');
+  });
+
   test('includes which tab to read', async () => {
     const file = workbookOf(clean, gridOf([aRow({ Weight: 700 })]));
     expect(await preview(file)).toMatchObject({ tabs: ['Week 1', 'Week 2'], tab: 0 });
@@ -173,6 +186,97 @@ test('a missing column is named once, and of two alike neither is guessed', asyn
   expect(await preview(twice)).toMatchObject({ missing: ['weightKg'] });
 });
 
+test('a footnote is one error, and raises no question', async () => {
+  const { loads, questions } = await preview(csvOf([...clean, ['Prices on request']]));
+  expect(loads[1].flaws).toMatchObject([
+    { row: 3, column: 'A', message: expect.stringContaining('no pickup or delivery') },
+  ]);
+  expect(questions.carrier).toBe(false);
+});
+
+test('a load is not booked while the next row may be a part of it', async () => {
+  const rows = [aRow({ Load: 'A' }), { Cargo: 'Butter', Pieces: 10, Weight: 900 }];
+  expect((await preview(csvOf(gridOf(rows)))).loads).toMatchObject([
+    { rows: [2, 3], ready: null, flaws: [{ row: 3, heading: 'Load' }] },
+  ]);
+});
+
+test('a date column with 00:00 and no window columns is open all day', async () => {
+  const row = { 'Pickup date': `${YEAR}-04-13 00:00:00`, 'Pickup from': '', 'Pickup until': '' };
+  const { loads } = await preview(fileWith(row));
+  expect(loads[0].ready.booking.stops[0].windowTo).toBe(`${YEAR}-04-13T21:59:00.000Z`);
+});
+
+test('a second weight column in a file without containers is reported as not imported', async () => {
+  const { columns } = await preview(fileWith({ 'Gross weight': 19_000 }));
+  expect(columns.at(-1)).toMatchObject({ heading: 'Gross weight', field: null });
+});
+
+describe("a workbook's formatting", () => {
+  async function previewLoads(rows, sheetOptions) {
+    const sheets = [{ name: 'Loads', rows: gridOf(rows), ...sheetOptions }];
+    return (await preview({ name: 'loads.xlsx', buffer: await writeXlsx({ sheets }) })).loads;
+  }
+
+  async function previewFormattedCell(heading, value, numFmt) {
+    const cells = new Map([[`1,${headings.indexOf(heading)}`, { value, style: { numFmt } }]]);
+    return (await previewLoads([aRow()], { cells }))[0];
+  }
+
+  /** Merges the first two data rows in every column that `secondRow` doesn't fill. */
+  function previewMergedRows(secondRow) {
+    const firstRow = aRow({ Load: 'A' });
+    const merges = Object.keys(firstRow).flatMap((heading, index) =>
+      heading in secondRow ? [] : { startRow: 1, endRow: 2, startCol: index, endCol: index },
+    );
+    return previewLoads([firstRow, secondRow], { merges });
+  }
+
+  test('keeps the leading zeros of a reference', async () => {
+    const load = await previewFormattedCell('Reference', 4471, '000000');
+    expect(load.ready.booking.customerRef).toBe('004471');
+  });
+
+  test('leaves a weight with a thousands separator a number', async () => {
+    const load = await previewFormattedCell('Weight', 24_000, '#,##0 "kg"');
+    expect(load.ready.booking.cargo[0].weightKg).toBe(24_000);
+  });
+
+  test('makes a weight shown in tonnes an error', async () => {
+    const load = await previewFormattedCell('Weight', 24, '0.0 "t"');
+    expect(load.flaws).toMatchObject([{ message: expect.stringContaining('in kg') }]);
+  });
+
+  test('tells a window that closes at midnight from a plain date', async () => {
+    const midnight = new Date(`${YEAR}-04-16T00:00Z`);
+    const load = await previewFormattedCell('Delivery until', midnight, 'dd.mm.yyyy hh:mm');
+    expect(load.ready.booking.stops[1].windowTo).toBe(`${YEAR}-04-15T22:00:00.000Z`);
+  });
+
+  test('applies a merged cell to each row that it covers', async () => {
+    const loads = await previewMergedRows({ Pieces: 10, Weight: 900 });
+    expect(loads).toHaveLength(1);
+    expect(loads[0].ready.booking).toMatchObject({
+      stops: ready.booking.stops,
+      cargo: [{ weightKg: 18_400.5 }, { description: 'Käse', weightKg: 900 }],
+    });
+  });
+
+  test('counts a merged cargo line once', async () => {
+    const [load] = await previewMergedRows({ 'Delivery site': 'Magazyn 2' });
+    expect(load.ready.booking.stops).toHaveLength(3);
+    expect(load.ready.booking.cargo).toEqual(ready.booking.cargo);
+  });
+
+  test('leaves a hidden row unbooked, and says so', async () => {
+    const rowDefs = new Map([[2, { hidden: true }]]);
+    expect(await previewLoads([aRow(), aRow()], { rowDefs })).toMatchObject([
+      { ready },
+      { ready: null, flaws: [{ row: 3, message: expect.stringContaining('hidden') }] },
+    ]);
+  });
+});
+
 /** 51 MB of text, in a zip whose directory says that each part has 100 bytes. */
 async function understatedWorkbook() {
   const file = await workbookOf([['x'.repeat(51 * 2 ** 20)]]);
@@ -183,11 +287,16 @@ async function understatedWorkbook() {
 
 test.each([
   ['Windows-1252 text', () => textFile(Buffer.from('Cargo\nKäse', 'latin1')), 422, 'CSV UTF-8'],
-  ['UTF-16 text', () => textFile(Buffer.from('\ufeffCargo', 'utf16le')), 422, 'CSV UTF-8'],
   ['an open quotation mark', () => fileWith({}, { Cargo: '"Käse' }, {}), 422, 'in row 3'],
   ['a broken workbook', () => ({ ...textFile('PK'), name: 'loads.xlsx' }), 422, 'Save it again'],
   ['more than 5 MB', () => textFile('x'.repeat(5 * 2 ** 20 + 1)), 413, '5 MB'],
   ['5,001 rows', () => csvOf(gridOf(manyRows(5001))), 413, 'more than 5,000 rows'],
+  [
+    'a workbook of 6,000 rows',
+    () => workbookOf(Array(6000).fill(['x'])),
+    413,
+    'more than 5,000 rows',
+  ],
   [
     'a cell in the last column',
     () => workbookOf([[...Array(16_383).fill(null), 1]]),

@@ -29,6 +29,21 @@ export async function findBooked(
   return new Map(booked.map((load) => [load.key, load]));
 }
 
+/** Finds, by source key, the loads whose rows were booked under another mapping or other answers. */
+export async function findBookedBySource(
+  { db, viewer }: MemberContext,
+  sourceKeys: readonly string[],
+): Promise<Map<string, BookedLoad>> {
+  const booked = await db.rows<BookedLoad & { sourceKey: string }>(
+    `select source_key as "sourceKey", key, s.id, s.ref
+     from unnest($2::text[]) sought (source_key)
+     join imported_loads imported using (source_key) join shipments s on s.id = imported.shipment_id
+     where imported.workspace_id = $1 and s.status not in ('rejected', 'cancelled')`,
+    [viewer.workspaceId, sourceKeys],
+  );
+  return new Map(booked.map(({ sourceKey, ...load }) => [sourceKey, load]));
+}
+
 /** By customer reference, an open shipment from an earlier import that no row stands for now. */
 export async function findSuperseded(
   { db, viewer }: MemberContext,
@@ -69,12 +84,17 @@ export function bookLoads(caller: MemberContext, sent: ReadyLoad[]): Promise<Boo
   });
 }
 
-async function bookLoad(context: MemberContext, { key, booking }: ReadyLoad): Promise<BookedLoad> {
+async function bookLoad(
+  context: MemberContext,
+  { key, sourceKey, booking }: ReadyLoad,
+): Promise<BookedLoad> {
   const { id, ref } = await bookShipment(context, booking);
   await context.db.rows(
-    `insert into imported_loads (workspace_id, key, shipment_id, customer_ref) values ($1, $2, $3, $4)
-     on conflict (workspace_id, key) do update set shipment_id = excluded.shipment_id`,
-    [context.viewer.workspaceId, key, id, booking.customerRef],
+    `insert into imported_loads (workspace_id, key, shipment_id, customer_ref, source_key)
+     values ($1, $2, $3, $4, $5)
+     on conflict (workspace_id, key)
+     do update set shipment_id = excluded.shipment_id, source_key = excluded.source_key`,
+    [context.viewer.workspaceId, key, id, booking.customerRef, sourceKey],
   );
   return { key, id, ref };
 }

@@ -87,6 +87,35 @@ test('a row that was changed after booking warns that it would be a second load'
   expect(loads[0].warnings).toMatchObject([{ column: 'A', message: expect.stringContaining(ref) }]);
 });
 
+test('the same file books nothing twice after a column is re-mapped', async () => {
+  const { shipper } = await server.partners();
+  const rows = [aRow({ Extra: 'Ring first' })];
+  await importRows(shipper.booker, rows);
+
+  await ok(
+    shipper.booker.patch('/imports/columns', { columns: [{ key: 'extra', field: 'notes' }] }),
+  );
+  expect(await importRows(shipper.booker, rows)).toEqual([]);
+});
+
+test('a new row that differs from a booked one only in an unmapped column is a second load', async () => {
+  const { shipper } = await server.partners();
+  await importRows(shipper.booker, [aRow({ Extra: 1 })]);
+  expect(await importRows(shipper.booker, [aRow({ Extra: 2 }), aRow({ Extra: 1 })])).toHaveLength(
+    1,
+  );
+});
+
+test('another answer books a row again only after its shipment is cancelled', async () => {
+  const { shipper } = await server.partners();
+  const rows = [aRow({ Weight: '24.000' })];
+  const [{ id }] = await importRows(shipper.booker, rows, { decimalMark: '.' });
+  expect(await importRows(shipper.booker, rows, { decimalMark: ',' })).toEqual([]);
+
+  await ok(shipper.booker.post(`/shipments/${id}/cancel`, { version: 1, reason: 'Wrong weight' }));
+  expect(await importRows(shipper.booker, rows, { decimalMark: ',' })).toHaveLength(1);
+});
+
 test('choosing another carrier books only what the first has rejected', async () => {
   const { shipper, carrier } = await server.partners();
   const rows = manyRows(2).map((row) => omit(row, ['Carrier']));
@@ -151,7 +180,7 @@ test("a stop can be a saved place's name, but not another company's or an ambigu
   expect((await loadOf()).bookedAs).not.toBeNull();
 
   await ok(shipper.booker.post('/places', { ...place, address: 'ul. Krótka 2', town: 'Konin' }));
-  expect((await loadOf()).flaws).toMatchObject(flaw('Several saved places'));
+  expect((await loadOf({ Reference: 'PO-2' })).flaws).toMatchObject(flaw('Several saved places'));
   expect((await loadOf({ 'Pickup town': 'Konin' })).route[0]).toBe('Konin');
 });
 

@@ -9,7 +9,7 @@ import {
 } from '@wayload/core';
 import { minBy, range } from 'es-toolkit';
 import { readCsv } from './read-csv';
-import { tabsOf, type Tab } from './read-workbook';
+import { listTabs, type Tab } from './read-workbook';
 import { tooManyRows } from './sheet-rows';
 
 export type Upload = Pick<Express.Multer.File, 'originalname' | 'buffer'>;
@@ -24,7 +24,7 @@ export async function openFile(
   chosenTab?: number,
 ): Promise<OpenedFile> {
   const tabs: Tab[] = /\.xls[xm]$/i.test(originalname)
-    ? await tabsOf(buffer)
+    ? await listTabs(buffer)
     : [{ name: '', read: async () => readCsv(buffer) }];
 
   const opened: OpenedFile[] = [];

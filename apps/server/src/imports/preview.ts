@@ -2,9 +2,9 @@ import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
   dateOrderIn,
-  decimalMarkIn,
+  findDecimalMark,
+  groupLoads,
   invalidField,
-  loadsIn,
   mayBookWith,
   readLoad,
   remarksOn,
@@ -17,17 +17,18 @@ import {
   type LoadReading,
   type LoadRows,
   type PreviewLoad,
+  type SheetRow,
 } from '@wayload/core';
 import { chunk } from 'es-toolkit';
 import type { MemberContext } from '../platform/context';
 import { readMapping } from './column-mapping';
-import { findBooked, findSuperseded } from './imported-loads';
+import { findBooked, findBookedBySource, findSuperseded } from './imported-loads';
 import { carriersOf, placesNamedIn } from './known-names';
 import { openFile, type Upload } from './open-file';
 
-type KeyedReading = LoadReading & { key: string | null };
+type KeyedReading = LoadReading & { key: string | null; sourceKey: string };
 
-const LOADS_BETWEEN_PAUSES = 25;
+const BATCH_SIZE = 25;
 
 export async function previewImport(
   context: MemberContext,
@@ -41,12 +42,12 @@ export async function previewImport(
     throw invalidField('carrierId', { key: 'fields.notAPartner' });
 
   const { rows, ...sheet } = await openFile(file, mapping, tab);
-  const loads = sheet.missing.length > 0 ? [] : loadsIn({ rows, columns: sheet.columns });
+  const loads = sheet.missing.length > 0 ? [] : groupLoads({ rows, columns: sheet.columns });
   const places = await placesNamedIn(context, loads.flat());
   const dates = dateOrderIn(loads.flat());
-  const numbers = decimalMarkIn(loads.flat());
+  const numbers = findDecimalMark(loads.flat());
 
-  const readings = await readLoads(loads, {
+  const readings = await readLoads(loads, rows, {
     viewer,
     now,
     language: viewer.language,
@@ -56,52 +57,83 @@ export async function previewImport(
     dateOrder: dates.settled ?? answers.dateOrder,
     decimalMark: numbers.settled ?? answers.decimalMark,
   });
+  const validLoads = loads.filter((_, index) => readings[index]?.flaws.length === 0);
   return {
     ...sheet,
     questions: {
-      carrier: loads.some((load) => load.every(({ cells }) => !cells.carrier)),
+      carrier: validLoads.some((load) => load.every(({ cells }) => !cells.carrier)),
       dateOrder: dates.question,
       decimalMark: numbers.question,
     },
-    loads: await withHistory(context, readings, sheet.columns),
+    loads: await addImportHistory(context, readings, sheet.columns),
   };
 }
 
-/** Identical loads are numbered, so that two such rows are two trucks, on every import. */
-function readLoads(loads: LoadRows[], setting: ImportSetting): Promise<KeyedReading[]> {
-  const counts = new Map<string, number>();
-  return mapPolitely(loads, (rows) => {
-    const reading = readLoad(rows, setting);
-    if (!reading.identity) return { ...reading, key: null };
+function readLoads(
+  loads: LoadRows[],
+  sheetRows: SheetRow[],
+  setting: ImportSetting,
+): Promise<KeyedReading[]> {
+  const cellsByRow = new Map(
+    sheetRows.map(({ number, cells, mergedCells = {} }) => [number, [cells, mergedCells]]),
+  );
+  const createKey = createKeyGenerator();
+  const createSourceKey = createKeyGenerator();
 
-    const content = hash('sha256', reading.identity, 'base64url');
-    const count = (counts.get(content) ?? 0) + 1;
-    counts.set(content, count);
-    return { ...reading, key: `${content}/${count}` };
+  return mapInBatches(loads, (rows) => {
+    const reading = readLoad(rows, setting);
+    const source = JSON.stringify(rows.map(({ number }) => cellsByRow.get(number)));
+    return {
+      ...reading,
+      key: reading.identity && createKey(reading.identity),
+      sourceKey: createSourceKey(source),
+    };
   });
 }
 
-async function withHistory(
+/** Repeats of a `content` are numbered, so that two identical rows are two loads on every import. */
+function createKeyGenerator(): (content: string) => string {
+  const counts = new Map<string, number>();
+  return (content) => {
+    const digest = hash('sha256', content, 'base64url');
+    const count = (counts.get(digest) ?? 0) + 1;
+    counts.set(digest, count);
+    return `${digest}/${count}`;
+  };
+}
+
+async function addImportHistory(
   context: MemberContext,
   readings: KeyedReading[],
   columns: ImportColumn[],
 ): Promise<PreviewLoad[]> {
   const t = translatorFor(context.viewer.language);
-  const booked = await findBooked(context, readings);
+  const sourceKeys = readings.map(({ sourceKey }) => sourceKey);
+  const [booked, bookedBySource] = await Promise.all([
+    findBooked(context, readings),
+    findBookedBySource(context, sourceKeys),
+  ]);
   const customerRefs = readings.flatMap(({ booking }) => booking?.customerRef ?? []);
-  const superseded = await findSuperseded(context, customerRefs, booked.values());
+  const superseded = await findSuperseded(context, customerRefs, [
+    ...booked.values(),
+    ...bookedBySource.values(),
+  ]);
 
-  return mapPolitely(readings, ({ key, booking, rows, route, customerRef, flaws, warnings }) => {
-    const bookedAs = booked.get(key) ?? null;
-    const doubts = [...warnings, ...supersessionOf(rows, superseded.get(customerRef))];
+  return mapInBatches(readings, (reading) => {
+    const { key, sourceKey, booking, rows, route, customerRef, flaws, warnings } = reading;
+    // A shipment that one load matches by `key` is not also another load's.
+    const sourceMatch = bookedBySource.get(sourceKey);
+    const isUnclaimed = sourceMatch && !booked.has(sourceMatch.key);
+    const bookedAs = booked.get(key) ?? (isUnclaimed ? sourceMatch : null);
+    const allWarnings = [...warnings, ...supersessionOf(rows, superseded.get(customerRef))];
     return {
       rows,
       route,
       customerRef,
-      ready: key && booking ? { key, booking } : null,
+      ready: key && booking ? { key, sourceKey, booking } : null,
       bookedAs,
-      flaws: remarksOn(flaws, columns, t),
-      warnings: bookedAs ? [] : remarksOn(doubts, columns, t),
+      flaws: bookedAs ? [] : remarksOn(flaws, columns, t),
+      warnings: bookedAs ? [] : remarksOn(allWarnings, columns, t),
     };
   });
 }
@@ -112,13 +144,13 @@ function supersessionOf([row]: number[], ref: string | undefined): CellNote[] {
   return [{ row, field: 'customerRef', phrase }];
 }
 
-/** Lets other requests in while thousands of loads are worked through. */
-async function mapPolitely<Load, Result>(
+/** Yields to the event loop after each batch, so that other requests are served meanwhile. */
+async function mapInBatches<Load, Result>(
   loads: Load[],
   work: (load: Load) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const batch of chunk(loads, LOADS_BETWEEN_PAUSES)) {
+  for (const batch of chunk(loads, BATCH_SIZE)) {
     results.push(...batch.map(work));
     await setImmediate();
   }

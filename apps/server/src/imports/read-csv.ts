@@ -1,3 +1,4 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { invalidField, type SheetRow } from '@wayload/core';
 import { detectDelimiter } from 'hucre/csv';
 import Papa from 'papaparse';
@@ -9,7 +10,7 @@ const FORMULA_GUARD = /^'(?=[=+\-@])/;
 export function readCsv(bytes: Buffer): SheetRow[] {
   const sheet = new SheetRows();
   let row = 0;
-  Papa.parse<string[]>(textOf(bytes).replace(/\r\n?/g, '\n'), {
+  Papa.parse<string[]>(decodeText(bytes).replace(/\r\n?/g, '\n'), {
     // Papa Parse's own guess is misled by a title above the headings.
     delimiter: detectDelimiter,
     step({ data, errors }) {
@@ -25,9 +26,10 @@ export function readCsv(bytes: Buffer): SheetRow[] {
   return sheet.rows;
 }
 
-function textOf(bytes: Buffer): string {
+/** Rejects legacy code pages: the bytes of "Łódź" in Windows-1250 are "£ódŸ" in Windows-1252. */
+function decodeText(bytes: Buffer): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw invalidField('file', { key: 'importing.file.notText' });
   }

@@ -14,6 +14,9 @@ const DAMAGE = [
 /** Finds the faults that a spreadsheet can have and a form cannot. */
 export function checkCells(rows: LoadRows, { decimalMark }: Notation, object: Objection): void {
   for (const row of rows) {
+    if (row !== rows[0] && !row.cells.load)
+      object(row, 'load', { key: 'importing.flaw.noLoadValue', values: { row: rows[0].number } });
+
     for (const field of IMPORT_FIELDS) {
       const text = row.cells[field];
       if (!text) continue;

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { STOP_KINDS } from '../shipments/booking';
 import { isAmbiguousNumber, readNumber, type DecimalMark } from '../values/typed-number';
 import { QUANTITY_FIELDS, textsIn, type LoadRow } from './load-rows';
@@ -24,9 +24,15 @@ export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
   });
 }
 
-/** 300,5 settles 24.000. Coordinates settle nothing, as they are pasted with points everywhere. */
-export function decimalMarkIn(rows: readonly LoadRow[]): Convention<DecimalMark> {
-  return conventionAmong(textsIn(rows, QUANTITY_FIELDS), (text) => {
+/**
+ * The text 300,5 settles 24.000. Coordinates and a workbook's number cells settle nothing, because
+ * their decimal point doesn't come from the file's author.
+ */
+export function findDecimalMark(rows: readonly LoadRow[]): Convention<DecimalMark> {
+  const typedNumbers = rows.flatMap((row) =>
+    textsIn([row], difference(QUANTITY_FIELDS, row.numericFields)),
+  );
+  return conventionAmong(typedNumbers, (text) => {
     if (isAmbiguousNumber(text)) return 'either';
     const [last, before] = (text.match(/[.,](?=\d)/g) ?? []).reverse();
     if (!last || last === before || 'flaw' in readNumber(text, 'en')) return undefined;

@@ -37,7 +37,7 @@ export function tableOf(rows: readonly SheetRow[], mapping: ColumnMapping): Load
   const width = Math.max(...[headingRow, ...body].map(({ cells }) => cells.length));
   const headings = range(width).map((index) => headingRow.cells[index] ?? '');
   const keys = columnKeysOf(headings);
-  const fields = settle(keys.map((key) => matchOf(key, mapping)));
+  const fields = assignFields(keys.map((key) => matchOf(key, mapping)));
 
   const columns = keys.map((key, index) => ({
     key,
@@ -74,15 +74,17 @@ function matchOf(key: string, mapping: ColumnMapping): Match {
   return knownHeadings().get(spelling) ?? { field: null, certainty: CERTAINTY.none };
 }
 
-/** A field goes to its surest column. Between equals, the user has to choose. */
-function settle(matches: Match[]): (ImportField | null)[] {
+/** A field goes to the column with the highest `certainty`. On a tie, the user has to choose. */
+function assignFields(matches: Match[]): (ImportField | null)[] {
   const fields = matches.map(({ field, certainty }) => {
     const claims = matches.filter((other) => other.field === field && other.certainty >= certainty);
     return claims.length === 1 ? field : null;
   });
-  // Without containers, "gross weight" is the cargo's, as on a consignment note.
-  const grossIsCargo = !fields.includes('weightKg') && !fields.includes('containerNo');
-  return fields.map((field) => (field === 'grossKg' && grossIsCargo ? 'weightKg' : field));
+  if (fields.includes('containerType') || fields.includes('containerNo')) return fields;
+
+  // Without containers, "gross weight" is the cargo's, or is reported as not imported.
+  const grossField = fields.includes('weightKg') ? null : 'weightKg';
+  return fields.map((field) => (field === 'grossKg' ? grossField : field));
 }
 
 const knownHeadings = once(() => {

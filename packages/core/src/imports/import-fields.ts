@@ -46,12 +46,14 @@ export function stopFieldsOf(kind: Stop['kind']): StopField[] {
   return STOP_PARTS.map((part) => `${kind}.${part}` as const);
 }
 
+export const STOP_FIELDS = STOP_KINDS.flatMap(stopFieldsOf);
+
 /** Everything that a column can stand for. */
 export const IMPORT_FIELDS = [
   'load',
   'customerRef',
   ...PARTY_FIELDS,
-  ...STOP_KINDS.flatMap(stopFieldsOf),
+  ...STOP_FIELDS,
   ...CARGO_FIELDS,
   ...CONTAINER_FIELDS,
   'notes',

@@ -2,7 +2,7 @@ export * from './conventions';
 export * from './endpoints';
 export * from './headings';
 export { headingOf, IMPORT_FIELDS, missingAmong, type ImportField } from './import-fields';
-export { loadsIn, type CellNote, type LoadRow, type LoadRows } from './load-rows';
+export { groupLoads, type CellNote, type LoadRow, type LoadRows } from './load-rows';
 export * from './preview';
 export * from './read-load';
 export * from './remarks';

@@ -1,15 +1,19 @@
 import { round } from 'es-toolkit';
 import type { Phrase } from '../i18n/translations';
+import { STOP_KINDS } from '../shipments/booking';
 import { foldText } from '../values/fold-text';
 import { writeNumber } from '../values/typed-number';
 import type { LoadTable } from './headings';
-import type { ImportField } from './import-fields';
-import type { SheetCell } from './sheet';
+import { CARGO_FIELDS, IMPORT_FIELDS, stopFieldsOf, type ImportField } from './import-fields';
+import type { SheetCell, SheetRow } from './sheet';
 
 /** A row's filled cells, by what they stand for. */
 export interface LoadRow {
   number: number;
   cells: Partial<Record<ImportField, string>>;
+  /** The fields whose text was generated from a workbook's number cell. */
+  numericFields: ImportField[];
+  isHidden: boolean;
 }
 
 export type LoadRows = [LoadRow, ...LoadRow[]];
@@ -27,30 +31,76 @@ export const QUANTITY_FIELDS: ImportField[] = ['weightKg', 'grossKg', 'pieces', 
 
 const NOTHING = /^([-–—]?|n\/a|null)$/i;
 
-/** Rows with the same value under "Load" are one load, and any other row is its own. */
-export function loadsIn({ columns, rows }: LoadTable): LoadRows[] {
-  const loads = new Map<string | number, LoadRows>();
-  for (const { number, cells } of rows) {
-    const row: LoadRow = { number, cells: {} };
-    for (const [index, { field }] of columns.entries()) {
-      const text = field ? textOf(cells[index] ?? '', field) : '';
-      if (field && !NOTHING.test(text)) row.cells[field] = text;
-    }
-    if (Object.keys(row.cells).length === 0) continue;
+const TOTAL_LABEL =
+  /^((grand |sub-?)?totals?|sum|(zwischen|gesamt)?summe|gesamt|ergebnis|razem|suma|ogolem|lacznie):?$/;
 
-    const name = foldText(row.cells.load ?? '') || number;
-    const load = loads.get(name);
+/** Rows with the same `load` cell are one load. A row without one is a load of its own. */
+export function groupLoads({ columns, rows }: LoadTable): LoadRows[] {
+  const loads = new Map<string | number, LoadRows>();
+  let previousKey: string | number | undefined;
+
+  for (const sheetRow of rows) {
+    const row = mapRow(sheetRow, columns);
+    if (Object.keys(row.cells).length === 0 || isTotalRow(sheetRow, row)) continue;
+
+    // `checkCells` rejects such a row, so the load above isn't booked with a part missing.
+    const fallbackKey: string | number =
+      typeof previousKey === 'string' && isPartialLoad(row) ? previousKey : row.number;
+    const key = foldText(row.cells.load ?? '') || fallbackKey;
+    const load = loads.get(key);
     if (load) load.push(row);
-    else loads.set(name, [row]);
+    else loads.set(key, [row]);
+    previousKey = key;
   }
   return [...loads.values()];
+}
+
+export function hasAnyField({ cells }: LoadRow, fields: readonly ImportField[]): boolean {
+  return fields.some((field) => cells[field]);
 }
 
 export function textsIn(rows: readonly LoadRow[], fields: readonly ImportField[]): string[] {
   return rows.flatMap(({ cells }) => fields.flatMap((field) => cells[field] ?? []));
 }
 
-function textOf(cell: SheetCell, field: ImportField): string {
+function mapRow(
+  { number, cells, mergedCells = {}, isHidden = false }: SheetRow,
+  columns: LoadTable['columns'],
+): LoadRow {
+  const row: LoadRow = { number, cells: {}, numericFields: [], isHidden };
+  const hasQuantity = columns.some(
+    ({ field }, index) => field && QUANTITY_FIELDS.includes(field) && cells[index],
+  );
+  // A cargo line that is merged over several rows counts once, in its first row.
+  const unsharedFields: readonly ImportField[] = hasQuantity ? QUANTITY_FIELDS : CARGO_FIELDS;
+
+  for (const [index, { field }] of columns.entries()) {
+    if (!field) continue;
+    const mergedCell = unsharedFields.includes(field) ? undefined : mergedCells[index];
+    const cell = mergedCell ?? cells[index] ?? '';
+    const text = formatCell(cell, field);
+    if (!NOTHING.test(text)) row.cells[field] = text;
+    if (typeof cell === 'number') row.numericFields.push(field);
+  }
+  return row;
+}
+
+/** A label such as "Total", in any column, beside nothing but sums. */
+function isTotalRow(sheetRow: SheetRow, row: LoadRow): boolean {
+  const isLabel = (cell: SheetCell): boolean => TOTAL_LABEL.test(foldText(String(cell)));
+  const otherFields = IMPORT_FIELDS.filter(
+    (field) => field !== 'load' && !QUANTITY_FIELDS.includes(field),
+  );
+  return textsIn([row], otherFields).every(isLabel) && sheetRow.cells.some(isLabel);
+}
+
+/** Has cargo or a stop, but not both a pickup and a delivery. */
+function isPartialLoad(row: LoadRow): boolean {
+  const stopCount = STOP_KINDS.filter((kind) => hasAnyField(row, stopFieldsOf(kind))).length;
+  return stopCount === 1 || (stopCount === 0 && hasAnyField(row, ['description']));
+}
+
+function formatCell(cell: SheetCell, field: ImportField): string {
   return typeof cell === 'number' && QUANTITY_FIELDS.includes(field)
     ? writeNumber(round(cell, 6), 'en')
     : String(cell);

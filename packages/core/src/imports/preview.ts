@@ -40,7 +40,12 @@ const remarkSchema = z.object({
 
 /** Stands for a load's content, so it is the same in every file that holds the load. */
 const loadKeyField = z.string().regex(/^[\w-]{43}\/\d{1,4}$/);
-const readyLoadSchema = z.object({ key: loadKeyField, booking: bookingSchema });
+const readyLoadSchema = z.object({
+  key: loadKeyField,
+  /** A hash of the load's unparsed cells, so it is the same under any mapping and any answers. */
+  sourceKey: loadKeyField.optional(),
+  booking: bookingSchema,
+});
 const bookedLoadSchema = z.object({ key: loadKeyField, id: z.guid(), ref: z.string() });
 
 export const readyLoadsSchema = z.object({

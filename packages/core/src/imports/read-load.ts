@@ -6,7 +6,14 @@ import { readBooking } from '../shipments/read-booking';
 import { foldText } from '../values/fold-text';
 import { checkCells, lightWeightsIn } from './cell-checks';
 import { cellOfPath } from './cell-of-path';
-import type { CellNote, LoadRows, Objection } from './load-rows';
+import { IMPORT_FIELDS, STOP_FIELDS } from './import-fields';
+import {
+  hasAnyField,
+  type CellNote,
+  type LoadRow,
+  type LoadRows,
+  type Objection,
+} from './load-rows';
 import { statedSiteIn } from './row-site';
 import { layoutOf, typedLoadOf, type ImportSetting, type LoadLayout } from './typed-load';
 
@@ -26,7 +33,8 @@ const MAX_ROWS_OF_A_LOAD = MAX_STOPS + MAX_CARGO_LINES;
 
 /** Puts a load's rows through the booking form's rules, and traces each flaw back to its cell. */
 export function readLoad(rows: LoadRows, setting: ImportSetting): LoadReading {
-  if (rows.length > MAX_ROWS_OF_A_LOAD) return overlong(rows);
+  const rowFlaw = findRowFlaw(rows);
+  if (rowFlaw) return rejectLoad(rows, rowFlaw);
 
   const flaws: CellNote[] = [];
   const unread = new Set<string>();
@@ -86,17 +94,32 @@ function identityOf(booking: Booking, { rows, stops }: LoadLayout): string {
   return foldText(terms);
 }
 
-function overlong(rows: LoadRows): LoadReading {
-  const values = { limit: MAX_ROWS_OF_A_LOAD };
+/** Finds a reason not to read `rows` at all, which replaces the errors of their single cells. */
+function findRowFlaw(rows: LoadRows): CellNote | undefined {
+  if (rows.length > MAX_ROWS_OF_A_LOAD) {
+    const values = { limit: MAX_ROWS_OF_A_LOAD };
+    return createRowNote(rows[0], { key: 'importing.flaw.overlong', values });
+  }
+
+  const hiddenRow = rows.find(({ isHidden }) => isHidden);
+  if (hiddenRow) return createRowNote(hiddenRow, { key: 'importing.flaw.hidden' });
+
+  const hasStop = rows.some((row) => hasAnyField(row, STOP_FIELDS));
+  return hasStop ? undefined : createRowNote(rows[0], { key: 'importing.flaw.noStops' });
+}
+
+function createRowNote({ number, cells }: LoadRow, phrase: Phrase): CellNote {
+  return { row: number, field: IMPORT_FIELDS.find((field) => cells[field]) ?? 'load', phrase };
+}
+
+function rejectLoad(rows: LoadRows, flaw: CellNote): LoadReading {
   return {
     rows: rows.map(({ number }) => number),
     route: [],
     customerRef: '',
     booking: null,
     identity: null,
-    flaws: [
-      { row: rows[0].number, field: 'load', phrase: { key: 'importing.flaw.overlong', values } },
-    ],
+    flaws: [flaw],
     warnings: [],
   };
 }

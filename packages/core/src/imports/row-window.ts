@@ -1,7 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import type { Stop } from '../shipments/stop';
 import type { TypedStop } from '../shipments/typed-booking';
 import { foldText } from '../values/fold-text';
-import { addDays, instantOf } from '../values/local-time';
+import { addDays, isOnCalendar } from '../values/local-time';
 import type { ImportField } from './import-fields';
 import type { LoadRow, Objection } from './load-rows';
 import type { DateOrder } from './preview';
@@ -10,7 +11,7 @@ import { readTimes } from './typed-times';
 
 type TypedWindow = Pick<TypedStop, 'windowFrom' | 'windowTo'>;
 
-interface When {
+interface DateCell {
   day: string | undefined;
   times: string[];
 }
@@ -18,14 +19,14 @@ interface When {
 const UNREAD: TypedWindow = { windowFrom: '', windowTo: '' };
 
 /** Joins a stop's date, from and until cells. Days without any time are open all day. */
-export function windowIn(
+export function parseWindow(
   row: LoadRow,
   kind: Stop['kind'],
   dateOrder: DateOrder | undefined,
   object: Objection,
 ): TypedWindow {
   const [date, from, until] = (['day', 'windowFrom', 'windowTo'] as const).map((part) =>
-    whenIn(row, `${kind}.${part}`, dateOrder, object),
+    parseDateCell(row, `${kind}.${part}`, dateOrder, object),
   );
   if (!date || !from || !until) return UNREAD;
 
@@ -35,7 +36,9 @@ export function windowIn(
     return UNREAD;
   }
 
-  const [opens, rangeEnd] = from.times.length > 0 ? from.times : date.times;
+  // Database exports append 00:00 to a plain date.
+  const dateTimes = isEqual(date.times, ['00:00']) ? [] : date.times;
+  const [opens, rangeEnd] = from.times.length > 0 ? from.times : dateTimes;
   const closes = until.times.at(-1) ?? rangeEnd ?? (opens ? undefined : '23:59');
   if (!closes) {
     object(row, `${kind}.windowTo`, { key: 'importing.flaw.noEnd' });
@@ -50,21 +53,21 @@ export function windowIn(
   };
 }
 
-function whenIn(
+function parseDateCell(
   row: LoadRow,
   field: ImportField,
   dateOrder: DateOrder | undefined,
   object: Objection,
-): When | undefined {
+): DateCell | undefined {
   const text = row.cells[field] ?? '';
   const typed = typedDayIn(text);
   const { meanings = {}, rest = foldText(text) } = typed ?? {};
   const day = meanings[dateOrder ?? 'dayFirst'] ?? meanings.dayFirst ?? meanings.monthFirst;
-  const midnight = day ? instantOf(`${day}T00:00`, 'UTC') : undefined;
   const times = readTimes(rest);
 
   if ('flaw' in times) object(row, field, times.flaw);
-  else if (midnight && 'flaw' in midnight) object(row, field, midnight.flaw);
+  else if (day && !isOnCalendar(`${day}T00:00`))
+    object(row, field, { key: 'format.time.impossible' });
   else if (typed && isAmbiguousDay(typed) && !dateOrder) object(row, field, 'unanswered');
   else return { day, times: times.value };
   return undefined;

@@ -5,6 +5,10 @@ export interface SheetRow {
   /** As the spreadsheet numbers it, counting titles and empty rows. */
   number: number;
   cells: SheetCell[];
+  /** By column index, the values of merged cells that start in an earlier row and cover this one. */
+  mergedCells?: Record<number, SheetCell>;
+  /** Hidden or filtered out in the workbook. */
+  isHidden?: boolean;
 }
 
 export const MAX_IMPORT_BYTES = 5 * 2 ** 20;

@@ -9,7 +9,7 @@ import { textsIn, type LoadRow, type LoadRows, type Objection } from './load-row
 import type { DateOrder } from './preview';
 import { readCarrier, type NamedCarrier } from './row-carrier';
 import { siteIn, type PlacesByName } from './row-site';
-import { windowIn } from './row-window';
+import { parseWindow } from './row-window';
 
 /** All that a file's rows are read against. */
 export interface ImportSetting extends Notation {
@@ -64,7 +64,7 @@ export function typedLoadOf(
   const stops = layout.stops.map(({ kind, row }) => ({
     kind,
     ...siteIn(row, kind, setting.places, object),
-    ...windowIn(row, kind, setting.dateOrder, object),
+    ...parseWindow(row, kind, setting.dateOrder, object),
     gateRef: row.cells[`${kind}.gateRef`] ?? '',
   }));
   const partyAt = (end: number, party: 'shipper' | 'consignee'): TypedBooking['shipper'] => ({

@@ -52,7 +52,7 @@ export function addDays(wallClockOrDay: string, days: number): string {
   return isoOf(midnight).slice(0, DAY_LENGTH) + wallClockOrDay.slice(DAY_LENGTH);
 }
 
-function isOnCalendar(wallClock: string): boolean {
+export function isOnCalendar(wallClock: string): boolean {
   const asUtc = readAsUtc(wallClock);
   // Date.parse rolls 30 February over into March.
   return WALL_CLOCK.test(wallClock) && !Number.isNaN(asUtc) && isoOf(asUtc).startsWith(wallClock);
