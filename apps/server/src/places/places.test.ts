@@ -54,6 +54,27 @@ test('a place follows its latest exact booking until someone edits it', async ()
   expect(await places('gate 4')).toEqual([edited]);
 });
 
+test('amending the notes of an older shipment does not revert a place', async () => {
+  const { booker, book, places } = await anAddressBook();
+  const older = await book(aPickup(), aDelivery());
+  await book(aPickup(), aDelivery({ lat: 50.2 }));
+
+  await ok(booker.put(`/shipments/${older.id}`, { ...older, notes: 'Ring first' }));
+
+  expect(await places('frankfurt')).toMatchObject([{ lat: 50.2 }]);
+});
+
+test('amending the notes does not restore a deleted place', async () => {
+  const { booker, book, places } = await anAddressBook();
+  const shipment = await book(aPickup(), aDelivery());
+  const [place] = await places('frankfurt');
+  await ok(booker.delete(`/places/${place.id}`));
+
+  await ok(booker.put(`/shipments/${shipment.id}`, { ...shipment, notes: 'Ring first' }));
+
+  expect(await places('frankfurt')).toEqual([]);
+});
+
 test('simultaneous bookings over the same new places, in either direction, all succeed', async () => {
   const { book, places } = await anAddressBook();
   const drops = range(20).map((number) => aDelivery({ address: `Kai ${number}` }));

@@ -1,4 +1,5 @@
-import type { Site } from '@wayload/core';
+import { siteSchema, type Site } from '@wayload/core';
+import { differenceWith, isEqual, pick } from 'es-toolkit';
 import type { MemberContext } from '../platform/context';
 import { asPlaceRows, SITE_COLUMNS } from './place-sql';
 
@@ -30,4 +31,13 @@ export async function rememberPlaces(
   stops: readonly Site[],
 ): Promise<void> {
   await db.rows(REMEMBER, [viewer.workspaceId, asPlaceRows(stops)]);
+}
+
+const SITE_FIELDS = siteSchema.keyof().options;
+
+/** The sites in `after` that are new or edited. An unchanged one may be older than its place. */
+export function findChangedSites(before: readonly Site[], after: readonly Site[]): Site[] {
+  return differenceWith(after, before, (site, previousSite) =>
+    isEqual(pick(site, SITE_FIELDS), pick(previousSite, SITE_FIELDS)),
+  );
 }

@@ -97,6 +97,15 @@ describe('a few shipments', async () => {
   );
 });
 
+test.each(['shipper', 'carrier'])('a renamed %s is found by its new name', async (side) => {
+  const partners = await server.partners();
+  const { ref } = await partners.shipment();
+
+  await ok(partners[side].admin.put('/workspace', { name: 'Odra Logistik' }));
+
+  await expect.poll(() => found(partners.shipper.booker, { q: 'odra' })).toEqual([ref]);
+});
+
 test('a booking made between two pages shifts neither', async () => {
   const { shipper, shipment } = await server.partners();
   const [older, newer] = [await shipment('accepted'), await shipment()];

@@ -8,7 +8,7 @@ import {
   type Registration,
   type Shipment,
 } from '@wayload/core';
-import { rememberPlaces } from '../places/remember-places';
+import { findChangedSites, rememberPlaces } from '../places/remember-places';
 import type { MemberContext } from '../platform/context';
 import { changeShipment, recordChange } from './change-shipment';
 
@@ -29,12 +29,9 @@ export function amendShipment(
   id: string,
   booking: AmendedBooking,
 ): Promise<Shipment> {
-  return caller.db.transaction(async (db) => {
-    const context = { ...caller, db, newId: randomUUID };
-    const [amended] = await Promise.all([
-      changeShipment(context, id, (shipment) => amend(shipment, booking, context)),
-      rememberPlaces(context, booking.stops),
-    ]);
+  return changeShipment(caller, id, async (shipment, context) => {
+    const amended = amend(shipment, booking, { ...context, newId: randomUUID });
+    await rememberPlaces(context, findChangedSites(shipment.stops, amended.stops));
     return amended;
   });
 }

@@ -10,6 +10,8 @@ import { accountChanged, readUser } from '../accounts/users';
 import { announce } from '../platform/announce';
 import type { MemberContext, UserContext } from '../platform/context';
 import type { Database } from '../platform/database';
+import { enqueue } from '../platform/jobs';
+import { reindexShipments } from '../search/reindex-shipments';
 import { workspaceChanged } from './workspace-changed';
 
 const COLUMNS = 'id, name, kind, address, created_at as "createdAt"';
@@ -64,6 +66,10 @@ export async function updateWorkspace(
   { name, address }: CompanyDetails,
 ): Promise<Workspace> {
   const { workspaceId } = viewer;
+  const previous = await db.one<{ name: string }>(
+    'select name from workspaces where id = $1 for no key update',
+    [workspaceId],
+  );
   const [workspace] = await Promise.all([
     db.one<Workspace>(
       `update workspaces set name = $2, address = $3 where id = $1 returning ${COLUMNS}`,
@@ -75,6 +81,7 @@ export async function updateWorkspace(
       event: { topic: 'account' },
     }),
   ]);
+  if (name !== previous.name) await enqueue(db, reindexShipments, { workspaceId });
   return workspace;
 }
 

@@ -1,11 +1,12 @@
 import { isNotNil } from 'es-toolkit';
 import type { Phrase } from '../i18n/translations';
 import { unreachableWindows } from '../tracking/windows';
+import { foldText } from '../values/fold-text';
 import { formatsFor } from '../values/formats';
 import { looksSwapped } from '../values/typed-position';
 import type { ContainerType } from './booking';
 import { readQuantity, scheduleOf, type Notation } from './read-booking';
-import type { TypedBooking } from './typed-booking';
+import type { TypedBooking, TypedStop } from './typed-booking';
 
 type Warning = [path: string, warning: Phrase];
 
@@ -26,8 +27,28 @@ export function bookingWarnings(
 ): Record<string, Phrase> {
   return Object.fromEntries([
     ...stopWarnings(typed, notation, now),
+    ...findStalePositions(typed),
     ...ratingWarnings(typed, notation),
   ]);
+}
+
+/** The address was edited after copying, but the position that the driver navigates to was not. */
+export function hasStalePosition({
+  address,
+  position,
+  copiedLocation,
+}: Pick<TypedStop, 'address' | 'position' | 'copiedLocation'>): boolean {
+  return (
+    position === copiedLocation?.position && foldText(address) !== foldText(copiedLocation.address)
+  );
+}
+
+function findStalePositions({ stops }: TypedBooking): Warning[] {
+  return stops.flatMap((stop, index): Warning[] =>
+    hasStalePosition(stop)
+      ? [[`stops.${index}.address`, { key: 'booking.warning.stalePosition' }]]
+      : [],
+  );
 }
 
 function stopWarnings({ stops }: TypedBooking, { language }: Notation, now: string): Warning[] {

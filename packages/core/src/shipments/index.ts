@@ -17,3 +17,4 @@ export * from './shipment';
 export * from './stop';
 export * from './summary';
 export * from './typed-booking';
+export * from './window-end';

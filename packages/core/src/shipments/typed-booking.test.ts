@@ -3,6 +3,7 @@ import { aBooking, aContainer, aDelivery, aPickup, LODZ } from '@wayload/test/fr
 import { set } from 'es-toolkit/compat';
 import { describe, expect, test } from 'vitest';
 import {
+  adjustWindowEnd,
   amend,
   blankBooking,
   blankCargoLine,
@@ -118,6 +119,9 @@ describe('reading a typed booking', () => {
 
 test.each([
   [{}, {}],
+  [{ 'stops.1.address': 'Kai 7, Radom' }, { 'stops.1.address': 'booking.warning.stalePosition' }],
+  [{ 'stops.1.address': 'Kai 7, Radom', 'stops.1.position': '51.4, 21.15' }, {}],
+  [{ 'stops.1.address': 'UL. ZOLKIEWSKIEGO 3, LODZ' }, {}],
   [{ 'container.grossKg': '31000' }, { 'container.grossKg': 'booking.warning.aboveRating' }],
   [
     { 'stops.0.windowFrom': '2027-01-06T08:00', 'stops.0.windowTo': '2027-01-06T10:00' },
@@ -137,6 +141,21 @@ test.each([
 
   expect(warnings.map(([path, { key }]) => [path, key])).toEqual(Object.entries(expected));
   expect(readBooking(booking, en)).toHaveProperty('value');
+});
+
+test.each([
+  ['a blank end defaults to two hours', '', '11T23:00', '', '12T01:00'],
+  ['a blank start keeps the end', '11T08:00', '', '11T11:00', '11T11:00'],
+  ['a first start keeps the end', '', '11T12:00', '11T11:00', '11T11:00'],
+  ['an earlier time keeps the end', '11T08:00', '11T06:00', '11T11:00', '11T11:00'],
+  ['an end that was edited first stays', '11T08:00', '12T09:00', '12T11:00', '12T11:00'],
+  ['a start past the end keeps the duration', '11T08:00', '12T13:00', '11T11:00', '12T16:00'],
+  ['an earlier date keeps the duration', '11T08:00', '10T08:00', '11T11:00', '10T11:00'],
+])('adjustWindowEnd: %s', (_, ...times) => {
+  const [previousStart, windowFrom, windowTo, expected] = times.map(
+    (time) => time && `2027-01-${time}`,
+  );
+  expect(adjustWindowEnd({ windowFrom, windowTo }, previousStart)).toBe(expected);
 });
 
 describe('booking again', () => {

@@ -19,6 +19,8 @@ export interface TypedStop extends TypedSite {
   origin?: string;
   /** Its instants, since a wall clock has no seconds and shows one autumn hour twice. */
   storedWindow?: Pick<Stop, 'windowFrom' | 'windowTo'>;
+  /** The address and position as copied from a shipment or a saved place. */
+  copiedLocation?: Pick<TypedSite, 'address' | 'position'>;
 }
 
 export interface TypedCargoLine extends AsText<CargoLine> {
@@ -82,7 +84,7 @@ export function typedBookingOf(shipment: Shipment, language: Language): TypedBoo
     customerRef: shipment.customerRef ?? '',
     shipper: typedPartyOf(shipment.shipper),
     consignee: typedPartyOf(shipment.consignee),
-    stops: shipment.stops.map(typedStopOf),
+    stops: shipment.stops.map(toTypedStop),
     cargo: typedCargoOf(shipment.cargo, language),
     container: container && {
       ...container,
@@ -99,11 +101,13 @@ function typedPartyOf(party?: Party): AsText<Party> {
   return { name: party?.name ?? '', address: party?.address ?? '', contact: party?.contact ?? '' };
 }
 
-function typedStopOf(stop: Stop): TypedStop {
+function toTypedStop(stop: Stop): TypedStop {
   const { windowFrom, windowTo, timeZone } = stop;
+  const site = typedSiteOf(stop);
   return {
     kind: stop.kind,
-    ...typedSiteOf(stop),
+    ...site,
+    copiedLocation: { address: site.address, position: site.position },
     windowFrom: wallClockOf(windowFrom, timeZone),
     windowTo: wallClockOf(windowTo, timeZone),
     gateRef: stop.gateRef ?? '',

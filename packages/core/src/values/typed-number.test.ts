@@ -16,7 +16,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
     [1234.5, ['1.234,5', '1,234.5', '1 234,500', "1'234.5", '1234.500']],
     [1234567, ['1.234.567', '1,234,567', '1 234 567 km']],
     [0.5, ['0.500', '0,500', ',5', '.500']],
-    [24, ['24.', '24,', '024', '24 szt.', '24 Stück']],
+    [24, ['24.', '24,', '024', '24 szt.', '24 Stück', '24 Colli', '24 EP', '24 EPAL']],
     [-5, ['-5', '\u22125']],
   ])('%d may be typed as %j', (value, spellings) => {
     for (const typed of spellings) expect(readNumber(typed, language), typed).toEqual({ value });

@@ -22,8 +22,8 @@ const UNIT_WORDS = {
   kg: /^(kgs?|kilos?|kilogram(s|m|y|ów)?)\.?$/i,
   litres: /^(l|ltrs?|litres?|liters?|litr(y|ów)?)\.?$/i,
   km: /^km\.?$/i,
-  pieces: /^(pcs?|pieces?|stk?|stück|szt|sztuki?)\.?$/i,
-  pallets: /^(pal|plts?|pallets?|paletten?|palet[ay]?)\.?$/i,
+  pieces: /^(pcs?|pieces?|[ck]olli|stk?|stück|szt|sztuki?)\.?$/i,
+  pallets: /^(e?pal|ep|plts?|pallets?|paletten?|palet[ay]?)\.?$/i,
 };
 
 const SIGN_FIGURES_SUFFIX = /^([+\u2212-]?)([\d\s.,'’]*)(.*)$/s;

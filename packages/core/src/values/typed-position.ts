@@ -11,13 +11,19 @@ const EUROPE = { south: 35, north: 72, west: -11, east: 45 };
 /** East in German (Ost), but west in French, Spanish, Italian and Portuguese. */
 const HEMISPHERE_O = /(?<![a-z])o(?![a-z])/i;
 
+/** Text that surrounds a position copied from an e-mail. */
+const LEADING_LABEL = /^(gps|coordinates|position|koordinaten|współrzędne|pozycja):?\s*/i;
+const TRAILING_PUNCTUATION = /[.,;]$/;
+const ENCLOSED = /^[<"„“](.*)[>"“”]$/s;
+
 /** Reads coordinates or a map link. The language only settles what the hemisphere "O" means. */
 export function readPosition(text: string, language?: Language): Reading<Coordinates> {
   const typed = text.trim();
   if (!typed) return { flaw: { key: 'format.position.blank' } };
   if (typed.length > LONGEST_TEXT) return { flaw: { key: 'format.position.unreadable' } };
 
-  const reading = isLink(typed) ? readMapLink(typed) : readCoordinates(typed, language);
+  const stripped = stripSurroundingText(typed);
+  const reading = isLink(stripped) ? readMapLink(stripped) : readCoordinates(stripped, language);
   if ('flaw' in reading) return reading;
 
   const { value } = reading;
@@ -37,6 +43,10 @@ export function writePosition({ lat, lng }: Coordinates): string {
 /** Outside Europe as given, and inside it the other way round. So is Dubai: warn, never block. */
 export function looksSwapped({ lat, lng }: Coordinates): boolean {
   return !isInEurope({ lat, lng }) && isInEurope({ lat: lng, lng: lat });
+}
+
+function stripSurroundingText(text: string): string {
+  return text.replace(LEADING_LABEL, '').replace(TRAILING_PUNCTUATION, '').replace(ENCLOSED, '$1');
 }
 
 function readCoordinates(text: string, language: Language | undefined): Reading<Coordinates> {
