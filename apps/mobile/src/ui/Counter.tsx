@@ -61,6 +61,7 @@ export function Counter({
 const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 160,
     alignSelf: 'stretch',
     flexDirection: 'row',

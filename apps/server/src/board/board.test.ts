@@ -1,8 +1,12 @@
 import { BOARD_LIMIT_PER_STATUS, boardSchema } from '@wayload/core';
-import { aBooking, aContainer } from '@wayload/test/freight';
+import { copyShipment } from '@wayload/test/copy-shipment';
+import { aBooking, aContainer, aDelivery, aPickup, dayAt } from '@wayload/test/freight';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
+import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { visibleTo } from '../shipments/visibility';
+import { BOARD_QUERY } from './board-sql';
 
 const server = await testServer();
 const { shipper, carrier, outsider, shipment } = await server.partners();
@@ -107,17 +111,12 @@ test('an issue keeps a delivered shipment on both boards until it is resolved', 
   expect(await fetchEntry(shipper.booker, delivered)).toBeUndefined();
 });
 
-test('a status over the limit is truncated to its earliest pickups, independently of other statuses', async () => {
+test('a status over the limit is truncated, independently of other statuses', async () => {
   const { carrier, shipment } = await server.partners();
-  const [latest, trip] = [await shipment('requested'), await shipment('in_transit')];
-  const copiedColumns = `type, status, version, owner_workspace_id, carrier_workspace_id, shipper, consignee,
-    cargo, notes, created_by, created_at, updated_at, weight_kg, digest, search_text`;
-  await server.db.rows(
-    `insert into shipments (id, ref, pickup_day, ${copiedColumns})
-     select gen_random_uuid(), ref || '-' || copy, pickup_day - 1, ${copiedColumns}
-     from shipments, generate_series(1, $2) copy where id = $1`,
-    [latest.id, BOARD_LIMIT_PER_STATUS],
-  );
+  const laterPickup = aPickup({ windowFrom: dayAt(2, '05:00'), windowTo: dayAt(2, '06:00') });
+  const latest = await shipment('requested', { stops: [laterPickup, aDelivery()] });
+  await copyShipment(server.db, (await shipment('requested')).id, BOARD_LIMIT_PER_STATUS - 1);
+  const trip = await shipment('in_transit');
 
   const { entries, truncated } = await fetchBoard(carrier.dispatcher);
   const ids = entries.map(({ id }) => id);
@@ -125,4 +124,41 @@ test('a status over the limit is truncated to its earliest pickups, independentl
   expect(ids).toHaveLength(BOARD_LIMIT_PER_STATUS + 1);
   expect(ids).toContain(trip.id);
   expect(ids).not.toContain(latest.id);
+});
+
+test.each([
+  ['gzip', 'gzip'],
+  ['identity', null],
+])('Accept-Encoding %s gives Content-Encoding %s', async (encoding, expected) => {
+  const { headers, body } = await outsider.admin.get('/board', undefined, {
+    'Accept-Encoding': encoding,
+  });
+  expect(headers.get('Content-Encoding')).toBe(expected);
+  expect(body).toEqual({ entries: [], truncated: false });
+});
+
+/** Sums the rows that an EXPLAIN ANALYZE `plan` read from tables, filtered rows included. */
+function countScannedRows(plan) {
+  const rowsPerLoop = plan['Actual Rows'] + (plan['Rows Removed by Filter'] ?? 0);
+  const rowCount = plan['Relation Name'] ? rowsPerLoop * plan['Actual Loops'] : 0;
+  return rowCount + sumBy(plan.Plans ?? [], countScannedRows);
+}
+
+test('the query scans neither closed shipments nor resolved issues', async () => {
+  const historySize = 3000;
+  const { carrier, shipment } = await server.partners();
+  await shipment('in_transit');
+  const closedIds = await copyShipment(server.db, (await shipment('delivered')).id, historySize);
+  await server.db.rows(
+    `insert into issues (shipment_id, reporter_id, category, description, status, at)
+     select unnest($1::uuid[]), $2, 'delay', '', 'resolved', now()`,
+    [closedIds, carrier.driver.id],
+  );
+  await server.db.rows('analyze shipments, issues');
+
+  const result = await server.db.one(
+    `explain (analyze, format json) ${BOARD_QUERY}`,
+    visibleTo(carrier.dispatcher),
+  );
+  expect(countScannedRows(result['QUERY PLAN'][0].Plan)).toBeLessThan(historySize / 10);
 });

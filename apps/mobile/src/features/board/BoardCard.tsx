@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { Card, Divider, Row, space, Stack, Tappable, Text } from '../../ui';
 import { AttentionNote } from './AttentionNote';
-import { formatCaption, formatRoute } from './row-labels';
+import { RouteLine } from './RouteLine';
+import { formatCaption } from './row-labels';
 import { RowAction, type RowActionProps } from './RowAction';
 import { RowStatus } from './RowStatus';
 
@@ -25,9 +26,7 @@ export const BoardCard = memo(function BoardCard({
   return (
     <Card grow padding="none" gap="none" style={styles.card} testID={`board-row-${row.id}`}>
       <Tappable onPress={() => navigate('Shipment', { id: row.id })} style={styles.header}>
-        <Text variant="subtitle" numberOfLines={1}>
-          {formatRoute(row)}
-        </Text>
+        <RouteLine entry={row} variant="subtitle" />
         <Row justify="between">
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {formatCaption(row, t, formats)}
@@ -49,5 +48,5 @@ export const BoardCard = memo(function BoardCard({
 const styles = StyleSheet.create({
   card: { marginBottom: space.md },
   header: { paddingVertical: space.md, paddingHorizontal: space.lg, outlineOffset: -3 },
-  footer: { paddingHorizontal: space.lg },
+  footer: { marginHorizontal: space.lg },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
 
 const openBoard = (api, user) => openApp(api, user, { path: '/board' });
@@ -7,17 +7,24 @@ const pressButton = async (name) => fireEvent.press(await findButton(name));
 const getRowIds = () =>
   screen.getAllByTestId(/^board-row-/).map(({ props }) => props.testID.replace('board-row-', ''));
 
+/** Waits for the row's press guard to expire before pressing. */
+async function pressAccept({ id, ref }) {
+  const action = await screen.findByTestId(`board-action-${id}`);
+  await waitFor(() => expect(action).not.toHaveStyle({ pointerEvents: 'box-only' }));
+  await pressButton(`Accept ${ref}`);
+}
+
 test('accepting an outdated version is refused, and Reload shows the amendment', async () => {
   const api = fakeApi();
   const shipment = shipmentIn(api, 'requested');
   await openBoard(api, api.carrier.dispatcher);
-  const acceptButton = await findButton(`Accept ${shipment.ref}`);
+  await findButton(`Accept ${shipment.ref}`);
 
   api.as(api.shipper.booker, 'amendShipment', {
     params: { id: shipment.id },
     input: { ...shipment, cargo: [{ ...shipment.cargo[0], weightKg: 21_000 }] },
   });
-  fireEvent.press(acceptButton);
+  await pressAccept(shipment);
 
   expect(await screen.findByText('Changed by someone else — reload')).toBeOnTheScreen();
   await pressButton('Reload');
@@ -30,7 +37,7 @@ test('the row order is frozen during a touch, until Sort again is pressed', asyn
   await openBoard(api, api.carrier.dispatcher);
   fireEvent(await screen.findByTestId('board-list-container'), 'touchStart');
 
-  await pressButton(`Accept ${first.ref}`);
+  await pressAccept(first);
   await findButton(`Assign ${first.ref}`);
   expect(getRowIds()).toEqual([first.id, second.id]);
 

@@ -58,7 +58,7 @@ export function BoardScreen(): ReactElement {
     failedAccept && !isFailureObsolete && (
       <AcceptFailure key="accept" {...failedAccept} onReload={reloadBoard} />
     ),
-    isOffline && <OfflineBanner key="offline" />,
+    isOffline && query.data && <OfflineBanner key="offline" />,
     !isOffline && query.isRefetchError && <FailureBanner key="stale" error={query.error} />,
     query.data?.truncated && (
       <Banner

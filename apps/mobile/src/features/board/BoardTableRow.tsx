@@ -6,7 +6,8 @@ import { useFormats } from '../../device/locale';
 import { TableRow, Text, type TableColumn } from '../../ui';
 import { useIsWide } from '../home/use-is-wide';
 import { AttentionNote } from './AttentionNote';
-import { formatCaption, formatRoute } from './row-labels';
+import { RouteLine } from './RouteLine';
+import { formatCaption } from './row-labels';
 import { RowAction, type RowActionProps } from './RowAction';
 import { RowStatus } from './RowStatus';
 
@@ -57,9 +58,7 @@ export const BoardTableRow = memo(function BoardTableRow({
       cells={{
         shipment: (
           <>
-            <Text variant="small" weight="semibold" numberOfLines={1}>
-              {formatRoute(row)}
-            </Text>
+            <RouteLine entry={row} variant="small" />
             <Text variant="caption" color="secondary" numberOfLines={1}>
               {formatCaption(row, t, formats)}
             </Text>

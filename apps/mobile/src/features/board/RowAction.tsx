@@ -55,7 +55,10 @@ export function RowAction({ row, index, onAcceptFailed }: RowActionProps): React
   const label = t(`board.action.${action}`);
 
   return (
-    <View style={action === 'accept' && !isStable && styles.pressGuard}>
+    <View
+      style={action === 'accept' && !isStable && styles.pressGuard}
+      testID={`board-action-${id}`}
+    >
       <Button
         size="small"
         variant={action === 'accept' || action === 'assign' ? 'primary' : 'outline'}

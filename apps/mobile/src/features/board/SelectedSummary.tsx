@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { nameOn, summaryOf, type BoardRow, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Button, IconButton, Row, Stack, Text } from '../../ui';
 import { dotted } from '../home/summary-words';
 import { WhenLine } from '../home/WhenLine';
-import { formatCaption, formatRoute } from './row-labels';
+import { formatCaption, formatConcern, formatRoute } from './row-labels';
 
 interface SelectedSummaryProps {
   row: BoardRow;
@@ -25,13 +26,18 @@ export function SelectedSummary({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const formats = useFormats();
+  const context = { viewer: useMember(), formats, now, t };
+  // `WhenLine` already shows the delay.
+  const concernLabels = row.concerns
+    .filter(({ kind }) => kind !== 'late')
+    .map((concern) => formatConcern(concern, row, context));
   const driver = dotted(
     shipment && row.driverId && nameOn(shipment, row.driverId, t),
     row.driverPhone,
   );
 
   return (
-    <Stack role="group" aria-label={t('board.selected')} gap="xs" padding="lg">
+    <Stack role="group" aria-label={t('board.selected')} gap="sm" padding="lg">
       <Row align="start">
         <Stack grow gap="xxs">
           <Text variant="subtitle" heading={2} numberOfLines={2}>
@@ -46,6 +52,11 @@ export function SelectedSummary({
       <Row>
         <Stack grow gap="xxs">
           {shipment && <WhenLine shipment={summaryOf(shipment)} now={now} />}
+          {concernLabels.length > 0 && (
+            <Text variant="caption" color="warning">
+              {dotted(...concernLabels)}
+            </Text>
+          )}
           {driver ? (
             <Text variant="caption" color="secondary" selectable>
               {driver}

@@ -36,7 +36,9 @@ export function formatConcern(concern: Concern, entry: BoardEntry, context: Labe
 
   switch (concern.kind) {
     case 'to_accept':
-      return carrier ? t('board.note.waitingFor', { carrier }) : formatWaitingTime(entry, context);
+      return carrier
+        ? t('board.note.waitingFor', { carrier })
+        : dotted(formatWaitingTime(entry, context), entry.partnerName);
     case 'needs_driver':
       if (isRunning) return t(carrier ? 'board.note.awaitsHandover' : 'board.note.driverLeft');
       return t(carrier ? 'board.note.noDriverYet' : 'board.note.needsDriver');

@@ -6,7 +6,7 @@ import type {
 import type { MapColors } from '../map-tokens';
 
 const IS_SELECTED: ExpressionSpecification = ['get', 'selected'];
-const CROWD = 60;
+const CROWDED_TRUCK_COUNT = 60;
 
 export function routeLayers(colors: MapColors): LayerSpecification[] {
   const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -43,16 +43,19 @@ function markers(source: string, layout?: SymbolLayerSpecification['layout']): L
   };
 }
 
-export function markerLayers(truckCount: number): LayerSpecification[] {
-  /** Seen from afar, the trucks of a large fleet shrink so that they don't hide each other. */
-  const truckSize = (
+export function createMarkerLayers(truckCount: number): LayerSpecification[] {
+  const isCrowded = truckCount > CROWDED_TRUCK_COUNT;
+  /** Below zoom 7, the markers of a crowded map shrink to reduce overlap. */
+  const interpolateTruckSize = (
     size: Record<'crowded' | 'normal' | 'selected', number>,
   ): ExpressionSpecification => [
     'interpolate',
     ['linear'],
     ['zoom'],
+    2,
+    ['case', IS_SELECTED, size.selected, isCrowded ? size.crowded / 3 : size.normal],
     4,
-    ['case', IS_SELECTED, size.selected, truckCount > CROWD ? size.crowded : size.normal],
+    ['case', IS_SELECTED, size.selected, isCrowded ? size.crowded : size.normal],
     7,
     ['case', IS_SELECTED, size.selected, size.normal],
   ];
@@ -64,11 +67,13 @@ export function markerLayers(truckCount: number): LayerSpecification[] {
       paint: {
         'circle-color': ['get', 'color'],
         'circle-opacity': ['case', IS_SELECTED, 0.35, 0.2],
-        'circle-radius': truckSize({ crowded: 0, normal: 21, selected: 28 }),
+        'circle-radius': interpolateTruckSize({ crowded: 0, normal: 21, selected: 28 }),
       },
     },
     markers('stops'),
-    markers('trucks', { 'icon-size': truckSize({ crowded: 0.5, normal: 1, selected: 1.25 }) }),
+    markers('trucks', {
+      'icon-size': interpolateTruckSize({ crowded: 0.5, normal: 1, selected: 1.25 }),
+    }),
     markers('pin', { 'icon-anchor': 'bottom' }),
   ];
 }

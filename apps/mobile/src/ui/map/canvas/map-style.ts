@@ -4,7 +4,7 @@ import coverage from '../coverage.json';
 import type { MapSurfaceProps } from '../map-content';
 import { mapColors } from '../map-tokens';
 import { countryLayer, groundLayers, townLayer, type Region } from './base-layers';
-import { markerLayers, routeLayers } from './freight-layers';
+import { createMarkerLayers, routeLayers } from './freight-layers';
 import { freightSources } from './freight-sources';
 
 function tileSource(tiles: Source, region: Region): VectorSourceSpecification {
@@ -33,7 +33,7 @@ export function mapStyle(
       townLayer('world', colors),
       townLayer('europe', colors),
       countryLayer(language, colors),
-      ...markerLayers(content.trucks?.length ?? 0),
+      ...createMarkerLayers(content.trucks?.length ?? 0),
     ],
   };
 }
