@@ -2,7 +2,6 @@ import {
   abandon,
   accept,
   cancel,
-  recordStopEvent,
   reject,
   startTrip,
   type Act,
@@ -12,6 +11,7 @@ import {
 import type { Routes } from '../platform/call';
 import type { MemberContext } from '../platform/context';
 import { atomically, type WriteCall } from '../platform/idempotency';
+import { saveStopEvent } from '../trips/save-stop-event';
 import { assignDriver } from './assign-driver';
 import { amendShipment, bookShipment } from './booking';
 import { changeShipment } from './change-shipment';
@@ -42,11 +42,5 @@ export const shipmentRoutes: Routes<typeof shipmentEndpoints> = {
   cancelShipment: decidedBy(cancel),
   startTrip: decidedBy(startTrip),
   abandonTrip: decidedBy(abandon),
-  recordStopEvent: atomically(
-    (call) =>
-      changeShipment(call, call.params.id, (shipment) =>
-        recordStopEvent(shipment, call.params.stopId, call.input, call),
-      ),
-    readShipment,
-  ),
+  recordStopEvent: atomically((call) => saveStopEvent(call, call.params, call.input), readShipment),
 };

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@wayload/core';
-import { aDelivery, aPickup } from '@wayload/test/freight';
+import { aDelivery, aPickup, FRANKFURT } from '@wayload/test/freight';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { expect, test } from 'vitest';
@@ -46,3 +46,30 @@ test('ended trips give way when their signatures would keep a phone from storing
 
   expect(await tripsOf(driver)).toMatchObject([{ id: next.id }]);
 });
+
+const GATE = { lat: 51.88012, lng: 4.45021 };
+const FAR_AWAY = { lat: FRANKFURT.lat, lng: FRANKFURT.lng };
+
+test.each([
+  ['by the driver near a pin', 'driver', true, GATE, GATE],
+  ['by the driver far from a pin', 'driver', true, FAR_AWAY, null],
+  ['by the driver at an exact position', 'driver', false, GATE, null],
+  ['by the dispatcher', 'dispatcher', true, GATE, null],
+])(
+  'the suggested position after an arrival %s',
+  async (_, role, approximate, position, expected) => {
+    const { shipper, carrier, shipment } = await server.partners();
+    const { id, stops } = await shipment('in_transit', {
+      stops: [aPickup({ approximate }), aDelivery()],
+    });
+    await ok(
+      carrier[role].post(`/shipments/${id}/stops/${stops[0].id}/events`, {
+        type: 'arrived',
+        position,
+      }),
+    );
+
+    const { items } = await ok(shipper.booker.get('/places?q=rotterdam'));
+    expect(items).toMatchObject([{ suggestedPosition: expected }]);
+  },
+);

@@ -5,7 +5,7 @@ import type { Ping } from './ping';
 const NEAR_STOP_KM = 0.5;
 /** Two fixes of a parked truck, each 100 m out, can lie this far apart. */
 const JITTER_KM = 0.25;
-const MANOEUVRING_KMH = 10;
+export const MANOEUVRING_KMH = 10;
 /** A little under the minute between two pings. */
 const STANDSTILL_MS = 50_000;
 

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, fakeDevice, openApp, shipmentIn } from '@wayload/test/app/open-app';
 import { fakeLocator } from '@wayload/test/app/stand-ins/locator';
-import { LODZ, ROTTERDAM } from '@wayload/test/freight';
+import { aDelivery, aPickup, LODZ, ROTTERDAM } from '@wayload/test/freight';
 import { forgetSession } from '../../api';
 
 beforeEach(() => {
@@ -117,4 +117,57 @@ test('a yes to the prompt records the arrival', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Yes, I’m here' }));
 
   await waitFor(() => expect(api.shipments[0].stops[0].status).toBe('arrived'));
+});
+
+const GATE = { lat: 51.88012, lng: 4.45021 };
+
+test.each([
+  [0, GATE],
+  [60, undefined],
+])('an arrival at a pin at %d km/h sends the position %j', async (speedKmh, expected) => {
+  const api = fakeApi();
+  const stops = [aPickup({ approximate: true }), aDelivery()];
+  await openTrip(api, shipmentIn(api, 'in_transit', { stops }), {
+    state: 'granted',
+    position: { ...GATE, speedKmh },
+  });
+  await expectTrails(api, [1]);
+  fireEvent.press(screen.getByRole('button', { name: 'Arrived' }));
+
+  await waitFor(() => expect(api.callsTo('recordStopEvent')).toHaveLength(1));
+  expect(api.callsTo('recordStopEvent')[0].input.position).toEqual(expected);
+});
+
+test('Navigate sends a position before the next minute is up', async () => {
+  const api = fakeApi();
+  const locator = await openTrip(api, shipmentIn(api, 'in_transit'), {
+    state: 'granted',
+    position: LODZ,
+  });
+  await expectTrails(api, [1]);
+  jest.advanceTimersByTime(20_000);
+  locator.moveTo(LODZ);
+  fireEvent.press(screen.getByRole('button', { name: 'Navigate' }));
+
+  await expectTrails(api, [2]);
+});
+
+test('a fuel stop keeps its position when the camera puts the app in the background', async () => {
+  const api = fakeApi();
+  const locator = await openTrip(api, shipmentIn(api, 'in_transit'), {
+    state: 'granted',
+    position: LODZ,
+  });
+  await expectTrails(api, [1]);
+  fireEvent.press(screen.getByRole('button', { name: 'Fuel stop' }));
+  fireEvent.changeText(await screen.findByLabelText('Litres'), '300');
+
+  focusManager.setFocused(false);
+  await waitFor(() => expect(locator.watchers.size).toBe(0));
+  locator.position = null;
+  focusManager.setFocused(true);
+  await waitFor(() => expect(locator.watchers.size).toBe(1));
+  fireEvent.press(screen.getByRole('button', { name: 'Confirm fuel stop' }));
+
+  await waitFor(() => expect(api.fuelStops).toMatchObject([{ lat: LODZ.lat, lng: LODZ.lng }]));
 });

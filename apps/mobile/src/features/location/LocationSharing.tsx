@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useDevice } from '../../device/device';
 import { useOutbox } from '../../outbox';
 import { useTrips } from '../trip/use-trips';
-import { followDevice, reportRegularly } from './location-stream';
+import { clearFix, followDevice, reportRegularly } from './location-stream';
 import { useLocationPermission } from './use-location-permission';
 
 /** One location stream for all of the driver's running trips, while the app is in front. */
@@ -18,7 +18,8 @@ export function LocationSharing(): null {
     .join();
   const { permission } = useLocationPermission(runningIds !== '');
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isSharing = runningIds !== '' && permission === 'granted' && isInFront;
+  const canShare = runningIds !== '' && permission === 'granted';
+  const isSharing = canShare && isInFront;
 
   useEffect(() => {
     if (isSharing) return reportRegularly((ping) => outbox.addPing(runningIds.split(','), ping));
@@ -27,6 +28,11 @@ export function LocationSharing(): null {
   useEffect(() => {
     if (isSharing) return followDevice(locator);
   }, [isSharing, locator]);
+
+  // The last fix outlasts the background, where Android's camera puts the app during a fuel stop.
+  useEffect(() => {
+    if (canShare) return clearFix;
+  }, [canShare]);
 
   return null;
 }

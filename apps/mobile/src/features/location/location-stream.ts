@@ -1,4 +1,4 @@
-import { isoOf, MINUTE_MS, type Ping } from '@wayload/core';
+import { isoOf, MANOEUVRING_KMH, MINUTE_MS, type Coordinates, type Ping } from '@wayload/core';
 import { noop } from 'es-toolkit';
 import { create } from 'zustand';
 import type { Locator } from '../../device/locator';
@@ -21,6 +21,19 @@ export const useLocationStream = create<LocationStream>(() => ({
   reportNow: noop,
 }));
 
+const isCurrent = (fix: Ping): boolean => Date.now() - Date.parse(fix.at) <= CURRENT_FOR_MS;
+
+/** Undefined while the truck is driving or has no current fix. */
+export function getStandingPosition(): Coordinates | undefined {
+  const { fix } = useLocationStream.getState();
+  const isStanding = fix && isCurrent(fix) && (fix.speedKmh ?? 0) <= MANOEUVRING_KMH;
+  return isStanding ? { lat: fix.lat, lng: fix.lng } : undefined;
+}
+
+export function clearFix(): void {
+  useLocationStream.setState({ fix: null });
+}
+
 /** Fixes are stamped by the clock that stamps the driver's taps, so one correction serves both. */
 export function followDevice(locator: Locator): () => void {
   const stopWatching = locator.watch((fix) =>
@@ -28,7 +41,7 @@ export function followDevice(locator: Locator): () => void {
   );
   return () => {
     stopWatching();
-    useLocationStream.setState({ fix: null, reported: [] });
+    useLocationStream.setState({ reported: [] });
   };
 }
 
@@ -39,7 +52,7 @@ export function reportRegularly(report: (ping: Ping) => void): () => void {
 
   function reportIfDue(): void {
     const { fix, reported } = useLocationStream.getState();
-    if (!isDue || !fix || fix === last || Date.now() - Date.parse(fix.at) > CURRENT_FOR_MS) return;
+    if (!isDue || !fix || fix === last || !isCurrent(fix)) return;
     isDue = false;
     last = fix;
     report(fix);

@@ -7,13 +7,12 @@ import { WithoutApp } from './WithoutApp';
 
 interface NavigateSheetProps {
   stop: Stop;
-  positionSent: Promise<void>;
   onClose: () => void;
 }
 
-export function NavigateSheet({ stop, positionSent, onClose }: NavigateSheetProps): ReactElement {
+export function NavigateSheet({ stop, onClose }: NavigateSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { apps, used, opening, doubtful, choose } = useHandoff(stop, positionSent, onClose);
+  const { apps, used, opening, doubtful, choose } = useHandoff(stop, onClose);
 
   return (
     <Sheet

@@ -30,11 +30,7 @@ interface Handoff {
   choose(app: NavigationApp): Promise<void>;
 }
 
-export function useHandoff(
-  stop: Stop,
-  positionSent: Promise<unknown>,
-  onOpened: () => void,
-): Handoff {
+export function useHandoff(stop: Stop, onOpened: () => void): Handoff {
   const { canOpen, open } = useDevice().appLauncher;
   // Read once, so that the buttons don't change places under the driver's finger.
   const [used] = useState(useChoices.getState().used);
@@ -46,7 +42,6 @@ export function useHandoff(
     if (canOpen) {
       const answers = await Promise.all(probeLinksOf(app).map((link) => canOpen(link)));
       if (!answers.includes(true)) return false;
-      await positionSent;
     }
     await open(routeLinkOf(app, stop, Platform.OS));
     return canOpen !== undefined;

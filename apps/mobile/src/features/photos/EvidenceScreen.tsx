@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery, useIsOffline } from '../../api';
 import { useOutbox, type Action } from '../../outbox';
 import { Banner, Button, confirm, Screen, Stack, useIsDesk } from '../../ui';
+import { useServerTrips } from '../trip/use-trips';
 import { PhotoPicker } from './PhotoPicker';
 import { useDraft } from './use-draft';
 
@@ -35,7 +36,12 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
   const outbox = useOutbox();
   const isDesk = useIsDesk();
   const isOffline = useIsOffline();
-  const shipment = useApiQuery('getShipment', { params: { id: shipmentId } }).data;
+  const trip = useServerTrips().data?.items.find(({ id }) => id === shipmentId);
+  const shipment = useApiQuery(
+    'getShipment',
+    { params: { id: shipmentId } },
+    { enabled: !trip },
+  ).data;
   const [photos, setPhotos] = useState<string[]>([]);
   const [lostPhotos, setLostPhotos] = useState(false);
   const [preparing, setPreparing] = useState(false);
@@ -83,7 +89,7 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
   return (
     <Screen
       title={props.title}
-      subtitle={shipment?.ref}
+      subtitle={(trip ?? shipment)?.ref}
       onBack={navigation.goBack}
       width="narrow"
       dock={errors.root?.message && <Banner tone="danger" message={errors.root.message} />}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { digestOf, isPickupToday, type Shipment } from '@wayload/core';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Button, confirm, type ButtonProps } from '../../ui';
-import { useLocationControls } from '../location/use-location-controls';
+import { useLocationPermission } from '../location/use-location-permission';
 import { useTripSteps } from './use-trip-steps';
 
 interface StartTripButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -15,7 +16,7 @@ export function StartTripButton({ trip, variant }: StartTripButtonProps): ReactE
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
-  const { askPermission } = useLocationControls();
+  const { ask: askPermission } = useLocationPermission(false);
   const { start, justStepped } = useTripSteps();
 
   async function startTrip(): Promise<void> {
@@ -30,7 +31,8 @@ export function StartTripButton({ trip, variant }: StartTripButtonProps): ReactE
     if (!isMeant || !(await start(trip))) return;
 
     navigation.navigate('Trip', { id: trip.id });
-    void askPermission();
+    // The trip runs with or without the permission.
+    askPermission().catch(noop);
   }
 
   return (

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useMember } from '../../api';
 import { useNow } from '../../device/use-now';
-import { EmptyState, Screen, Section, Stack, useIsDesk } from '../../ui';
+import { EmptyState, Screen, Section, Stack } from '../../ui';
 import { useUnreadThreads } from '../messages/use-thread';
-import { NotificationBell } from '../notifications/NotificationBell';
 import { LostTripNotices } from './LostTripNotices';
 import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
@@ -15,7 +14,6 @@ import { useTrips } from './use-trips';
 export function TripsScreen(): ReactElement {
   const { t } = useTranslation();
   const { name, workspace } = useMember();
-  const isDesk = useIsDesk();
   const now = useNow();
   const trips = useTrips();
   const unread = useUnreadThreads(trips.data?.map(({ id }) => id) ?? []);
@@ -30,7 +28,6 @@ export function TripsScreen(): ReactElement {
     <Screen
       title={t('common.section.trips')}
       subtitle={`${name} · ${workspace.name}`}
-      actions={!isDesk && <NotificationBell />}
       pinned={<SyncBanner />}
       onRefresh={refresh}
       refreshing={isPulled}

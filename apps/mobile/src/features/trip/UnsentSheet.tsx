@@ -16,7 +16,12 @@ interface UnsentSheetProps {
 export function UnsentSheet({ entries, onClose }: UnsentSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet visible title={t('outbox.title')} subtitle={t('outbox.hint')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('outbox.title')}
+      subtitle={entries.length > 0 ? t('outbox.hint') : undefined}
+      onClose={onClose}
+    >
       {entries.length === 0 && (
         <EmptyState icon="check" tone="success" title={t('outbox.allSent')} />
       )}

@@ -220,3 +220,12 @@ describe('a synced record stays in view when the refetch after it gets no answer
     expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 });
+
+test('offline, the fuel stop form names its trip', async () => {
+  const { trip, readStoredCache, restartOffline } = await driving('in_transit');
+  await restartOffline(await readStoredCache());
+  await tap('Fuel stop');
+  await screen.findByLabelText('Litres');
+
+  expect(screen.getByText(trip.ref)).toBeOnTheScreen();
+});

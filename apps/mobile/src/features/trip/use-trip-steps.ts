@@ -1,8 +1,15 @@
-import { siteNameOf, type Shipment, type Stop, type StopEvent } from '@wayload/core';
+import {
+  siteNameOf,
+  type Coordinates,
+  type Shipment,
+  type Stop,
+  type StopEvent,
+} from '@wayload/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTripEntry, useEntries, useOutbox, type Action } from '../../outbox';
 import { confirm } from '../../ui';
+import { getStandingPosition } from '../location/location-stream';
 import type { Evidence } from '../proof/use-proof-draft';
 import { DOUBLE_TAP_MS, useIsRecent } from './use-is-recent';
 
@@ -57,7 +64,7 @@ export function useTripSteps(): TripSteps {
         endpoint: 'recordStopEvent',
         request: {
           params: { id: stop.shipmentId, stopId: stop.id },
-          input: { type, at: new Date().toISOString(), proof },
+          input: { type, at: new Date().toISOString(), proof, position: getSitePosition(stop) },
         },
         shipmentId: stop.shipmentId,
         label: {
@@ -67,4 +74,9 @@ export function useTripSteps(): TripSteps {
         photos,
       }),
   };
+}
+
+/** Only a pin needs correcting, and proof for a finished stop may be added from anywhere. */
+function getSitePosition({ approximate, status }: Stop): Coordinates | undefined {
+  return approximate && status !== 'done' ? getStandingPosition() : undefined;
 }
