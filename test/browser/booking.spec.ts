@@ -1,4 +1,4 @@
-import { FRANKFURT } from '../freight';
+import { FRANKFURT, ROTTERDAM } from '../freight';
 import { ok } from '../world';
 import { expect, PHONE, test } from './fixtures';
 import {
@@ -102,6 +102,39 @@ test('repeating a booking with new dates takes four clicks from Home', async ({ 
   expect(await ok(shipper.booker.get(`/shipments/${id}`))).toMatchObject({
     cargo: original.cargo,
     stops: [{ windowFrom: expect.stringContaining(day) }, FRANKFURT],
+  });
+});
+
+test('a load between saved places is booked by keyboard', async ({ world, open }) => {
+  const { shipper, shipment } = await world.partners();
+  await shipment();
+  const page = await open(shipper.booker, '/book/road');
+  const { keyboard } = page;
+
+  await page.getByRole('radio').first().press('Space');
+  await field(group(page, 'Consignee'), 'Name').pressSequentially('mainm');
+  await expect(page.getByRole('button', { name: FRANKFURT.siteName })).toBeVisible();
+  await keyboard.press('ArrowDown');
+  await keyboard.press('Enter');
+  await keyboard.press('Enter');
+
+  await field(group(page, 'Stop 1'), 'Address').pressSequentially('rott');
+  await expect(page.getByText('Press Enter')).toBeVisible();
+  await keyboard.press('Enter');
+  await field(group(page, 'Stop 1'), 'From').fill(clockAt(2, '08:00'));
+  await field(group(page, 'Stop 2'), 'From').fill(clockAt(3, '08:00'));
+  await keyboard.press('Enter');
+
+  await fillCargo(page);
+  await keyboard.press('Enter');
+  await expect(button(page, 'Book shipment')).toBeFocused();
+  await keyboard.press('Enter');
+
+  await page.waitForURL('**/booked');
+  const [booked] = await shipmentsOf(shipper.booker);
+  expect(await ok(shipper.booker.get(`/shipments/${booked.id}`))).toMatchObject({
+    consignee: { name: FRANKFURT.siteName, address: FRANKFURT.address },
+    stops: [ROTTERDAM, FRANKFURT],
   });
 });
 

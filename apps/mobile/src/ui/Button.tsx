@@ -1,4 +1,5 @@
-import { use, type ReactElement } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
+import type { View } from 'react-native';
 import { ButtonWidth } from './ButtonRow';
 import { flex } from './flex';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export interface ButtonProps {
   grow?: boolean;
   'aria-label'?: string;
   testID?: string;
+  ref?: Ref<View>;
 }
 
 export function Button({

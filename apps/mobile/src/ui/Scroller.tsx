@@ -10,6 +10,9 @@ import {
 import { usePalette } from './theme';
 import { space } from './tokens';
 
+/** Keeps a card's heading visible above its first field. */
+const REVEAL_MARGIN = 3 * space.xxl;
+
 type Reveal = (target: View | null) => void;
 
 const RevealContext = createContext<Reveal>(() => undefined);
@@ -41,7 +44,7 @@ export function Scroller({
   const reveal = useCallback<Reveal>((target) => {
     if (!content.current) return;
     target?.measureLayout(content.current, (_left, top) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top - space.xxl) }),
+      scroller.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN) }),
     );
   }, []);
 

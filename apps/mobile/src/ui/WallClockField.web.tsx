@@ -20,6 +20,7 @@ export function WallClockField({
   value,
   onChange,
   onBlur,
+  onSubmitEditing,
   testID,
   ...field
 }: WallClockFieldProps): ReactElement {
@@ -41,6 +42,11 @@ export function WallClockField({
           data-testid={testID}
           value={value}
           onChange={(event) => onChange(event.target.value)}
+          onKeyDown={(event) => {
+            if (event.key !== 'Enter' || !onSubmitEditing) return;
+            event.preventDefault();
+            onSubmitEditing();
+          }}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

@@ -7,6 +7,8 @@ export interface DateFieldProps extends FieldProps {
   value: string;
   onChange: (value: string) => void;
   onBlur?: () => void;
+  /** Called on Enter in a browser. */
+  onSubmitEditing?: () => void;
   /** Where a phone's picker opens while the field is blank. The present hour unless given. */
   startAt?: string;
   testID?: string;

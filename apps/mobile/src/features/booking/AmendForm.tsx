@@ -12,12 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { messageOf, useApi, useApiMutation, useMember } from '../../api';
 import { useLanguage } from '../../device/locale';
 import { EmptyState, toast } from '../../ui';
+import type { Draft } from '../drafts/use-draft';
 import { BeforeForm } from './BeforeForm';
 import { BookingForm } from './BookingForm';
 import { AmendmentPreview } from './review/AmendmentPreview';
 import { ChangedMeanwhile } from './review/ChangedMeanwhile';
 import type { Step } from './steps';
-import type { StoredDraft } from './use-stored-draft';
 
 export interface AmendDraft {
   /** The shipment as the form opened with it. A save carries this version, whatever arrives live. */
@@ -28,7 +28,7 @@ export interface AmendDraft {
 
 interface AmendFormProps {
   shipment: Shipment;
-  draft: StoredDraft<AmendDraft>;
+  draft: Draft<AmendDraft>;
 }
 
 export function AmendForm({ shipment, draft }: AmendFormProps): ReactElement {
@@ -93,7 +93,7 @@ export function AmendForm({ shipment, draft }: AmendFormProps): ReactElement {
       resumeAt={step}
       isPrefilled
       fixedCarrier={opened.carrierName}
-      onKeep={(edited, reached) => draft.keep({ opened, typed: edited, step: reached })}
+      onKeep={(edited, reached) => void draft.save({ opened, typed: edited, step: reached })}
       onDiscard={draft.discard}
       onSave={save}
       onReload={reload}

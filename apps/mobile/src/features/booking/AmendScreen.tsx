@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWithheld, Loaded, useApiQuery } from '../../api';
-import { Spinner } from '../../ui';
+import { Spinner, toast } from '../../ui';
+import { useDraft } from '../drafts/use-draft';
 import { AmendForm, type AmendDraft } from './AmendForm';
 import { BeforeForm } from './BeforeForm';
-import { useStoredDraft } from './use-stored-draft';
 
 export function AmendScreen({ route }: ScreenOf<'Amend'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
-  const draft = useStoredDraft<AmendDraft>(`amend.${id}`);
+  const draft = useDraft<AmendDraft>(`amend.${id}`, () => toast(t('booking.draft.restored')));
   // Starting from a cached copy would end in a conflict that nobody caused.
   const shipment = useApiQuery('getShipment', { params: { id } }, { refetchOnMount: 'always' });
   const { data, error, isFetchedAfterMount } = shipment;
 
   return draft && data && isFetchedAfterMount && !isWithheld(error) ? (
-    <AmendForm key={`${id} ${draft.round}`} shipment={data} draft={draft} />
+    <AmendForm key={`${id} ${draft.discardCount}`} shipment={data} draft={draft} />
   ) : (
     <BeforeForm title={t('shipment.action.amend')}>
       <Loaded query={shipment}>{() => <Spinner />}</Loaded>

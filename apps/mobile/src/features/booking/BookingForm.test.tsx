@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
-import { aContainer, aDelivery, aPickup, FRANKFURT, ROTTERDAM } from '@wayload/test/freight';
+import { aContainer, aDelivery, aPickup, FRANKFURT, LODZ, ROTTERDAM } from '@wayload/test/freight';
 import { Platform } from 'react-native';
 
 const type = async (label, text, scope = screen) =>
@@ -120,4 +120,87 @@ test('reordering stops warns of releasing the driver, and outlasts a 409', async
       stops: [0, 2, 1].map((was) => ({ id: shipment.stops[was].id })),
     },
   ]);
+});
+
+async function openAmendment(terms = {}) {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'requested', terms);
+  api.as(api.shipper.booker, 'addPlace', { input: LODZ });
+  await openApp(api, api.shipper.booker, { path: `/shipments/${id}/amend` });
+  return api;
+}
+
+async function saveAmendment() {
+  await press('Continue');
+  await press('Save changes');
+  await screen.findByText('Amendment saved');
+}
+
+test('an edited address warns that the position is unchanged', async () => {
+  await openAmendment();
+
+  await press(FRANKFURT.siteName);
+  await type('Address', 'Kai 7, Radom');
+
+  expect(await screen.findByText(/still that of the previous address/)).toBeVisible();
+});
+
+test('a saved place replaces an edited address together with its position', async () => {
+  const api = await openAmendment();
+
+  await press(FRANKFURT.siteName);
+  await type('Address', 'lodz');
+  await press(LODZ.town);
+  await saveAmendment();
+
+  expect(api.shipments[0].stops[1]).toMatchObject({ ...LODZ, siteName: null });
+});
+
+test("moving a window's start to another day moves its end", async () => {
+  const api = await openAmendment();
+
+  await press(FRANKFURT.siteName);
+  await pick(await screen.findByLabelText(/^From:/), '2031-07-01T08:00');
+  await saveAmendment();
+
+  expect(api.shipments[0].stops[1].windowTo).toBe('2031-07-01T10:00:00.000Z');
+});
+
+test('removing a filled cargo line asks for confirmation', async () => {
+  const cargo = ['Cheese', 'Butter'].map((description) => ({
+    description,
+    pieces: 1,
+    weightKg: 90,
+  }));
+  await openAmendment({ cargo });
+
+  fireEvent.press(await screen.findByLabelText('Edit: Cargo'));
+  fireEvent.press((await part('Cargo line 2')).getByLabelText('Remove cargo line'));
+
+  expect(await screen.findByText('Remove this cargo line?')).toBeOnTheScreen();
+});
+
+test('a consignee picked from the saved places fills in the blank delivery', async () => {
+  const api = fakeApi();
+  api.as(api.shipper.dispatcher, 'addPlace', { input: FRANKFURT });
+  await openApp(api, api.shipper.dispatcher, { path: '/book/road' });
+
+  await type('Name', 'mainm', await part('Consignee'));
+  await press(FRANKFURT.siteName);
+  await press('Continue');
+
+  expect((await part('Stop 2')).getByLabelText('Position')).toHaveDisplayValue('50.1034, 8.6566');
+});
+
+test('the copy of a rejected load opens at the choice of carrier', async () => {
+  const api = fakeApi();
+  const { id, version } = shipmentIn(api, 'requested');
+  api.as(api.carrier.dispatcher, 'rejectShipment', {
+    params: { id },
+    input: { version, reason: 'No truck' },
+  });
+
+  await openApp(api, api.shipper.booker, { path: `/book/road?copyOf=${id}` });
+
+  expect(await screen.findByText('Own fleet')).toBeVisible();
 });

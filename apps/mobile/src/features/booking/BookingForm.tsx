@@ -1,15 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking, TypedBooking } from '@wayload/core';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { Banner, Button, PillTabs, ProgressLine, Row, Screen, useIsDesk } from '../../ui';
 import { DiscardButton } from './DiscardButton';
 import { LiveBooking } from './LiveBooking';
 import { StepContent } from './StepContent';
 import type { Step } from './steps';
 import { useOnEdit } from './use-on-edit';
-import { useWizard, WizardContext } from './use-wizard';
+import { SAVE_BUTTON, useWizard, WizardContext } from './use-wizard';
 
 interface BookingFormProps {
   name: string;
@@ -52,6 +60,12 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const previous = isPrefilled ? !isReview && 'review' : steps[number - 2];
   const reload = { label: t('common.reload'), onPress: () => onReload?.(form.getValues()) };
 
+  const saveButton = useRef<View>(null);
+  const shouldFocusSave = isDesk && wizard.target === SAVE_BUTTON && !wizard.justContinued;
+  useEffect(() => {
+    if (shouldFocusSave) saveButton.current?.focus();
+  }, [shouldFocusSave]);
+
   return (
     <Screen
       width="wide"
@@ -85,6 +99,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       }
       footer={
         <Button
+          ref={saveButton}
           label={isReview ? saveLabel : t('common.continue')}
           busy={wizard.isSaving}
           disabled={wizard.justContinued}

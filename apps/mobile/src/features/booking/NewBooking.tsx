@@ -2,11 +2,11 @@ import { worksIn, type ShipmentType } from '@wayload/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useApiQuery, useMember } from '../../api';
-import { EmptyState, Spinner } from '../../ui';
+import { EmptyState, Spinner, toast } from '../../ui';
+import { useDraft } from '../drafts/use-draft';
 import { BeforeForm } from './BeforeForm';
 import { NewBookingForm, type BookingDraft } from './NewBookingForm';
 import { useCarriers } from './parties/use-carriers';
-import { useStoredDraft } from './use-stored-draft';
 
 interface NewBookingProps {
   type: ShipmentType;
@@ -18,7 +18,9 @@ interface NewBookingProps {
 export function NewBooking({ type, copyOf }: NewBookingProps): ReactElement {
   const { t } = useTranslation();
   const mayBook = worksIn('office', useMember());
-  const draft = useStoredDraft<BookingDraft>(`book.${copyOf ?? type}`);
+  const draft = useDraft<BookingDraft>(`book.${copyOf ?? type}`, () =>
+    toast(t('booking.draft.restored')),
+  );
   const original = useApiQuery(
     'getShipment',
     { params: { id: copyOf ?? '' } },
@@ -29,7 +31,9 @@ export function NewBooking({ type, copyOf }: NewBookingProps): ReactElement {
   if (!isOpen && mayBook && !carriers.isLoading && (!copyOf || original.data)) setIsOpen(true);
 
   if (isOpen && draft)
-    return <NewBookingForm key={draft.round} type={type} original={original.data} draft={draft} />;
+    return (
+      <NewBookingForm key={draft.discardCount} type={type} original={original.data} draft={draft} />
+    );
   return (
     <BeforeForm title={t(`booking.name.${type}`)}>
       {mayBook ? (

@@ -13,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { problemIn, useApiMutation, useMember } from '../../api';
 import { useLanguage } from '../../device/locale';
 import { confirm } from '../../ui';
+import type { Draft } from '../drafts/use-draft';
 import { BookingForm } from './BookingForm';
 import { useCarriers } from './parties/use-carriers';
 import { PickupDayCard } from './review/PickupDayCard';
 import type { Step } from './steps';
-import type { StoredDraft } from './use-stored-draft';
 
 export interface BookingDraft {
   typed: TypedBooking;
@@ -29,7 +29,7 @@ export interface BookingDraft {
 interface NewBookingFormProps {
   type: ShipmentType;
   original?: Shipment;
-  draft: StoredDraft<BookingDraft>;
+  draft: Draft<BookingDraft>;
 }
 
 export function NewBookingForm({ type, original, draft }: NewBookingFormProps): ReactElement {
@@ -53,12 +53,12 @@ export function NewBookingForm({ type, original, draft }: NewBookingFormProps): 
     return start;
   }
 
-  function keep(edited: TypedBooking, step: Step): void {
-    draft.keep({ typed: edited, step, idempotencyKey: key.current });
+  function saveDraft(edited: TypedBooking, step: Step): void {
+    void draft.save({ typed: edited, step, idempotencyKey: key.current });
   }
 
   async function book(input: Booking, edited: TypedBooking): Promise<void> {
-    keep(edited, 'review');
+    saveDraft(edited, 'review');
     try {
       const { id } = await send({ input, idempotencyKey: key.current });
       draft.erase();
@@ -79,7 +79,7 @@ export function NewBookingForm({ type, original, draft }: NewBookingFormProps): 
       typed={typed}
       resumeAt={draft.restored?.step}
       isPrefilled={!!original}
-      onKeep={keep}
+      onKeep={saveDraft}
       onDiscard={draft.discard}
       onSave={book}
     >

@@ -11,6 +11,9 @@ import { useOnEdit } from './use-on-edit';
 
 const DOUBLE_TAP_MS = 400;
 
+/** The focus target after continuing to the review, which has no field. */
+export const SAVE_BUTTON = 'saveButton';
+
 type FieldPath = Path<TypedBooking>;
 type Flaw = { path: FieldPath; message: string };
 
@@ -59,7 +62,7 @@ export function useWizard(
     target,
   });
 
-  const [place, setPlace] = useState(() => placeAt(startAt ?? (isPrefilled ? 'review' : steps[0])));
+  const [place, setPlace] = useState(() => placeAt(startAt ?? findInitialStep()));
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [justContinued, setJustContinued] = useState(false);
@@ -78,6 +81,13 @@ export function useWizard(
     if (marked.current.length > 0)
       mark(check().flaws.filter(({ path }) => marked.current.includes(path)));
   });
+
+  /** A copy opens at the first step that lacks a value, such as a rejected load's carrier. */
+  function findInitialStep(): Step {
+    if (!isPrefilled) return steps[0];
+    const incompleteSteps = check().flaws.map(({ path }) => stepOf(path));
+    return steps.find((step) => incompleteSteps.includes(step)) ?? 'review';
+  }
 
   function check(): { booking?: Booking; flaws: Flaw[] } {
     const reading = readBooking(form.getValues(), { language });
@@ -126,8 +136,8 @@ export function useWizard(
   }
 
   function continueTo(step: Step): void {
-    goTo(step);
-    if (step !== 'review') return;
+    if (step !== 'review') return goTo(step);
+    goTo(step, SAVE_BUTTON);
     setJustContinued(true);
     setTimeout(() => setJustContinued(false), DOUBLE_TAP_MS);
   }

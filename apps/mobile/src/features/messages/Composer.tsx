@@ -1,11 +1,11 @@
 import { flawOf, noteField, say, type NewMessage } from '@wayload/core';
 import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../outbox';
 import { Banner, IconButton, Row, Stack } from '../../ui';
-import { useDraft } from '../photos/use-draft';
+import { useDraft } from '../drafts/use-draft';
 import { MessageBox } from './MessageBox';
 import { ReadyPhrases } from './ReadyPhrases';
 
@@ -24,9 +24,12 @@ export function Composer({ shipmentId, withPhrases }: ComposerProps): ReactEleme
 
   const giveBack = (text: string | undefined): void =>
     setTyped((since) => compact([text, since]).join('\n'));
-  useDraft(`message.${shipmentId}`, isBlank ? null : { values: typed, photos: [] }, ({ values }) =>
-    setTyped((since) => since || (values ?? '')),
+  const draft = useDraft<string>(`message.${shipmentId}`, (restored) =>
+    setTyped((current) => current || restored),
   );
+  useEffect(() => {
+    void (isBlank ? draft?.erase() : draft?.save(typed));
+  }, [draft, isBlank, typed]);
 
   function send(content: Partial<NewMessage>): void {
     setFailure(undefined);

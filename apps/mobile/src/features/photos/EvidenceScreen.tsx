@@ -7,7 +7,7 @@ import { useOutbox, type Action } from '../../outbox';
 import { Banner, Button, confirm, Screen, Stack, useIsDesk } from '../../ui';
 import { useServerTrips } from '../trip/use-trips';
 import { PhotoPicker } from './PhotoPicker';
-import { useDraft } from './use-draft';
+import { usePhotoDraft } from './use-photo-draft';
 
 interface EvidenceScreenProps<Values extends FieldValues, Output> {
   shipmentId: string;
@@ -48,7 +48,7 @@ export function EvidenceScreen<Values extends FieldValues, Output>({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful: queued } = useFormState(form);
   const hasEntries = isDirty || preparing || photos.length > 0;
 
-  const draft = useDraft(
+  const draft = usePhotoDraft(
     `${useRoute().name}.${shipmentId}`,
     hasEntries ? { values: form.watch(), photos } : null,
     (stored) => {

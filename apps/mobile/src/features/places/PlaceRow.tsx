@@ -5,7 +5,7 @@ import { IconTile, ListRow } from '../../ui';
 interface PlaceRowProps {
   place: Place;
   onPress: (place: Place) => void;
-  /** Says that the place wants attention. */
+  /** Highlights the row and is shown at its end. */
   note?: string;
 }
 

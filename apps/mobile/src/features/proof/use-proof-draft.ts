@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useSchemaForm } from '../../api';
-import { useDraft } from '../photos/use-draft';
+import { usePhotoDraft } from '../photos/use-photo-draft';
 import type { Picking } from '../photos/use-picking';
 
 export interface Evidence {
@@ -33,11 +33,15 @@ export function useProofDraft(stop: Stop): ProofDraft {
   const [isPreparing, setPreparing] = useState(false);
   const hasEntries = isDirty || photos.length > 0;
 
-  const stored = useDraft(`proof.${stop.id}`, hasEntries ? { values, photos } : null, (draft) => {
-    if (!isDirty) form.reset(draft.values, { keepDefaultValues: true });
-    setPhotos(draft.photos);
-    setLostPhotos(draft.lostPhotos);
-  });
+  const stored = usePhotoDraft(
+    `proof.${stop.id}`,
+    hasEntries ? { values, photos } : null,
+    (draft) => {
+      if (!isDirty) form.reset(draft.values, { keepDefaultValues: true });
+      setPhotos(draft.photos);
+      setLostPhotos(draft.lostPhotos);
+    },
+  );
 
   return {
     form,

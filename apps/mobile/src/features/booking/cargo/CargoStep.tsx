@@ -2,7 +2,7 @@ import { blankCargoLine, MAX_CARGO_LINES, type TypedBooking } from '@wayload/cor
 import { use, type ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormTextField, IconButton, Row, Text } from '../../../ui';
+import { Button, Card, confirm, FormTextField, IconButton, Row, Text } from '../../../ui';
 import { FieldRow } from '../../../ui/FieldRow';
 import { BookingField } from '../BookingField';
 import { WizardContext } from '../use-wizard';
@@ -11,7 +11,7 @@ import { CargoTotals } from './CargoTotals';
 export function CargoStep(): ReactElement {
   const { t } = useTranslation();
   const { goTo } = use(WizardContext);
-  const { control, clearErrors } = useFormContext<TypedBooking>();
+  const { control, clearErrors, getValues } = useFormContext<TypedBooking>();
   const { fields, append, remove } = useFieldArray({ control, name: 'cargo' });
   const nameOf = (index: number): string => t('shipment.term.cargoLine', { number: index + 1 });
 
@@ -20,7 +20,10 @@ export function CargoStep(): ReactElement {
     goTo('cargo', `cargo.${fields.length}.description`);
   }
 
-  function removeLine(index: number): void {
+  async function removeLine(index: number): Promise<void> {
+    const message = getValues(`cargo.${index}.description`);
+    const question = { title: t('booking.cargo.removeQuestion'), confirmLabel: t('common.remove') };
+    if (message && !(await confirm({ ...question, message, destructive: true }))) return;
     clearErrors();
     remove(index);
   }
@@ -38,7 +41,7 @@ export function CargoStep(): ReactElement {
                 variant="plain"
                 icon="trash-2"
                 label={t('booking.cargo.remove')}
-                onPress={() => removeLine(index)}
+                onPress={() => void removeLine(index)}
               />
             )}
           </Row>

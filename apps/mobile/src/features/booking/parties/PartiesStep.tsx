@@ -5,6 +5,7 @@ import { FieldRow } from '../../../ui/FieldRow';
 import { TitledCard } from '../../shipment/TitledCard';
 import { BookingField } from '../BookingField';
 import { CarrierField } from './CarrierField';
+import { PartyNameField } from './PartyNameField';
 
 export function PartiesStep({ fixedCarrier }: { fixedCarrier?: string }): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +30,7 @@ export function PartiesStep({ fixedCarrier }: { fixedCarrier?: string }): ReactE
       </Card>
       {(['shipper', 'consignee'] as const).map((party) => (
         <TitledCard key={party} title={t(`shipment.term.${party}`)}>
-          <BookingField
-            name={`${party}.name`}
-            label={t('booking.partyName')}
-            autoCapitalize="words"
-          />
+          <PartyNameField party={party} />
           <FieldRow>
             <BookingField name={`${party}.address`} label={t('shipment.term.address')} optional />
             <BookingField name={`${party}.contact`} label={t('shipment.term.contact')} optional />

@@ -1,33 +1,32 @@
-import type { Place, TypedBooking } from '@wayload/core';
+import { hasStalePosition, type Place, type TypedBooking } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PlaceSuggestions } from '../../places/PlaceSuggestions';
-import { BookingField } from '../BookingField';
+import { PlaceAutocomplete } from '../PlaceAutocomplete';
 
 interface AddressFieldProps {
   index: number;
   onPlace: (place: Place) => void;
 }
 
-/** Offers the saved places that match, until the stop has a position. */
+/** Suggests saved places until the stop has a position for this address. */
 export function AddressField({ index, onPlace }: AddressFieldProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<TypedBooking>();
-  const [address, position] = useWatch({
+  const [address, position, copiedLocation] = useWatch({
     control,
-    name: [`stops.${index}.address`, `stops.${index}.position`],
+    name: [`stops.${index}.address`, `stops.${index}.position`, `stops.${index}.copiedLocation`],
   });
+  const isStale = hasStalePosition({ address, position, copiedLocation });
   return (
-    <>
-      <BookingField
-        name={`stops.${index}.address`}
-        label={t('shipment.term.address')}
-        placeholder={t('booking.stop.addressHint')}
-      />
-      {address.trim().length > 1 && !position && (
-        <PlaceSuggestions typed={address} onPick={onPlace} />
-      )}
-    </>
+    <PlaceAutocomplete
+      name={`stops.${index}.address`}
+      label={t('shipment.term.address')}
+      placeholder={t('booking.stop.addressHint')}
+      warning={isStale ? t('booking.warning.stalePosition') : undefined}
+      query={isStale || !position ? address : ''}
+      autoHighlight={!position}
+      onPick={onPlace}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { typedSiteOf, type Place, type TypedBooking, type TypedSite } from '@wayload/core';
+import type { Place, TypedBooking } from '@wayload/core';
 import { use, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { PositionField } from '../../places/PositionField';
 import { BookingField, useEnterKey } from '../BookingField';
 import { WizardContext } from '../use-wizard';
 import { AddressField } from './AddressField';
+import { copyPlaceToStop } from './copy-place';
 import { WindowFields } from './WindowFields';
 
 export function StopFields({ index }: { index: number }): ReactElement {
@@ -26,10 +27,8 @@ export function StopFields({ index }: { index: number }): ReactElement {
   });
   if (hasContact && !showsContact) setShowsContact(true);
 
-  function fillFrom(place: Place): void {
-    const site = typedSiteOf(place);
-    for (const key of Object.keys(site) as (keyof TypedSite)[])
-      setValue(`${stop}.${key}`, site[key]);
+  function applyPlace(place: Place): void {
+    copyPlaceToStop(setValue, place, index);
     setIsPicking(false);
     goTo('stops', `${stop}.windowFrom`);
   }
@@ -55,7 +54,7 @@ export function StopFields({ index }: { index: number }): ReactElement {
           onPress={() => setIsPicking(true)}
         />
       </Row>
-      <AddressField index={index} onPlace={fillFrom} />
+      <AddressField index={index} onPlace={applyPlace} />
       <PositionField prefix={`${stop}.`} {...useEnterKey()} />
       <WindowFields index={index} />
       <FieldRow least={140}>
@@ -83,7 +82,7 @@ export function StopFields({ index }: { index: number }): ReactElement {
           />
         </Row>
       )}
-      {isPicking && <PlacePicker onPick={fillFrom} onClose={() => setIsPicking(false)} />}
+      {isPicking && <PlacePicker onPick={applyPlace} onClose={() => setIsPicking(false)} />}
     </>
   );
 }

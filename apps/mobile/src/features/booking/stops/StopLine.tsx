@@ -19,6 +19,9 @@ export const StopLine = memo(function StopLine({ stop, index }: StopLineProps): 
   const formats = useFormats();
   const now = useNow();
   const warnings = use(Warnings);
+  const stopWarnings = compact(
+    ['address', 'position', 'windowTo'].map((field) => warnings[`stops.${index}.${field}`]),
+  );
   const schedule = scheduleOf(stop, useLanguage());
   const [title, ...details] = compact([
     stop.siteName,
@@ -42,13 +45,11 @@ export const StopLine = memo(function StopLine({ stop, index }: StopLineProps): 
             {detail}
           </Text>
         ))}
-        {compact([warnings[`stops.${index}.position`], warnings[`stops.${index}.windowTo`]]).map(
-          (warning) => (
-            <Text key={warning} variant="caption" weight="medium" color="warning">
-              {warning}
-            </Text>
-          ),
-        )}
+        {stopWarnings.map((warning) => (
+          <Text key={warning} variant="caption" weight="medium" color="warning">
+            {warning}
+          </Text>
+        ))}
       </Stack>
     </Row>
   );

@@ -1,22 +1,15 @@
-import {
-  HOUR_MS,
-  instantOf,
-  readPosition,
-  timeZoneAt,
-  wallClockOf,
-  type TypedBooking,
-} from '@wayload/core';
-import { use, type ReactElement } from 'react';
+import { adjustWindowEnd, readPosition, timeZoneAt, type TypedBooking } from '@wayload/core';
+import { use, useRef, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../device/locale';
 import { DateTimeField, Icon, Row, Stack, Text } from '../../../ui';
 import { Warnings } from '../LiveBooking';
-
-const USUAL_WINDOW_MS = 2 * HOUR_MS;
+import { WizardContext } from '../use-wizard';
 
 export function WindowFields({ index }: { index: number }): ReactElement {
   const { t } = useTranslation();
+  const { advance } = use(WizardContext);
   const { control, getValues } = useFormContext<TypedBooking>();
   const from = useController({ control, name: `stops.${index}.windowFrom` });
   const until = useController({ control, name: `stops.${index}.windowTo` });
@@ -27,10 +20,14 @@ export function WindowFields({ index }: { index: number }): ReactElement {
   );
   const zone = 'value' in position && timeZoneAt(position.value).replaceAll('_', ' ');
 
-  function proposeEnd(start: string): void {
-    const opens = instantOf(start, 'UTC');
-    if (until.field.value || 'flaw' in opens) return;
-    until.field.onChange(wallClockOf(Date.parse(opens.value) + USUAL_WINDOW_MS, 'UTC'));
+  const committedStart = useRef(from.field.value);
+
+  /** Not called on change, since a browser reports each partly typed date. */
+  function commitStart(): void {
+    const stop = getValues(`stops.${index}`);
+    const windowTo = adjustWindowEnd(stop, committedStart.current);
+    if (stop.windowFrom) committedStart.current = stop.windowFrom;
+    if (windowTo !== stop.windowTo) until.field.onChange(windowTo);
   }
 
   return (
@@ -43,7 +40,11 @@ export function WindowFields({ index }: { index: number }): ReactElement {
           value={from.field.value}
           startAt={previousEnd}
           onChange={from.field.onChange}
-          onBlur={() => proposeEnd(getValues(from.field.name))}
+          onBlur={commitStart}
+          onSubmitEditing={() => {
+            commitStart();
+            advance();
+          }}
           error={from.fieldState.error?.message}
         />
         <DateTimeField
@@ -53,6 +54,7 @@ export function WindowFields({ index }: { index: number }): ReactElement {
           value={until.field.value}
           startAt={from.field.value}
           onChange={until.field.onChange}
+          onSubmitEditing={advance}
           error={until.fieldState.error?.message}
           warning={use(Warnings)[until.field.name]}
         />

@@ -1,0 +1,79 @@
+import { foldText, placeSearchTextOf, type Place, type TypedBooking } from '@wayload/core';
+import { clamp } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import type { Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInputKeyPressEvent } from 'react-native';
+import { ListGroup, useIsDesk, type TextFieldProps } from '../../ui';
+import { PlaceRow } from '../places/PlaceRow';
+import { usePlaceSearch } from '../places/use-place-search';
+import { BookingField } from './BookingField';
+
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTIONS = 3;
+const ARROW_KEY_OFFSETS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
+
+interface PlaceAutocompleteProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+  name: Path<TypedBooking>;
+  /** The text to match against saved places. Blank hides the suggestions. */
+  query: string;
+  /** Enter takes the first suggestion without an arrow key. */
+  autoHighlight?: boolean;
+  onPick: (place: Place) => void;
+}
+
+/** A text field that suggests saved places. At a desk, the arrow keys and Enter pick one. */
+export function PlaceAutocomplete({
+  query,
+  autoHighlight,
+  onPick,
+  ...fieldProps
+}: PlaceAutocompleteProps): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const suggestions = useSuggestions(query.trim().length < MIN_QUERY_LENGTH ? '' : query);
+  const minIndex = autoHighlight ? 0 : -1;
+  const [highlight, setHighlight] = useState({ query, index: minIndex });
+  const highlightedIndex = highlight.query === query ? highlight.index : minIndex;
+  const highlightedPlace = isDesk ? suggestions[highlightedIndex] : undefined;
+
+  function moveHighlight(event: TextInputKeyPressEvent): void {
+    const offset = ARROW_KEY_OFFSETS[event.nativeEvent.key];
+    if (!offset || suggestions.length === 0) return;
+    event.preventDefault();
+    const index = clamp(highlightedIndex + offset, minIndex, suggestions.length - 1);
+    setHighlight({ query, index });
+  }
+
+  return (
+    <>
+      <BookingField
+        {...fieldProps}
+        {...(highlightedPlace && { onSubmitEditing: () => onPick(highlightedPlace) })}
+        onKeyPress={moveHighlight}
+      />
+      {suggestions.length > 0 && (
+        <ListGroup>
+          {suggestions.map((place) => (
+            <PlaceRow
+              key={place.id}
+              place={place}
+              note={place === highlightedPlace ? t('booking.pressEnter') : undefined}
+              onPress={onPick}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+/** Search results lag behind `query`, so they are filtered again before Enter can pick one. */
+function useSuggestions(query: string): Place[] {
+  const { data: places = [] } = usePlaceSearch(query);
+  if (!query) return [];
+  const terms = foldText(query).split(' ');
+  return places
+    .filter((place) => terms.every((term) => placeSearchTextOf(place).includes(term)))
+    .slice(0, MAX_SUGGESTIONS);
+}
