@@ -1,8 +1,8 @@
 import type { PreviewLoad } from '@wayload/core';
 import { groupBy } from 'es-toolkit';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Banner, PillTabs, space, Stack, TableHeader, useIsDesk } from '../../ui';
@@ -28,36 +28,40 @@ export function LoadList({ loads, children }: LoadListProps): ReactElement {
   const [chosenTab, setTab] = useState<Tab>('all');
   const [opened, setOpened] = useState<PreviewLoad>();
 
-  const under = useMemo((): Partial<Record<Tab, PreviewLoad[]>> => {
+  const loadsByTab = useMemo((): Partial<Record<Tab, PreviewLoad[]>> => {
     const byState: Partial<Record<Tab, PreviewLoad[]>> = groupBy(loads, stateOf);
-    const sound = loads.filter((load) => stateOf(load) !== 'faulty');
-    return { ...byState, all: [...(byState.faulty ?? []), ...sound] };
+    const validLoads = loads.filter((load) => stateOf(load) !== 'faulty');
+    return { ...byState, all: [...(byState.faulty ?? []), ...validLoads] };
   }, [loads]);
-  const tab = under[chosenTab] ? chosenTab : 'all';
+  const tab = loadsByTab[chosenTab] ? chosenTab : 'all';
   const tabs = (['all', ...LOAD_STATES] as const).flatMap((key) => {
-    const count = under[key]?.length;
+    const count = loadsByTab[key]?.length;
     return count ? { key, label: t(`importing.state.${key}`), count: formats.number(count) } : [];
   });
+
+  const renderLoad = useCallback<ListRenderItem<PreviewLoad>>(
+    ({ item }) =>
+      isDesk ? (
+        <LoadTableRow load={item} now={now} columns={columns} onOpen={setOpened} />
+      ) : (
+        <LoadCard load={item} now={now} onOpen={setOpened} />
+      ),
+    [isDesk, now, columns],
+  );
 
   return (
     <>
       <FlatList
-        data={under[tab]}
-        keyExtractor={({ rows }) => String(rows[0])}
-        renderItem={({ item }) =>
-          isDesk ? (
-            <LoadTableRow load={item} now={now} columns={columns} onOpen={setOpened} />
-          ) : (
-            <LoadCard load={item} now={now} onOpen={setOpened} />
-          )
-        }
+        data={loadsByTab[tab]}
+        keyExtractor={getLoadKey}
+        renderItem={renderLoad}
         ListHeaderComponent={
           <Stack gap="md">
             {children}
-            {under.faulty && (
+            {loadsByTab.faulty && (
               <Banner
                 tone="warning"
-                message={t('importing.leftOut', { count: under.faulty.length })}
+                message={t('importing.leftOut', { count: loadsByTab.faulty.length })}
               />
             )}
             <PillTabs
@@ -76,6 +80,10 @@ export function LoadList({ loads, children }: LoadListProps): ReactElement {
       <LoadSheet load={opened} onClose={() => setOpened(undefined)} />
     </>
   );
+}
+
+function getLoadKey({ rows }: PreviewLoad): string {
+  return String(rows[0]);
 }
 
 const styles = StyleSheet.create({ cards: { gap: space.md, paddingBottom: space.md } });

@@ -6,7 +6,7 @@ import {
   type PreviewLoad,
   type ReadyLoad,
 } from '@wayload/core';
-import { keyBy } from 'es-toolkit';
+import { keyBy, retry } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { problemIn, refresh, useApi } from '../../api';
 
@@ -21,6 +21,7 @@ export interface BookingRun {
 }
 
 const MAX_RETRIES = 2;
+const RETRY_DELAY_MS = 1000;
 /** Keeps a request of unusually long loads below the server's limit. */
 const MAX_CHUNK_CHARACTERS = 250_000;
 
@@ -36,14 +37,17 @@ export function useBookingRun(preview: ImportPreview): BookingRun {
   }, [preview, answers]);
   const unbooked = loads.flatMap(({ ready, bookedAs }) => (ready && !bookedAs ? ready : []));
 
-  const sending = useMutation({
-    mutationFn: (chunk: ReadyLoad[]) => api.call('bookImportedLoads', { input: { loads: chunk } }),
-    retry: (failures, error) => failures < MAX_RETRIES && !problemIn(error),
-  });
+  // Not a mutation of its own, whose state changes would delay each request by a render.
+  const sendChunk = (chunk: ReadyLoad[]): Promise<{ loads: BookedLoad[] }> =>
+    retry(() => api.call('bookImportedLoads', { input: { loads: chunk } }), {
+      retries: MAX_RETRIES,
+      delay: RETRY_DELAY_MS,
+      shouldRetry: (error) => !problemIn(error),
+    });
   const run = useMutation({
     async mutationFn(to: ImportPreview) {
       for (const chunk of chunksOf(unbooked)) {
-        const answer = await sending.mutateAsync(chunk);
+        const answer = await sendChunk(chunk);
         setAnswers((earlier) => [...earlier, { to, ...answer }]);
       }
     },
