@@ -103,7 +103,7 @@ create table timeline_entries (
   serial bigint generated always as identity,
   type text not null check (type in (
     'booked', 'accepted', 'rejected', 'cancelled', 'amended', 'assigned', 'released',
-    'started', 'arrived', 'done', 'delivered', 'abandoned'
+    'started', 'arrived', 'done', 'proof_added', 'delivered', 'abandoned'
   )),
   status shipment_status not null,
   user_id uuid not null references users,

@@ -16,11 +16,11 @@ export async function driveToDelivery(page) {
 /** Draws a three-point stroke. The stop's proof sheet must be open on `page`. */
 export async function drawSignature(page) {
   await tap(page, 'Take signature');
-  const { x, y } = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
-  await page.mouse.move(x + 35, y + 105);
+  const { x, y, width, height } = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
+  await page.mouse.move(x + 0.1 * width, y + 0.9 * height);
   await page.mouse.down();
-  await page.mouse.move(x + 70, y + 35);
-  await page.mouse.move(x + 210, y + 70);
+  await page.mouse.move(x + 0.2 * width, y + 0.25 * height);
+  await page.mouse.move(x + 0.6 * width, y + 0.5 * height);
   await page.mouse.up();
   await tap(page, 'Done');
 }

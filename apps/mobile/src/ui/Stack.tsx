@@ -5,7 +5,7 @@ import { space } from './tokens';
 
 export function Stack({
   gap = 'md',
-  padding = 'none',
+  padding,
   align = 'stretch',
   justify = 'start',
   grow,
@@ -15,7 +15,8 @@ export function Stack({
 }: FlexProps): ReactElement {
   const layout = {
     gap: space[gap],
-    padding: space[padding],
+    // No default: in a browser, an inline `padding: 0` overrides `paddingBottom` in `style`.
+    padding: padding && space[padding],
     alignItems: ALIGN[align],
     justifyContent: JUSTIFY[justify],
   };

@@ -13,7 +13,7 @@ import {
 import { invariant } from 'es-toolkit';
 import type { Box, Form, Line, Row } from './form';
 import { goodsOf } from './goods';
-import { findingAt, placeOf, signatureAt, stopListOf } from './stops';
+import { findingAt, placeOf, signatureAt, buildStopList } from './stops';
 import { numbered, type Wording } from './wording';
 
 export interface CompanyAddresses {
@@ -70,7 +70,7 @@ export function cmrFormOf(
       { rows: opening },
       goodsOf(consignment, t, formats),
       { rows: closing },
-      ...(hasStopsBetween ? [stopListOf(stops, wording)] : []),
+      ...(hasStopsBetween ? [buildStopList(stops, wording)] : []),
     ],
     footer: (page, pages) => t('consignmentNote.footer', { page, pages }),
   };

@@ -1,5 +1,5 @@
 import { MAX_CARGO_LINES, MAX_NOTE_LENGTH, MAX_STOPS, MAX_TEXT_LENGTH } from '@wayload/core';
-import { aContainer, aDelivery, aPickup, LODZ } from '@wayload/test/freight';
+import { aContainer, aDelivery, aPickup, dayAt, LODZ } from '@wayload/test/freight';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { range } from 'es-toolkit';
@@ -87,6 +87,24 @@ test('a failed trip shows its proof and its reason, and never reads as delivered
   expect(text).toContain('Jürgen Weiß Loaded');
   expect(text).toContain('Not carried out: Gearbox broke');
   expect(text).not.toMatch(/Delivered|Unloaded/);
+});
+
+test('a finished stop shows its waiting time', async () => {
+  const trip = await shipment('in_transit', {
+    stops: [aPickup({ windowFrom: dayAt(-1, '08:00'), windowTo: dayAt(-1, '10:00') }), aDelivery()],
+  });
+  const eventsPath = `/shipments/${trip.id}/stops/${trip.stops[0].id}/events`;
+  await ok(carrier.driver.post(eventsPath, { type: 'arrived', at: dayAt(-1, '07:30') }));
+  await ok(carrier.driver.post(eventsPath, { type: 'done', at: dayAt(-1, '08:45') }));
+
+  expect((await noteOf(trip)).text).toContain('Waited 45 min');
+});
+
+test('the German column headings break no word', async () => {
+  await ok(shipper.dispatcher.patch('/me', { language: 'de' }));
+  const { text } = await noteOf(await shipment(), shipper.dispatcher);
+
+  expect(text).toContain('Bruttogewicht in kg');
 });
 
 test('nothing is cut from the largest booking', async () => {

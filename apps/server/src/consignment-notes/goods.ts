@@ -14,9 +14,9 @@ const COLUMNS = [
   { number: 6, span: 80 },
   { number: 7, span: 68, align: 'right' },
   { number: 8, span: 66 },
-  { number: 9, span: 131 },
+  { number: 9, span: 125 },
   { number: 10, span: 62 },
-  { number: 11, span: 70, align: 'right' },
+  { number: 11, span: 76, align: 'right' },
   { number: 12, span: 54 },
 ] as const;
 

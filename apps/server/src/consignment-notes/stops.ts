@@ -1,10 +1,13 @@
-import { townOf, type Stop } from '@wayload/core';
+import { minutesWaitedAt, townOf, type Stop } from '@wayload/core';
 import { compact } from 'es-toolkit';
 import type { Box, FormPart, Line } from './form';
 import type { Wording } from './wording';
 
 export function placeOf(stop: Stop, wording: Wording, ...more: Line[]): Box {
-  return { lead: stop.siteName, lines: [...addressOf(stop), ...timesAt(stop, wording), ...more] };
+  return {
+    lead: stop.siteName,
+    lines: [...addressOf(stop), ...formatStopTimes(stop, wording), ...more],
+  };
 }
 
 export function signatureAt(stop: Stop, wording: Wording): Box {
@@ -21,16 +24,32 @@ export function findingAt(stop: Stop, wording: Wording): Line {
   return finding && `${titleOf(stop, wording)}, ${townOf(stop)}: ${finding}`;
 }
 
-export function stopListOf(stops: Stop[], wording: Wording): FormPart {
+/** Relative column widths, chosen so that a window fits on one line in every language. */
+const STOP_LIST_SPANS = { stop: 185, times: 210, signature: 136 };
+
+export function buildStopList(stops: Stop[], wording: Wording): FormPart {
   const { t } = wording;
   return {
     heading: (['stop', 'times', 'signature'] as const).map((column) => ({
+      span: STOP_LIST_SPANS[column],
       label: t(`consignmentNote.stopList.${column}`),
     })),
     rows: stops.map((stop) => [
-      { lead: titleOf(stop, wording), lines: [stop.siteName, ...addressOf(stop)] },
-      { lead: exceptionAt(stop, wording), lines: timesAt(stop, wording) },
-      { lines: [stop.proof?.signerName], signature: stop.proof?.signature ?? null },
+      {
+        span: STOP_LIST_SPANS.stop,
+        lead: titleOf(stop, wording),
+        lines: [stop.siteName, ...addressOf(stop)],
+      },
+      {
+        span: STOP_LIST_SPANS.times,
+        lead: exceptionAt(stop, wording),
+        lines: formatStopTimes(stop, wording),
+      },
+      {
+        span: STOP_LIST_SPANS.signature,
+        lines: [stop.proof?.signerName],
+        signature: stop.proof?.signature ?? null,
+      },
     ]),
   };
 }
@@ -43,13 +62,17 @@ function addressOf({ address, town }: Stop): Line[] {
   return [address, town && !address.includes(town) && town];
 }
 
-function timesAt(stop: Stop, wording: Wording): Line[] {
+function formatStopTimes(stop: Stop, wording: Wording): Line[] {
   const { t } = wording;
   const formats = wording.formatsAt(stop);
+  const waitingMinutes = stop.doneAt ? minutesWaitedAt(stop, stop.doneAt) : null;
   return [
     t('shipment.stop.window', { time: formats.window(stop) }),
     stop.arrivedAt && t('shipment.stop.arrived', { time: formats.moment(stop.arrivedAt) }),
     handoverAt(stop, wording),
+    waitingMinutes
+      ? t('shipment.stop.waited', { duration: formats.duration(waitingMinutes) })
+      : null,
   ];
 }
 

@@ -34,3 +34,60 @@ test('a late signature joins what the office recorded, and is never replaced', a
   });
   expect((await finish(carrier.driver, pickup, { signature: 'M5 5L9 9' })).status).toBe(409);
 });
+
+test('a late exception without a signature is merged with the dispatcher’s remarks', async () => {
+  const [pickup] = (await shipment('in_transit')).stops;
+  await ok(finish(carrier.dispatcher, pickup, { remarks: 'Reported by phone' }));
+  const { stops } = await ok(
+    finish(carrier.driver, pickup, { outcome: 'partial', remarks: 'Two short' }),
+  );
+
+  expect(stops[0]).toMatchObject({
+    outcome: 'partial',
+    proof: { remarks: 'Reported by phone\nTwo short' },
+  });
+});
+
+test('a late signature keeps the recorded signer name', async () => {
+  const [pickup] = (await shipment('in_transit')).stops;
+  await ok(finish(carrier.driver, pickup, { signerName: 'J. Visser' }));
+  const { stops } = await ok(finish(carrier.driver, pickup, { signature: 'M1 2L30 40' }));
+
+  expect(stops[0].proof.signerName).toBe('J. Visser');
+});
+
+test('late proof does not downgrade a refusal', async () => {
+  const [pickup] = (await shipment('in_transit')).stops;
+  await ok(finish(carrier.dispatcher, pickup, { outcome: 'refused' }));
+  const { stops } = await ok(
+    finish(carrier.driver, pickup, { outcome: 'partial', signature: 'M1 2L30 40' }),
+  );
+
+  expect(stops[0].outcome).toBe('refused');
+});
+
+test('the timeline records who added late proof', async () => {
+  const { stops } = await shipment('delivered');
+  const { timeline } = await ok(finish(carrier.dispatcher, stops[1], { remarks: 'Seal intact' }));
+
+  expect(timeline.at(-1)).toMatchObject({
+    type: 'proof_added',
+    stopId: stops[1].id,
+    userId: carrier.dispatcher.id,
+    driverId: carrier.driver.id,
+  });
+});
+
+test.each([
+  [{ outcome: 'refused' }, ['Goods refused', 'Delivered']],
+  [{ signature: 'M1 2L30 40' }, ['Delivered', 'In transit']],
+])(
+  'after delivery, proof %j leaves the booker with the notifications %j',
+  async (proof, expectedTitles) => {
+    const { stops } = await shipment('delivered');
+    await ok(finish(carrier.driver, stops[1], proof));
+    const { items } = await ok(shipper.booker.get('/notifications?limit=2'));
+
+    expect(items.map(({ title }) => title)).toEqual(expectedTitles);
+  },
+);

@@ -1,10 +1,11 @@
-import type { Role, WorkspaceKind } from '@wayload/core';
+import type { Role, VehicleTerms, WorkspaceKind } from '@wayload/core';
 
 export interface Company {
   name: string;
   kind: WorkspaceKind;
   address: string;
   domain: string;
+  vehicles: VehicleTerms[];
 }
 
 export interface Person {
@@ -24,6 +25,7 @@ export const MAASDAL: Company = {
   kind: 'shipper',
   address: 'Waalhaven Zuidzijde 19, 3089 JH Rotterdam, Netherlands',
   domain: 'maasdal.example',
+  vehicles: [],
 };
 
 export const WARTA: Company = {
@@ -31,6 +33,14 @@ export const WARTA: Company = {
   kind: 'carrier',
   address: 'ul. Poznańska 140, 62-052 Komorniki, Poland',
   domain: 'warta.example',
+  vehicles: [
+    { plate: 'PO 4471K', trailerPlate: 'PO 118YR' },
+    { plate: 'PO 8208M', trailerPlate: 'PO 204YR' },
+    { plate: 'PZ 1935E', trailerPlate: 'PZ 371TN' },
+    { plate: 'PZ 7662A', trailerPlate: 'PZ 455TN' },
+    { plate: 'PO 2350T', trailerPlate: 'PO 926YS' },
+    { plate: 'PO 9020C', trailerPlate: null },
+  ],
 };
 
 export const RHEINBRUECKE: Company = {
@@ -38,6 +48,7 @@ export const RHEINBRUECKE: Company = {
   kind: 'forwarder',
   address: 'Rotterdamer Straße 70, 47229 Duisburg, Germany',
   domain: 'rheinbruecke.example',
+  vehicles: [{ plate: 'DU-RS 412', trailerPlate: 'DU-RS 907' }],
 };
 
 export const COMPANIES = [MAASDAL, WARTA, RHEINBRUECKE];

@@ -37,6 +37,29 @@ test.each([
   );
 });
 
+test('every assigned vehicle is in its carrier’s fleet', async () => {
+  expect(
+    await column(
+      'select ref from shipments where vehicle_plate is not null and vehicle_id is null',
+    ),
+  ).toEqual([]);
+});
+
+test('every finished stop is signed', async () => {
+  expect(
+    await column(
+      `select distinct proof ->> 'signature' is not null from stops where status = 'done'`,
+    ),
+  ).toEqual([true]);
+});
+
+test.each([
+  ['thread', 'select distinct shipment_id from messages'],
+  ['exception', `select shipment_id from stops where outcome <> 'complete'`],
+])('every load’s %s is stored', async (field, sql) => {
+  expect(await column(sql)).toHaveLength(LOADS.filter((load) => field in load).length);
+});
+
 test('the late deliveries are those meant to be', async () => {
   const late = await column('select distinct shipment_id from stops where arrived_at > window_to');
   expect(late).toHaveLength(

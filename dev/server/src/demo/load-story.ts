@@ -1,21 +1,23 @@
-import { HOUR_MS, MINUTE_MS, type Shipment, type Stop } from '@wayload/core';
+import { HOUR_MS, MINUTE_MS, vehicleFor, type Shipment, type Stop } from '@wayload/core';
 import { beforeAmendment, bookingOf } from './booking';
 import { holderOf } from './companies';
 import { carrierOf, type DrivenLoad, type Load, type Mishap } from './load';
 import { drivingMs, towards } from './roads';
 import { SITES } from './sites';
 import type { Stage, Story } from './stage';
+import { THREADS } from './threads';
 import { Truck } from './truck';
 
 const BOOKED_AHEAD_MS = 46 * HOUR_MS;
 const APPROACH_KM = 25;
 const KM_TO_PUMP = 70;
+const MESSAGE_INTERVAL_MS = 3 * MINUTE_MS;
 
 /** From the booking up to the status that the load is to reach. */
 export async function* storyOf(stage: Stage, load: Load, pickupAt: number): Story {
-  const shipment = yield* officeWork(stage, load, pickupAt);
+  const shipment = yield* bookAndDispatch(stage, load, pickupAt);
   if (load.status === 'in_transit' || load.status === 'delivered')
-    yield* trip(stage, load, shipment, pickupAt);
+    yield* driveTrip(stage, load, shipment, pickupAt);
 }
 
 /** Up to that many minutes, the same for the same moment, so that not all happens on the hour. */
@@ -23,7 +25,7 @@ function scatterMs(moment: number, minutes: number): number {
   return ((Math.floor(moment / HOUR_MS) * 47) % minutes) * MINUTE_MS;
 }
 
-async function* officeWork(stage: Stage, load: Load, pickupAt: number): Story<Shipment> {
+async function* bookAndDispatch(stage: Stage, load: Load, pickupAt: number): Story<Shipment> {
   const booker = await stage.as(load.by);
   const dispatcher = await stage.as(holderOf('dispatcher', carrierOf(load)));
   const booking = bookingOf(load, pickupAt, (await dispatcher('getMe')).workspaceId ?? '');
@@ -55,15 +57,16 @@ async function* officeWork(stage: Stage, load: Load, pickupAt: number): Story<Sh
   if (!('driver' in load)) return shipment;
 
   const driver = await stage.as(load.driver);
+  const { items: fleet } = await dispatcher('listFleet', {});
   const assignment = {
     driverId: (await driver('getMe')).id,
-    vehiclePlate: load.driver.vehiclePlate,
+    ...vehicleFor(fleet, load.driver.vehiclePlate),
   };
   yield bookedAt + 130 * MINUTE_MS;
   return dispatcher('assignDriver', { ...assignment, version: shipment.version }, { id });
 }
 
-async function* trip(
+async function* driveTrip(
   stage: Stage,
   load: DrivenLoad,
   { id, stops }: Shipment,
@@ -86,10 +89,32 @@ async function* trip(
       yield* truck.refuel(load.fuelLitres, odometerKmOf(load, truck.time));
     }
     yield* truck.driveTo(stop);
-    yield* truck.workAt(stop);
+    yield* truck.recordArrival(stop);
+    if (stop === stops[0]) yield* sendMessages(stage, load, id, truck.time);
+    yield* truck.finishStop(stop, isLast ? load.exception : undefined);
     if (load.issue && SITES[load.issue.at].address === stop.address) {
       truck.waitUntil(yield* mishap(stage, load, id, load.issue, truck.time));
     }
+  }
+}
+
+async function* sendMessages(
+  stage: Stage,
+  load: DrivenLoad,
+  shipmentId: string,
+  startTime: number,
+): Story {
+  if (!load.thread) return;
+  const senders = {
+    booker: load.by,
+    dispatcher: holderOf('dispatcher', carrierOf(load)),
+    driver: load.driver,
+  };
+
+  for (const [index, { sender, ...content }] of THREADS[load.thread].entries()) {
+    yield startTime + index * MESSAGE_INTERVAL_MS;
+    const caller = await stage.as(senders[sender]);
+    await caller('sendMessage', content, { id: shipmentId });
   }
 }
 

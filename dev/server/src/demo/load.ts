@@ -1,7 +1,8 @@
-import type { IssueCategory } from '@wayload/core';
+import type { IssueCategory, Proof } from '@wayload/core';
 import type { Company, Driver, Person } from './companies';
 import type { CONTAINERS, GOODS } from './goods';
 import type { SiteName } from './sites';
+import type { THREADS } from './threads';
 
 /** A demo shipment: what is booked, and how far it has come by the time the demo is made. */
 export type Load = Terms & (Undispatched | Refused | Dispatched);
@@ -39,7 +40,12 @@ interface Dispatched {
   driver: Driver;
   fuelLitres?: number;
   issue?: Mishap;
+  thread?: keyof typeof THREADS;
+  /** Recorded in the proof of the last stop. */
+  exception?: DeliveryException;
 }
+
+export type DeliveryException = Pick<Proof, 'outcome' | 'remarks'>;
 
 /** The driver reports it on leaving a stop. The dispatcher takes each step that has a note. */
 export interface Mishap {

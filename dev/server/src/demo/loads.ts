@@ -31,18 +31,19 @@ const PAST: Load[] = [
   { status: 'delivered', by: bernd, driver: ewa, pickup: { day: -5, hour: 9 }, from: ['wroclaw'], to: ['hamburg'], goods: ['washers'], fuelLitres: 284 },
   { status: 'delivered', by: bernd, driver: ralf, pickup: { day: -4, hour: 8 }, from: ['stuttgart'], to: ['duisburg'], goods: ['gearboxes'], notes: STRAPPED, fuelLitres: 265 },
   { status: 'delivered', by: femke, driver: oleh, pickup: { day: -3, hour: 7 }, from: ['venlo'], to: ['lille', 'rungis'], goods: ['tomatoes', 'herbs'],
+    exception: { outcome: 'partial', remarks: '468 of 480 boxes of herbs received.' },
     issue: { at: 'rungis', category: 'shortage', description: 'The consignee counts 468 boxes of herbs, not 480.', acknowledged: 'Asked Venlo for the loading tally.' } },
-  { status: 'delivered', by: bram, driver: piotr, pickup: { day: -2, hour: 12 }, from: ['rotterdam'], to: ['frankfurt'], goods: ['gouda'], notes: CHILLED, fuelLitres: 300 },
+  { status: 'delivered', by: bram, driver: piotr, pickup: { day: -2, hour: 12 }, from: ['rotterdam'], to: ['frankfurt'], goods: ['gouda'], notes: CHILLED, fuelLitres: 300, thread: 'pallets' },
 ];
 
 /** A simulated truck runs each of these, again and again. */
 // prettier-ignore
 export const RUNNING: DrivenLoad[] = [
-  { status: 'in_transit', by: bram, driver: marek, pickup: { inHours: -3 }, from: ['rotterdam'], to: ['frankfurt'], goods: ['gouda', 'butter'], notes: CHILLED, fuelLitres: 342 },
+  { status: 'in_transit', by: bram, driver: marek, pickup: { inHours: -3 }, from: ['rotterdam'], to: ['frankfurt'], goods: ['gouda', 'butter'], notes: CHILLED, fuelLitres: 342, thread: 'ramp' },
   { status: 'in_transit', by: femke, driver: ewa, pickup: { inHours: -4 }, from: ['venlo'], to: ['hamburg'], goods: ['peppers'], lateMinutes: 150,
     issue: { at: 'venlo', category: 'delay', description: 'The A1 is down to one lane before Bremen. I won’t make the window.' } },
   { status: 'in_transit', by: bram, driver: oleh, pickup: { inHours: -2 }, from: ['rotterdam'], to: ['lille', 'rungis'], goods: ['fries'], notes: FROZEN, amended: 'weight' },
-  { status: 'in_transit', by: bernd, driver: tomasz, pickup: { inHours: -3.5 }, from: ['stuttgart'], to: ['leipzig'], goods: ['gearboxes'], notes: STRAPPED, fuelLitres: 276 },
+  { status: 'in_transit', by: bernd, driver: tomasz, pickup: { inHours: -3.5 }, from: ['stuttgart'], to: ['leipzig'], goods: ['gearboxes'], notes: STRAPPED, fuelLitres: 276, thread: 'pallets' },
   { status: 'in_transit', by: femke, driver: ralf, pickup: { inHours: -1.5 }, from: ['maasvlakte'], to: ['venlo'], goods: 'mangoes', notes: 'Keep the unit running at +10 °C.' },
 ];
 

@@ -29,15 +29,16 @@ async function* founding(stage: Stage, moment: number): Story {
     const newcomer = await stage.as(person);
     await newcomer('updateMe', { name: person.name, phone: person.phone });
   }
-  for (const company of COMPANIES) await found(stage, company);
+  for (const company of COMPANIES) await createCompany(stage, company);
   for (const [inviter, invited] of PARTNERSHIPS) await link(stage, inviter, invited);
 }
 
-async function found(stage: Stage, company: Company): Promise<void> {
+async function createCompany(stage: Stage, company: Company): Promise<void> {
   const { name, kind, address } = company;
   const admin = await stage.as(holderOf('admin', company));
   await admin('createWorkspace', { name, kind });
   await admin('updateWorkspace', { name, address });
+  for (const vehicle of company.vehicles) await admin('addVehicle', vehicle);
 
   for (const person of staffOf(company).filter(({ role }) => role !== 'admin')) {
     const { id } = await admin('inviteColleague', { email: person.email, role: person.role });

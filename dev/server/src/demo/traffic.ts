@@ -33,7 +33,7 @@ async function* shuttle(stage: Stage, load: DrivenLoad): Story {
     try {
       const driver = await stage.as(load.driver);
       const [trip] = (await driver('listShipments', { status: 'in_transit' })).items;
-      if (trip) yield* resume(driver, trip.id);
+      if (trip) yield* resumeTrip(driver, trip.id);
       else
         yield* storyOf(stage, load, Math.max(pickupTimeOf(load, Date.now()), freeAt + HOUR_MS / 2));
       freeAt = stage.time();
@@ -45,21 +45,22 @@ async function* shuttle(stage: Stage, load: DrivenLoad): Story {
   }
 }
 
-async function* resume(driver: Caller, id: string): Story {
+async function* resumeTrip(driver: Caller, id: string): Story {
   const { stops, position, timeline } = await driver('getShipment', undefined, { id });
-  const ahead = stops.filter(({ status }) => status !== 'done');
-  const lastSeen = position ?? ahead[0];
-  if (!lastSeen) return;
+  const openStops = stops.filter(({ status }) => status !== 'done');
+  const lastPosition = position ?? openStops[0];
+  if (!lastPosition) return;
 
   const reports = position ? [...timeline, position] : timeline;
   const truck = new Truck(
     driver,
     id,
-    lastSeen,
+    lastPosition,
     Math.max(...reports.map(({ at }) => Date.parse(at))),
   );
-  for (const stop of ahead) {
+  for (const stop of openStops) {
     yield* truck.driveTo(stop);
-    yield* truck.workAt(stop);
+    yield* truck.recordArrival(stop);
+    yield* truck.finishStop(stop);
   }
 }

@@ -9,7 +9,9 @@ import {
 } from '@wayload/core';
 import { TIME_ON_SITE_MS } from './booking';
 import type { Caller } from './caller';
+import type { DeliveryException } from './load';
 import { CRUISING_KMH, towards } from './roads';
+import { generateSignature } from './signature';
 import type { Story } from './stage';
 
 const PAST = { pingEveryMs: 5 * MINUTE_MS, kmh: CRUISING_KMH };
@@ -45,12 +47,29 @@ export class Truck {
     }
   }
 
-  async *workAt({ id: stopId }: Stop): Story {
-    const params = { id: this.shipmentId, stopId };
+  async *recordArrival(stop: Stop): Story {
     yield this.time;
-    await this.driver('recordStopEvent', { type: 'arrived' }, params);
+    await this.driver(
+      'recordStopEvent',
+      { type: 'arrived' },
+      { id: this.shipmentId, stopId: stop.id },
+    );
+  }
+
+  /** Records the stop as done, signed by its contact. */
+  async *finishStop(stop: Stop, exception?: DeliveryException): Story {
+    const signerName = stop.contactName;
+    const proof = {
+      ...exception,
+      signerName,
+      signature: signerName && generateSignature(signerName),
+    };
     yield (this.time += TIME_ON_SITE_MS);
-    await this.driver('recordStopEvent', { type: 'done' }, params);
+    await this.driver(
+      'recordStopEvent',
+      { type: 'done', proof },
+      { id: this.shipmentId, stopId: stop.id },
+    );
   }
 
   async *refuel(litres: number, odometerKm: number): Story {

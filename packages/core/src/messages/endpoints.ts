@@ -4,6 +4,8 @@ import { idField, listField } from '../api/fields';
 import { pageOf, pageQuerySchema } from '../api/paging';
 import { messageSchema, newMessageSchema } from './message';
 
+export const MAX_THREADS_PER_LOOKUP = 100;
+
 const onThread = { topic: 'messages', access: 'member' } as const;
 
 export const messageEndpoints = {
@@ -39,7 +41,7 @@ export const messageEndpoints = {
       shipmentIds: z
         .string()
         .transform((ids) => ids.split(','))
-        .pipe(listField(idField, { max: 100 })),
+        .pipe(listField(idField, { max: MAX_THREADS_PER_LOOKUP })),
     }),
     output: z.object({ shipmentIds: z.array(z.guid()) }),
   },

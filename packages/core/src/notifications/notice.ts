@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { IssueReport } from '../issues/issue-report';
 import type { Shipment, TimelineEntry } from '../shipments/shipment';
+import { exceptionOf } from '../shipments/stop';
 
 /** How an amendment's paths are summed up. The first match counts. */
 const TERMS = [
@@ -17,7 +18,7 @@ type Term = (typeof TERMS)[number][0];
 
 export interface ChangeNotice extends Pick<Shipment, 'status' | 'driverId' | 'vehiclePlate'> {
   type: 'status_change' | 'amendment' | 'assignment';
-  event: Exclude<TimelineEntry['type'], 'arrived' | 'done'>;
+  event: Exclude<TimelineEntry['type'], 'arrived' | 'done' | 'proof_added'>;
   /** Who had the trip before this change. */
   previousDriverId: string | null;
   amendedTerms?: Term[];
@@ -38,8 +39,8 @@ const TYPE_OF_EVENT: Partial<Record<ChangeNotice['event'], ChangeNotice['type']>
 
 /** One action makes one notice, about the last thing that it added to the timeline. */
 export function noticeOfChange(before: Shipment | null, after: Shipment): ChangeNotice | null {
-  const event = after.timeline.slice(before?.timeline.length).at(-1)?.type;
-  if (!event || event === 'arrived' || event === 'done') return null;
+  const event = findNotifiableEvent(before, after);
+  if (!event) return null;
 
   return {
     type: TYPE_OF_EVENT[event] ?? 'status_change',
@@ -50,6 +51,19 @@ export function noticeOfChange(before: Shipment | null, after: Shipment): Change
     previousDriverId: before?.driverId ?? null,
     amendedTerms: event === 'amended' ? lastAmendedTerms(after) : undefined,
   };
+}
+
+/** Stop events are silent, unless late proof changes the outcome of a delivery that was notified. */
+function findNotifiableEvent(
+  before: Shipment | null,
+  after: Shipment,
+): ChangeNotice['event'] | null {
+  const event = after.timeline.slice(before?.timeline.length).at(-1)?.type;
+  if (!event || event === 'arrived' || event === 'done') return null;
+  if (event !== 'proof_added') return event;
+
+  const hasNewException = exceptionOf(after.stops) !== exceptionOf(before?.stops ?? []);
+  return after.status === 'delivered' && hasNewException ? 'delivered' : null;
 }
 
 function lastAmendedTerms({ amendments }: Shipment): Term[] {

@@ -10,7 +10,7 @@ export interface Act {
 
 type Happening = Pick<TimelineEntry, 'type' | 'status'> & Partial<TimelineEntry>;
 
-const STOP_EVENTS: TimelineEntry['type'][] = ['arrived', 'done'];
+const STOP_EVENTS: TimelineEntry['type'][] = ['arrived', 'done', 'proof_added'];
 
 /** Adds to the timeline, and keeps the status and version in step with it. */
 export function withEntry(

@@ -3,12 +3,20 @@ import * as z from 'zod';
 import { happenedAt } from '../api/device-clock';
 import { instantField } from '../api/fields';
 import { found, Refusal } from '../api/problems';
+import { validate } from '../api/validation';
 import { instantOf, wallClockOf } from '../values/local-time';
 import type { Reading } from '../values/reading';
 import { withEntry, type Act } from './act';
 import { statusAfter } from './lifecycle';
 import type { Shipment } from './shipment';
-import type { Proof, Stop, StopEvent } from './stop';
+import {
+  canAmendProof,
+  proofSchema,
+  STOP_EXCEPTIONS,
+  type Proof,
+  type Stop,
+  type StopEvent,
+} from './stop';
 
 export const tripStartSchema = z.object({ at: instantField.optional() });
 
@@ -29,7 +37,15 @@ export function recordStopEvent(
   act: Act,
 ): Shipment {
   const stop = found(shipment.stops.find(({ id }) => id === stopId));
-  if (stop.status === 'done' && event.proof) return addLateProof(shipment, stop, event.proof, act);
+  const at = happenedAt(event.at, act);
+  const onBehalfOf = shipment.driverId === act.viewer.id ? null : shipment.driverId;
+  const entry = { at, stopId, driverId: onBehalfOf ?? undefined };
+
+  if (stop.status === 'done' && event.proof) {
+    const status = statusAfter('addProof', act.viewer, shipment);
+    const amended = withStop(shipment, mergeLateProof(stop, event.proof));
+    return withEntry(amended, { ...entry, type: 'proof_added', status }, act);
+  }
 
   const status = statusAfter('recordStop', act.viewer, shipment);
   if (stop.status === 'done' || stop.status === event.type) return shipment;
@@ -37,11 +53,9 @@ export function recordStopEvent(
     throw new Refusal('illegal_transition', { reason: { key: 'problems.nothingLoaded' } });
   }
 
-  const at = happenedAt(event.at, act);
-  const onBehalfOf = shipment.driverId === act.viewer.id ? null : shipment.driverId;
   const recorded = withEntry(
     withStop(shipment, advance(stop, event, at)),
-    { type: event.type, status, at, stopId, driverId: onBehalfOf ?? undefined },
+    { ...entry, type: event.type, status },
     act,
   );
   if (recorded.stops.some((each) => each.status !== 'done')) return recorded;
@@ -87,17 +101,21 @@ function advance(stop: Stop, { type, proof }: StopEvent, at: string): Stop {
   return proof ? withProof(done, proof) : done;
 }
 
-/** A signature from a phone that was offline still counts after the office has closed its stop. */
-function addLateProof(shipment: Shipment, stop: Stop, proof: Proof, act: Act): Shipment {
-  statusAfter('addProof', act.viewer, shipment);
-  const isWanted = !stop.proof || (proof.signature && !stop.proof.signature);
-  if (!isWanted || stop.outcome === 'not_carried_out') throw new Refusal('illegal_transition');
-
-  // It takes back no exception and no remark that is already on record.
-  const outcome = proof.outcome === 'complete' ? (stop.outcome ?? 'complete') : proof.outcome;
-  const remarks = uniq(compact([stop.proof?.remarks, proof.remarks])).join('\n');
-  const proven = withProof(stop, { ...proof, outcome, remarks });
-  return { ...withStop(shipment, proven), updatedAt: act.now };
+/**
+ * Adds `proof` to a finished, unsigned `stop`, for example from a phone that was offline. Keeps the
+ * recorded remarks and signer, and the worse of the two outcomes.
+ */
+function mergeLateProof(stop: Stop, proof: Proof): Stop {
+  if (!canAmendProof(stop)) throw new Refusal('illegal_transition');
+  const mergedProof = validate(proofSchema, {
+    outcome: STOP_EXCEPTIONS.find(
+      (outcome) => outcome === stop.outcome || outcome === proof.outcome,
+    ),
+    signerName: proof.signerName ?? stop.proof?.signerName,
+    signature: proof.signature,
+    remarks: uniq(compact([stop.proof?.remarks, proof.remarks])).join('\n'),
+  });
+  return withProof(stop, mergedProof);
 }
 
 function withProof(stop: Stop, { outcome, ...proof }: Proof): Stop {

@@ -19,6 +19,7 @@ export const timelineEntrySchema = z.object({
     'started',
     'arrived',
     'done',
+    'proof_added',
     'delivered',
     'abandoned',
   ]),

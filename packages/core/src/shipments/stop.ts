@@ -79,6 +79,11 @@ export function isCarriedOut({ status, outcome }: Stop): boolean {
   return status === 'done' && outcome !== 'not_carried_out';
 }
 
+/** A signature makes a finished stop's outcome, signer and remarks final. */
+export function canAmendProof(stop: Stop): boolean {
+  return isCarriedOut(stop) && !stop.proof?.signature;
+}
+
 /** Finishing this stop delivers the load. */
 export function isLastOpen(stop: Stop, stops: readonly Stop[]): boolean {
   return stops.every(({ id, status }) => id === stop.id || status === 'done');

@@ -15,6 +15,7 @@ export function ConsignmentNoteButton({
 
   return (
     <Stack gap="sm">
+      {download.error && <Banner tone="danger" message={messageOf(download.error, t)} />}
       <Button
         variant="soft"
         icon="file-text"
@@ -22,7 +23,6 @@ export function ConsignmentNoteButton({
         busy={download.isPending}
         onPress={() => download.mutate(request)}
       />
-      {download.error && <Banner tone="danger" message={messageOf(download.error, t)} />}
     </Stack>
   );
 }

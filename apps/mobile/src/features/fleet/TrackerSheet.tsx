@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf, useApi, useApiMutation } from '../../api';
 import { Badge, Banner, Button, Card, confirm, Sheet, Text, toast } from '../../ui';
+import { assignmentOf } from '../shipment/offered-actions';
 import { useVehicleWords } from './use-vehicle-words';
 
 interface TrackerSheetProps {
@@ -101,7 +102,12 @@ export function TrackerSheet({ vehicle, onClose }: TrackerSheetProps): ReactElem
         </>
       ) : null}
       {vehicle.duty && vehicle.duty.vehicleId !== vehicle.id && (
-        <Banner message={t('fleet.tracker.typedPlate', { ref: vehicle.duty.ref })} />
+        <Banner
+          message={t('fleet.tracker.typedPlate', {
+            ref: vehicle.duty.ref,
+            action: t(`shipment.action.${assignmentOf(vehicle.duty)}`),
+          })}
+        />
       )}
     </Sheet>
   );

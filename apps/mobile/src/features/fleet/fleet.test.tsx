@@ -47,3 +47,13 @@ test('a vehicle that the dispatcher chose stays when the driver changes', async 
     { input: { vehicleId: spare.id, vehiclePlate: 'PO 9020C' } },
   ]);
 });
+
+test('the tracker’s hint for a running trip names the handover action', async () => {
+  const api = fakeApi();
+  shipmentIn(api, 'in_transit');
+  addVehicle(api, 'PO 4471K');
+  await openApp(api, api.carrier.dispatcher, { path: '/fleet' });
+  await press('Set up tracker, PO 4471K');
+
+  expect(await screen.findByText(/typed plate.*"Hand over trip"/)).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Card, Divider, Icon, Row, Stack, StatusBadge, Text } from '../../ui';
+import { UnreadBadge } from '../messages/UnreadBadge';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
 import { WhenLine, type SummaryProps } from './WhenLine';
@@ -12,7 +13,8 @@ import { WhenLine, type SummaryProps } from './WhenLine';
 export const ShipmentCard = memo(function ShipmentCard({
   shipment,
   now,
-}: SummaryProps): ReactElement {
+  hasUnread,
+}: SummaryProps & { hasUnread?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
@@ -34,6 +36,7 @@ export const ShipmentCard = memo(function ShipmentCard({
         <Text variant="caption" color="secondary" numberOfLines={2}>
           {dotted(ref, partnerOn(shipment, member, t), load, extraStopsOf(digest, t))}
         </Text>
+        {hasUnread && <UnreadBadge shipmentId={id} />}
       </Stack>
       <Divider />
       <Row justify="between">

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useNow } from '../../device/use-now';
 import { space, Spinner, Table, useIsDesk } from '../../ui';
+import { useUnreadThreads } from '../messages/use-thread';
 import { ShipmentCard } from './ShipmentCard';
 import { ShipmentRow, useShipmentColumns } from './ShipmentRow';
 
@@ -17,6 +18,7 @@ export function ShipmentList({ list, onRefresh }: ShipmentListProps): ReactEleme
   const isDesk = useIsDesk();
   const now = useNow();
   const columns = useShipmentColumns();
+  const unreadIds = useUnreadThreads(list.data?.map(({ id }) => id) ?? []);
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh(): void {
@@ -35,9 +37,14 @@ export function ShipmentList({ list, onRefresh }: ShipmentListProps): ReactEleme
       data={list.data}
       renderItem={({ item }) =>
         isDesk ? (
-          <ShipmentRow shipment={item} now={now} columns={columns} />
+          <ShipmentRow
+            shipment={item}
+            now={now}
+            hasUnread={unreadIds.includes(item.id)}
+            columns={columns}
+          />
         ) : (
-          <ShipmentCard shipment={item} now={now} />
+          <ShipmentCard shipment={item} now={now} hasUnread={unreadIds.includes(item.id)} />
         )
       }
       initialNumToRender={isDesk ? 14 : 6}

@@ -4,7 +4,8 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
-import { StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
+import { Stack, StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
+import { UnreadBadge } from '../messages/UnreadBadge';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
 import { useIsWide } from './use-is-wide';
@@ -36,8 +37,9 @@ export function useShipmentColumns(): ShipmentColumn[] {
 export const ShipmentRow = memo(function ShipmentRow({
   shipment,
   now,
+  hasUnread,
   columns,
-}: SummaryProps & { columns: ShipmentColumn[] }): ReactElement {
+}: SummaryProps & { columns: ShipmentColumn[]; hasUnread?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
@@ -55,7 +57,12 @@ export const ShipmentRow = memo(function ShipmentRow({
             <RouteTitle shipment={shipment} variant="small" />
           </Captioned>
         ),
-        status: <StatusBadge status={shownStatusOf(shipment)} />,
+        status: (
+          <Stack gap="xs">
+            <StatusBadge status={shownStatusOf(shipment)} />
+            {hasUnread && <UnreadBadge shipmentId={id} />}
+          </Stack>
+        ),
         when: <WhenLine shipment={shipment} now={now} />,
         partner: (
           <Captioned caption={vehiclePlate}>

@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
+  useQuery,
   type InfiniteData,
   type QueryClient,
   type QueryFilters,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type { Message, Page } from '@wayload/core';
+import { MAX_THREADS_PER_LOOKUP, type Message, type Page } from '@wayload/core';
+import { chunk } from 'es-toolkit';
 import { useEffect } from 'react';
-import { queryKeyOf, useApiList, useApiMutation, useApiQuery, useIsOffline } from '../../api';
+import { queryKeyOf, useApi, useApiList, useApiMutation, useIsOffline } from '../../api';
 import { useIsInFront } from '../live/use-is-in-front';
 
 /** A shipment's messages, newest first. Once fetched, they can be read offline. */
@@ -21,14 +23,20 @@ export function useUnreadMessages(shipmentId: string): Message[] {
   return data.filter((message) => !message.read && message.shipmentId === shipmentId);
 }
 
-/** Those of these shipments that have unread messages, in one request. */
+/** Returns those of `shipmentIds` that have unread messages. */
 export function useUnreadThreads(shipmentIds: string[]): string[] {
-  const { data } = useApiQuery(
-    'findUnreadThreads',
-    { input: { shipmentIds: [...shipmentIds].sort().join() } },
-    { enabled: shipmentIds.length > 0, placeholderData: keepPreviousData },
-  );
-  return data?.shipmentIds ?? [];
+  const api = useApi();
+  const requests = chunk([...shipmentIds].sort(), MAX_THREADS_PER_LOOKUP).map((ids) => ({
+    input: { shipmentIds: ids.join() },
+  }));
+  const { data: responses = [] } = useQuery({
+    queryKey: [...queryKeyOf('findUnreadThreads'), requests],
+    queryFn: () => Promise.all(requests.map((request) => api.call('findUnreadThreads', request))),
+    placeholderData: keepPreviousData,
+    // The key changes with every filter and page, so unused results would fill the cache.
+    gcTime: 0,
+  });
+  return responses.flatMap((response) => response.shipmentIds);
 }
 
 /** Marks a thread read for as long as it is in view. Offline, it simply stays unread. */

@@ -1,4 +1,11 @@
-import { isCarriedOut, MAX_PHOTOS, may, type Shipment, type Stop } from '@wayload/core';
+import {
+  canAmendProof,
+  isCarriedOut,
+  MAX_PHOTOS,
+  may,
+  type Shipment,
+  type Stop,
+} from '@wayload/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +24,7 @@ export function StopProof({ shipment, stop }: { shipment: Shipment; stop: Stop }
   const [isAdding, setAdding] = useState(false);
   const { photos, unsentState } = useStopPhotos(stop);
   const { outcome, proof } = stop;
-  const photosOnly = proof !== null || shipment.driverId !== member.id;
+  const photosOnly = !canAmendProof(stop) || shipment.driverId !== member.id;
   const takesMore = !photosOnly || photos.length < MAX_PHOTOS.stop;
 
   return (

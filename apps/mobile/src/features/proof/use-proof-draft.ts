@@ -1,4 +1,10 @@
-import { proofSchema, proofUnlessBlank, type Proof, type Stop } from '@wayload/core';
+import {
+  HANDOVER_OUTCOMES,
+  proofSchema,
+  proofUnlessBlank,
+  type Proof,
+  type Stop,
+} from '@wayload/core';
 import { useState } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
@@ -23,8 +29,9 @@ export interface ProofDraft {
 
 /** A stop's proof while it is being taken. It stays on the device until it is in the queue. */
 export function useProofDraft(stop: Stop): ProofDraft {
+  const outcome = HANDOVER_OUTCOMES.find((value) => value === stop.outcome) ?? 'complete';
   const form = useSchemaForm(proofSchema, {
-    defaultValues: { outcome: 'complete', signerName: '', signature: null, remarks: '' },
+    defaultValues: { outcome, signerName: '', signature: null, remarks: '' },
   });
   const values = useWatch({ control: form.control });
   const { isDirty, isSubmitting } = useFormState(form);

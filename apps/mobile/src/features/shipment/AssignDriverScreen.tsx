@@ -6,6 +6,7 @@ import { Button, EmptyState, Screen, Spinner } from '../../ui';
 import { useFleet } from '../fleet/use-fleet';
 import { dotted, routeOf } from '../home/summary-words';
 import { AssignmentForm } from './AssignmentForm';
+import { assignmentOf } from './offered-actions';
 
 export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver'>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
 
   const shipment = isWithheld(query.error) ? undefined : query.data;
   const frame = {
-    title: t(shipment?.driverId ? 'shipment.action.reassign' : 'shipment.action.assign'),
+    title: t(`shipment.action.${shipment ? assignmentOf(shipment) : 'assign'}`),
     subtitle: shipment && dotted(shipment.ref, routeOf(digestOf(shipment))),
     onBack: navigation.goBack,
     pinned: <OfflineBanner />,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MAX_NOTE_LENGTH } from '@wayload/core';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -88,4 +89,114 @@ test('a trip that a dispatcher ended shows their name', async () => {
   await press('End trip');
 
   expect(await screen.findByText('Trip ended early · Dorota Zielińska')).toBeOnTheScreen();
+});
+
+describe('messages', () => {
+  function createThread() {
+    const api = fakeApi();
+    const { id } = shipmentIn(api, 'in_transit');
+    api.as(api.carrier.driver, 'sendMessage', { params: { id }, input: { phrase: 'at_gate' } });
+    return { api, path: `/shipments/${id}?tab=messages` };
+  }
+
+  test('the office’s list marks a shipment with unread messages', async () => {
+    const { api } = createThread();
+    await openApp(api, api.shipper.booker);
+
+    expect(await screen.findByText('1 new message')).toBeOnTheScreen();
+  });
+
+  test('opening a thread marks it as read', async () => {
+    const { api, path } = createThread();
+    await openApp(api, api.shipper.booker, { path });
+
+    await waitFor(() => expect(api.messages[0].readers).toContain(api.shipper.booker.id));
+  });
+
+  test('a ready phrase is shown in the reader’s language', async () => {
+    const { api, path } = createThread();
+    api.shipper.booker.language = 'de';
+    await openApp(api, api.shipper.booker, { path });
+
+    expect(await screen.findByText('Stehe am Tor')).toBeOnTheScreen();
+  });
+
+  test('a message above the length limit stays in the input, with an error', async () => {
+    const { api, path } = createThread();
+    const text = 'a'.repeat(MAX_NOTE_LENGTH + 1);
+    await openApp(api, api.shipper.booker, { path });
+    fireEvent.changeText(await screen.findByLabelText('Message'), text);
+    await press('Send');
+
+    expect(await screen.findByText(/4,?000 characters/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
+  });
+});
+
+describe('proof', () => {
+  const FIRST_TOUCH = { identifier: 1, pageX: 10, pageY: 20, locationX: 10, locationY: 20 };
+
+  function createLoadedTrip(proof) {
+    const api = fakeApi();
+    const { id, stops } = shipmentIn(api, 'in_transit');
+    api.as(api.carrier.driver, 'recordStopEvent', {
+      params: { id, stopId: stops[0].id },
+      input: { type: 'done', proof },
+    });
+    return { api, id };
+  }
+
+  async function addLateSignature(touchMoves) {
+    await press('Add proof');
+    await press('Take signature');
+    const surface = await screen.findByRole('img', { name: 'Sign here' });
+    fireEvent(surface, 'responderGrant', { nativeEvent: FIRST_TOUCH });
+    for (const touch of touchMoves)
+      fireEvent(surface, 'responderMove', { nativeEvent: { ...touch, changedTouches: [touch] } });
+    fireEvent(surface, 'responderRelease');
+    await press('Done');
+    await press('Save');
+  }
+
+  test('the booker sees a stop’s exception, remarks, signer and signature', async () => {
+    const { api, id } = createLoadedTrip({
+      outcome: 'partial',
+      remarks: 'Two pallets short',
+      signerName: 'J. Visser',
+      signature: 'M1 2L30 40',
+    });
+    await openApp(api, api.shipper.booker, { path: `/shipments/${id}` });
+
+    expect(await screen.findByLabelText('Proof of pickup')).toHaveTextContent(
+      /Two pallets short.*J. Visser/,
+    );
+    expect(screen.getByRole('img', { name: 'Signature' })).toBeOnTheScreen();
+    expect(screen.getByText('Incomplete')).toBeOnTheScreen();
+  });
+
+  test('a driver adds a signature to a stop that was recorded as partial', async () => {
+    const { api, id } = createLoadedTrip({ outcome: 'partial' });
+    await openApp(api, api.carrier.driver, { path: `/trips/${id}` });
+    await addLateSignature([]);
+
+    await waitFor(() =>
+      expect(api.callsTo('recordStopEvent').at(-1)?.input.proof).toMatchObject({
+        outcome: 'partial',
+        signature: 'M10 20L10 20',
+      }),
+    );
+  });
+
+  test('a second touch on the signature pad draws nothing', async () => {
+    const { api, id } = createLoadedTrip(undefined);
+    await openApp(api, api.carrier.driver, { path: `/trips/${id}` });
+    await addLateSignature([
+      { identifier: 2, pageX: 500, pageY: 200 },
+      { identifier: 1, pageX: 30, pageY: 40 },
+    ]);
+
+    await waitFor(() =>
+      expect(api.shipments[0].stops[0].proof?.signature).toBe('M10 20L10 20L30 40'),
+    );
+  });
 });

@@ -20,6 +20,7 @@ const MARKS: Record<TimelineEntry['type'], { icon: IconName; tone?: Tone }> = {
   started: { icon: 'truck' },
   arrived: { icon: 'map-pin' },
   done: { icon: 'package' },
+  proof_added: { icon: 'edit-2' },
   delivered: { icon: 'flag' },
   abandoned: { icon: 'slash', tone: 'danger' },
 };

@@ -166,7 +166,9 @@ test('a signature draft survives a restart, and is sent with the next tap on Loa
   fireEvent(surface, 'responderGrant', {
     nativeEvent: { pageX: 30, pageY: 520, locationX: 10, locationY: 20 },
   });
-  fireEvent(surface, 'responderMove', { nativeEvent: { pageX: 70.3, pageY: 900 } });
+  fireEvent(surface, 'responderMove', {
+    nativeEvent: { changedTouches: [{ pageX: 70.3, pageY: 900 }] },
+  });
   fireEvent(surface, 'responderRelease');
 
   await restartOffline(await readStoredCache());
