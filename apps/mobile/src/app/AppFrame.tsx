@@ -1,33 +1,33 @@
-import 'intl-pluralrules';
-import { createTranslations } from '@wayload/core';
+import './polyfills';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useSession } from '../api';
-import { deviceLanguage, ReaderTimeZone, useDeviceTimeZone } from '../device/locale';
-import { ConfirmHost, Splash, ToastHost, useAppFonts } from '../ui';
+import { ReaderTimeZone, useDeviceTimeZone } from '../device/locale';
+import { ConfirmHost, Splash, SystemPalette, ToastHost, useAppFonts } from '../ui';
 import { GestureRoot } from './GestureRoot';
+import { useAppTranslations } from './use-app-translations';
 
 /** The providers and overlays that every screen needs. None of them depends on the API. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const fontsReady = useAppFonts();
-  const language = useSession((state) => state.session?.user.language);
-  const [translations] = useState(() => createTranslations(deviceLanguage()));
+  const { translations, isLoading } = useAppTranslations();
 
-  useEffect(() => {
-    if (language) void translations.changeLanguage(language);
-  }, [language, translations]);
+  // Latched, so that a later change of language does not unmount the app.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && fontsReady && !isLoading) setIsReady(true);
 
   return (
     <GestureRoot>
       <SafeAreaProvider>
         <I18nextProvider i18n={translations}>
           <ReaderTimeZone value={useDeviceTimeZone()}>
-            {fontsReady ? children : <Splash />}
-            <ConfirmHost />
-            <ToastHost />
-            <StatusBar />
+            <SystemPalette>
+              {isReady ? children : <Splash />}
+              <ConfirmHost />
+              <ToastHost />
+              <StatusBar />
+            </SystemPalette>
           </ReaderTimeZone>
         </I18nextProvider>
       </SafeAreaProvider>

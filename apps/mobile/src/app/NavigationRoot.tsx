@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { usePalette } from '../ui';
 import type { AppRoutes } from './routes';
+import { loadSecondaryScreens } from './screen-loader';
 
 export const AppStack = createNativeStackNavigator<AppRoutes>();
 
@@ -23,5 +24,12 @@ export function NavigationRoot(props: NavigationRootProps): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
-  return <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...props} />;
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={loadSecondaryScreens}
+      {...props}
+    />
+  );
 }

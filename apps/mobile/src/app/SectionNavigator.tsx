@@ -1,31 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
-import { BoardScreen } from '../features/board/BoardScreen';
-import { FleetScreen } from '../features/fleet/FleetScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
-import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
-import { PlacesScreen } from '../features/places/PlacesScreen';
-import { ProfileScreen } from '../features/profile/ProfileScreen';
-import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { useSections, type SectionName } from '../features/sections/use-sections';
 import { TripsScreen } from '../features/trip/TripsScreen';
-import { WorkspaceScreen } from '../features/workspace/WorkspaceScreen';
 import { AboveTabBar, TabBar, useIsDesk } from '../ui';
 import type { SectionRoutes } from './routes';
+import { getSecondaryScreen } from './screen-loader';
 import { useNavigationItems } from './use-navigation-items';
 
 const Tabs = createBottomTabNavigator<SectionRoutes>();
 
 const SCREENS: Record<SectionName, ComponentType> = {
   Shipments: HomeScreen,
-  Board: BoardScreen,
+  Board: getSecondaryScreen('BoardScreen'),
   Trips: TripsScreen,
-  Notifications: NotificationsScreen,
-  Places: PlacesScreen,
-  Fleet: FleetScreen,
-  Reports: ReportsScreen,
-  Workspace: WorkspaceScreen,
-  Profile: ProfileScreen,
+  Notifications: getSecondaryScreen('NotificationsScreen'),
+  Places: getSecondaryScreen('PlacesScreen'),
+  Fleet: getSecondaryScreen('FleetScreen'),
+  Reports: getSecondaryScreen('ReportsScreen'),
+  Workspace: getSecondaryScreen('WorkspaceScreen'),
+  Profile: getSecondaryScreen('ProfileScreen'),
 };
 
 export function SectionNavigator(): ReactElement {

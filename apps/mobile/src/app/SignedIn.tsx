@@ -9,9 +9,11 @@ import {
   useApiQuery,
   UserContext,
 } from '../api';
-import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { Splash } from '../ui';
 import { MemberNavigator } from './MemberNavigator';
+import { getSecondaryScreen } from './screen-loader';
+
+const WelcomeScreen = getSecondaryScreen('WelcomeScreen');
 
 /** Everything that belongs to one user in one workspace. For another, it is mounted afresh. */
 export function SignedIn({ user }: { user: User }): ReactElement {

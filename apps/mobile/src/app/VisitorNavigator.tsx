@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../api';
-import { DeletionGuideScreen } from '../features/privacy/DeletionGuideScreen';
-import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
 import { SignInLinkScreen } from '../features/sign-in/SignInLinkScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { visitorLinks } from './links';
 import { AppStack, NavigationRoot } from './NavigationRoot';
+import { getSecondaryScreen } from './screen-loader';
 
 const FRESH_START = { routes: [{ name: 'SignIn' }] };
 
@@ -17,8 +16,11 @@ export function VisitorNavigator(): ReactElement {
       <AppStack.Navigator screenOptions={{ headerShown: false }}>
         <AppStack.Screen name="SignIn" component={SignInScreen} />
         <AppStack.Screen name="SignInLink" component={SignInLinkScreen} />
-        <AppStack.Screen name="Privacy" component={PrivacyScreen} />
-        <AppStack.Screen name="DeletionGuide" component={DeletionGuideScreen} />
+        <AppStack.Screen name="Privacy" component={getSecondaryScreen('PrivacyScreen')} />
+        <AppStack.Screen
+          name="DeletionGuide"
+          component={getSecondaryScreen('DeletionGuideScreen')}
+        />
       </AppStack.Navigator>
     </NavigationRoot>
   );

@@ -6,8 +6,9 @@ import { ButtonRow, ButtonWidth } from './ButtonRow';
 import { flex, InRow } from './flex';
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
+import { SystemPalette } from './SystemPalette';
 import { Text } from './Text';
-import { FixedPalette, themedStyles } from './theme';
+import { themedStyles } from './theme';
 import { radius, space, widths } from './tokens';
 import { createUseIsTopmost } from './topmost';
 import { useIsDesk } from './use-is-desk';
@@ -50,14 +51,14 @@ export function Dialog({ visible, overlay, ...panel }: DialogProps): ReactElemen
       onRequestClose={panel.onClose}
     >
       {/* A dialog looks the same wherever it is opened from. */}
-      <FixedPalette value={null}>
+      <SystemPalette>
         <ButtonWidth value={null}>
           <InRow value={false}>
             <Panel {...panel} />
             {overlay}
           </InRow>
         </ButtonWidth>
-      </FixedPalette>
+      </SystemPalette>
     </Modal>
   );
 }

@@ -44,6 +44,7 @@ export { Stack } from './Stack';
 export { StatusBadge } from './StatusBadge';
 export { StopMarker } from './StopMarker';
 export { SwitchRow } from './SwitchRow';
+export * from './SystemPalette';
 export { TabBar } from './TabBar';
 export { Table } from './Table';
 export type { TableColumn } from './TableCell';

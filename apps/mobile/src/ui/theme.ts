@@ -1,14 +1,13 @@
 import { memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette, type Tone } from './tokens';
 
 /** Gives everything inside it one palette, whatever the system's scheme. */
-export const FixedPalette = createContext<Palette | null>(null);
+export const FixedPalette = createContext<Palette>(palettes.light);
 
 export function usePalette(): Palette {
-  const scheme = useColorScheme();
-  return use(FixedPalette) ?? (scheme === 'dark' ? palettes.dark : palettes.light);
+  return use(FixedPalette);
 }
 
 /** Makes a hook for styles that depend on the palette. They are built once for each. */

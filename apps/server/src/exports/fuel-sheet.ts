@@ -1,4 +1,5 @@
-import { timeZoneAt, translatorFor, wallClockOf, type FuelStop, type Period } from '@wayload/core';
+import { translatorFor, wallClockOf, type FuelStop, type Period } from '@wayload/core';
+import { timeZoneAt } from '@wayload/core/booking';
 import type { MemberContext } from '../platform/context';
 import type { Numbered } from '../platform/paging';
 import { FUEL_STOPS_IN_PERIOD } from '../reports/fuel-sql';

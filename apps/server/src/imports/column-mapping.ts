@@ -1,4 +1,5 @@
-import type { ColumnMapping, ImportColumn } from '@wayload/core';
+import type { ImportColumn } from '@wayload/core';
+import type { ColumnMapping } from '@wayload/core/booking';
 import { uniqBy } from 'es-toolkit';
 import type { MemberContext } from '../platform/context';
 

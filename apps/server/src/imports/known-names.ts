@@ -1,12 +1,11 @@
+import { STOP_KINDS, type Place } from '@wayload/core';
 import {
   placeNameIn,
   placesByName,
-  STOP_KINDS,
   type LoadRow,
   type NamedCarrier,
-  type Place,
   type PlacesByName,
-} from '@wayload/core';
+} from '@wayload/core/booking';
 import { uniq } from 'es-toolkit';
 import { PLACE_COLUMNS } from '../places/place-sql';
 import type { MemberContext } from '../platform/context';

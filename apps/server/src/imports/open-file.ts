@@ -1,12 +1,5 @@
-import {
-  invalidField,
-  MAX_IMPORT_ROWS,
-  missingAmong,
-  tableOf,
-  type ColumnMapping,
-  type ImportPreview,
-  type LoadTable,
-} from '@wayload/core';
+import { invalidField, MAX_IMPORT_ROWS, missingAmong, type ImportPreview } from '@wayload/core';
+import { tableOf, type ColumnMapping, type LoadTable } from '@wayload/core/booking';
 import { minBy, range } from 'es-toolkit';
 import { readCsv } from './read-csv';
 import { listTabs, type Tab } from './read-workbook';

@@ -1,24 +1,26 @@
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
-  dateOrderIn,
-  findDecimalMark,
-  groupLoads,
   invalidField,
   mayBookWith,
-  readLoad,
   remarksOn,
   translatorFor,
-  type CellNote,
   type ImportChoices,
   type ImportColumn,
   type ImportPreview,
-  type ImportSetting,
-  type LoadReading,
-  type LoadRows,
   type PreviewLoad,
   type SheetRow,
 } from '@wayload/core';
+import {
+  dateOrderIn,
+  findDecimalMark,
+  groupLoads,
+  readLoad,
+  type CellNote,
+  type ImportSetting,
+  type LoadReading,
+  type LoadRows,
+} from '@wayload/core/booking';
 import { chunk } from 'es-toolkit';
 import type { MemberContext } from '../platform/context';
 import { readMapping } from './column-mapping';

@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  amend,
-  book,
-  invalidField,
-  type AmendedBooking,
-  type Booking,
-  type Registration,
-  type Shipment,
-} from '@wayload/core';
+import { invalidField, type AmendedBooking, type Booking, type Shipment } from '@wayload/core';
+import { amend, book, type Registration } from '@wayload/core/booking';
 import { findChangedSites, rememberPlaces } from '../places/remember-places';
 import type { MemberContext } from '../platform/context';
 import { changeShipment, recordChange } from './change-shipment';

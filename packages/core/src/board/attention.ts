@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { IssueCategory } from '../issues/issue-report';
-import { changesLoad } from '../shipments/amend';
+import { changesLoad } from '../shipments/load-changes';
 import { delayOf } from '../shipments/summary';
 import { isSilent } from '../tracking/silence';
 import { minutesLate } from '../tracking/windows';

@@ -1,13 +1,5 @@
-export * from './conventions';
 export * from './endpoints';
-export * from './headings';
 export { headingOf, IMPORT_FIELDS, missingAmong, type ImportField } from './import-fields';
-export { groupLoads, type CellNote, type LoadRow, type LoadRows } from './load-rows';
 export * from './preview';
-export * from './read-load';
 export * from './remarks';
-export type { NamedCarrier } from './row-carrier';
-export { placeNameIn, placesByName, type PlacesByName } from './row-site';
 export * from './sheet';
-export { typedDayIn } from './typed-day';
-export type { ImportSetting } from './typed-load';

@@ -5,18 +5,12 @@ import { layOutStops, type BookingAct } from './book';
 import { stopTermsSchema, type AmendedBooking } from './booking';
 import { UNMANNED } from './dispatch';
 import { statusAfter } from './lifecycle';
+import { changesLoad } from './load-changes';
 import type { Amendment, Shipment } from './shipment';
 import type { Stop } from './stop';
 
 type Changes = Amendment['changes'];
 type Change = [path: string, change: Changes[string]];
-
-/** The changes that the carrier must plan for anew. */
-const LOAD_PATH = /^(stops|cargo|container\.(containerType|grossKg))\b/;
-
-export function changesLoad(changes: Changes): boolean {
-  return Object.keys(changes).some((path) => LOAD_PATH.test(path));
-}
 
 export function amend(
   shipment: Shipment,

@@ -5,6 +5,5 @@ export * from './geo';
 export * from './instant';
 export * from './local-time';
 export * from './reading';
-export * from './time-zone';
 export * from './typed-number';
 export * from './typed-position';

@@ -2,9 +2,7 @@ import { randomUUID as newId } from 'node:crypto';
 import {
   abandon,
   accept,
-  amend,
   assign,
-  book,
   cancel,
   found,
   hasRight,
@@ -13,6 +11,7 @@ import {
   shipmentAsSeenBy,
   startTrip,
 } from '@wayload/core';
+import { amend, book } from '@wayload/core/booking';
 
 export function handlersFor({ shipments, users }) {
   const find = ({ viewer, params }) =>

@@ -1,4 +1,5 @@
-import { blankBooking, bookingWarnings, say, type TypedBooking } from '@wayload/core';
+import { blankBooking, say, type TypedBooking } from '@wayload/core';
+import { bookingWarnings } from '@wayload/core/booking';
 import { cloneDeep, debounce, isEqual, mapValues } from 'es-toolkit';
 import { createContext, startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { readBooking, say, typedPathOf, type Booking, type TypedBooking } from '@wayload/core';
+import { say, typedPathOf, type Booking, type TypedBooking } from '@wayload/core';
+import { readBooking } from '@wayload/core/booking';
 import { minBy, noop } from 'es-toolkit';
 import { createContext, useEffect, useRef, useState } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';

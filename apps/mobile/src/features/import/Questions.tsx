@@ -1,6 +1,5 @@
 import {
   readNumber,
-  typedDayIn,
   type DateOrder,
   type DecimalMark,
   type Formats,
@@ -8,6 +7,7 @@ import {
   type ImportPreview,
   type Translate,
 } from '@wayload/core';
+import { typedDayIn } from '@wayload/core/booking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,10 +1,5 @@
-import {
-  timeZoneAt,
-  type BookedStop,
-  type Formats,
-  type PreviewLoad,
-  type Translate,
-} from '@wayload/core';
+import type { BookedStop, Formats, PreviewLoad, Translate } from '@wayload/core';
+import { timeZoneAt } from '@wayload/core/booking';
 
 /** "17", "3–5" or "3, 8". */
 export function rowNumbersOf({ rows }: PreviewLoad): string {

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { LANGUAGES, type User } from '@wayload/core';
+import { LANGUAGE_NAMES, LANGUAGES, type User } from '@wayload/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner, refresh, rememberUser, useApiMutation, useUser } from '../../api';
@@ -24,7 +24,7 @@ export function LanguageRow(): ReactElement {
       <ListRow
         icon="globe"
         title={t('profile.language')}
-        value={t('profile.languageName')}
+        value={LANGUAGE_NAMES[user.language]}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t('profile.language')} onClose={() => setOpen(false)}>
@@ -34,7 +34,7 @@ export function LanguageRow(): ReactElement {
           hideLabel
           options={LANGUAGES.map((value) => ({
             value,
-            label: t('profile.languageName', { lng: value }),
+            label: LANGUAGE_NAMES[value],
           }))}
           value={update.isPending ? update.variables.input?.language : user.language}
           onChange={(language) => update.mutate({ input: { language } }, { onSuccess })}

@@ -1,5 +1,4 @@
 import {
-  timeZoneAt,
   townOf,
   type Amendment,
   type Formats,
@@ -7,6 +6,7 @@ import {
   type Stop,
   type Translate,
 } from '@wayload/core';
+import { timeZoneAt } from '@wayload/core/booking';
 import { cloneDeep, takeRightWhile, uniqBy } from 'es-toolkit';
 import set from 'es-toolkit/compat/set';
 import { dotted } from '../home/summary-words';

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@wayload/core';
+import { LANGUAGE_NAMES, LANGUAGES } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radius, Row, space, Tappable, Text, themedStyles, TOUCH_TARGET } from '../../ui';
@@ -24,7 +24,7 @@ export function LanguageSwitch(): ReactElement {
               weight={chosen ? 'semibold' : 'regular'}
               color={chosen ? 'primary' : 'secondary'}
             >
-              {t('profile.languageName', { lng: language })}
+              {LANGUAGE_NAMES[language]}
             </Text>
           </Tappable>
         );

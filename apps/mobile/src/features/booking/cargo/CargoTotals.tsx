@@ -1,4 +1,5 @@
-import { MAX_WEIGHT_KG, runningTotalsOf } from '@wayload/core';
+import { MAX_WEIGHT_KG } from '@wayload/core';
+import { runningTotalsOf } from '@wayload/core/booking';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats, useLanguage } from '../../../device/locale';

@@ -1,4 +1,5 @@
-import { amend, nameOn, readBooking, type Shipment } from '@wayload/core';
+import { nameOn, type Shipment } from '@wayload/core';
+import { amend, readBooking } from '@wayload/core/booking';
 import { randomUUID } from 'expo-crypto';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { readPosition, roadKm, runningTotalsOf } from '@wayload/core';
+import { readPosition, roadKm } from '@wayload/core';
+import { runningTotalsOf } from '@wayload/core/booking';
 import { sumBy } from 'es-toolkit';
 import { use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

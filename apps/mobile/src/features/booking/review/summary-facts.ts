@@ -1,14 +1,13 @@
 import {
   CONTAINER_TYPES,
   formatContainerNumber,
-  readQuantity,
-  runningTotalsOf,
   type Formats,
   type Language,
   type Translate,
   type TypedBooking,
   type TypedContainer,
 } from '@wayload/core';
+import { readQuantity, runningTotalsOf } from '@wayload/core/booking';
 import { compact } from 'es-toolkit';
 import { dotted } from '../../home/summary-words';
 import { quantityOf } from '../../shipment/cargo-words';

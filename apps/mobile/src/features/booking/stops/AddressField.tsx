@@ -1,4 +1,5 @@
-import { hasStalePosition, type Place, type TypedBooking } from '@wayload/core';
+import type { Place, TypedBooking } from '@wayload/core';
+import { hasStalePosition } from '@wayload/core/booking';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

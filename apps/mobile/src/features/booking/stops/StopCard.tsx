@@ -1,4 +1,5 @@
-import { scheduleOf, type TypedBooking } from '@wayload/core';
+import type { TypedBooking } from '@wayload/core';
+import { scheduleOf } from '@wayload/core/booking';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

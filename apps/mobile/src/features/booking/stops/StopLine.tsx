@@ -1,4 +1,5 @@
-import { scheduleOf, type TypedStop } from '@wayload/core';
+import type { TypedStop } from '@wayload/core';
+import { scheduleOf } from '@wayload/core/booking';
 import { compact, isEqual } from 'es-toolkit';
 import { memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { adjustWindowEnd, readPosition, timeZoneAt, type TypedBooking } from '@wayload/core';
+import { adjustWindowEnd, readPosition, type TypedBooking } from '@wayload/core';
+import { timeZoneAt } from '@wayload/core/booking';
 import { use, useRef, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
