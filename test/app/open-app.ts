@@ -16,6 +16,7 @@ export async function openApp(api, user?, { path = '', device = fakeDevice() } =
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `wayload:/${path}` : null);
 
   const backend = { origin: 'https://wayload.example', adapter: api.adapter };
-  const { unmount } = render(createElement(App, { services: { backend, device } }));
-  return { device, close: unmount };
+  const onCrash = jest.fn();
+  const { unmount } = render(createElement(App, { services: { backend, device, onCrash } }));
+  return { device, onCrash, close: unmount };
 }

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { webApp } from '@wayload/server/platform/web-app';
+import express from 'express';
 import { expect, test } from './fixtures';
 
 const APPS = join(import.meta.dirname, '../../apps');
@@ -60,4 +63,24 @@ test('map tiles come as plain byte ranges', async ({ stack }) => {
   expect([start.status, await start.text()]).toEqual([206, 'PMTiles']);
   const pastTheEnd = await read('bytes=999999999-');
   expect([pastTheEnd.status, await pastTheEnd.text()]).toEqual([416, 'Range Not Satisfiable']);
+});
+
+test('served over plain HTTP, the app shows a notice and calls no API', async ({ open }) => {
+  const apiPaths = [];
+  const httpServer = express()
+    .use('/api', (request, response) => {
+      apiPaths.push(request.path);
+      response.end();
+    })
+    .use(webApp(join(APPS, 'mobile/dist')))
+    .listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+
+  try {
+    const page = await open(undefined, `http://127.0.0.1:${httpServer.address().port}`);
+    await expect(page.getByText('No encrypted connection')).toBeVisible();
+    expect(apiPaths).toEqual([]);
+  } finally {
+    httpServer.close();
+  }
 });

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@wayload/core';
 import { noop } from 'es-toolkit';
 import type { FailedCall } from '../api';
 
@@ -7,22 +6,13 @@ export interface CrashReporter {
   reportFailedCall: (call: FailedCall) => void;
 }
 
-/** Loads the Sentry SDK in the background. Returns undefined, loading nothing, unless `dsn` is https. */
+/** Loads the Sentry SDK in the background. Loads nothing unless `dsn` is an https URL. */
 export function startCrashReporter(dsn: string | undefined): CrashReporter | undefined {
   if (!dsn?.startsWith('https://')) return undefined;
 
   const sentryLoaded = import('./sentry').then(({ startSentry }) => startSentry(dsn)).catch(noop);
-  const lastReportTimes = new Map<string, number>();
-
   return {
-    reportCrash: (error) => void sentryLoaded.then((reporter) => reporter?.reportCrash(error)),
-
-    // Throttled, because the offline queue retries the same call throughout an outage.
-    reportFailedCall(call) {
-      const callKey = JSON.stringify(call);
-      if (Date.now() - (lastReportTimes.get(callKey) ?? 0) < HOUR_MS) return;
-      lastReportTimes.set(callKey, Date.now());
-      void sentryLoaded.then((reporter) => reporter?.reportFailedCall(call));
-    },
+    reportCrash: (error) => void sentryLoaded.then((sentry) => sentry?.reportCrash(error)),
+    reportFailedCall: (call) => void sentryLoaded.then((sentry) => sentry?.reportFailedCall(call)),
   };
 }

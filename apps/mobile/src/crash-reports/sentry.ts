@@ -5,6 +5,7 @@ import {
   type ErrorEvent,
   type Exception,
 } from '@sentry/react-native';
+import { HOUR_MS } from '@wayload/core';
 import { pick } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { version } from '../../package.json';
@@ -26,10 +27,16 @@ export function startSentry(dsn: string): CrashReporter {
     beforeSend: sanitizeEvent,
   });
 
+  const lastReportTimes = new Map<string, number>();
+
   return {
     reportCrash: (error) => void captureException(error),
     reportFailedCall({ method, route, status }) {
       const message = `${method} ${route} ${status}`;
+      // Throttled, because the offline queue retries the same call throughout an outage.
+      if (Date.now() - (lastReportTimes.get(message) ?? 0) < HOUR_MS) return;
+      lastReportTimes.set(message, Date.now());
+
       const level = Number(status) >= 500 ? 'error' : 'warning';
       captureEvent({ logger: FAILED_CALL_LOGGER, message, level });
     },
