@@ -50,21 +50,26 @@ export async function saveShipment(
   before: Shipment | null,
   after: Shipment,
 ): Promise<void> {
-  const { stops, timeline, amendments, issues, people, ...head } = after;
-  const digest = digestOf(after);
-  const derived = {
-    digest,
-    weightKg: digest.weightKg,
-    pickupDay: localDayOf(digest.origin.windowFrom, digest.origin.timeZone),
-    searchText: searchTextOf(after),
-  };
-
+  const { stops, timeline, amendments } = after;
   await db.rows(SAVE, [
     after.id,
-    asColumns([{ ...head, ...derived }]),
+    asColumns([toShipmentRow(after)]),
     stops.map((stop) => stop.id),
     asColumns(stops.filter((stop) => !before?.stops.includes(stop))),
     asColumns(amendments.slice(before?.amendments.length)),
     asColumns(timeline.slice(before?.timeline.length)),
   ]);
+}
+
+/** Returns the fields of the `shipments` row, including those derived for lists and search. */
+export function toShipmentRow(shipment: Shipment): object {
+  const { stops, timeline, amendments, issues, people, ...head } = shipment;
+  const digest = digestOf(shipment);
+  return {
+    ...head,
+    digest,
+    weightKg: digest.weightKg,
+    pickupDay: localDayOf(digest.origin.windowFrom, digest.origin.timeZone),
+    searchText: searchTextOf(shipment),
+  };
 }
