@@ -8,15 +8,17 @@ test('a workbook with one bad row: it is named, and the rest are booked once', a
 }) => {
   const { shipper } = await world.partners();
   const rows = manyRows(40);
-  const page = await open(shipper.booker, '/book/spreadsheet');
+  const page = await open(shipper.booker);
   const button = (name) => page.getByRole('button', { name, exact: true });
 
-  async function choose(label, loads) {
+  async function chooseFile(label, loads) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(label).click()]);
     await chooser.setFiles(await workbookOf(gridOf(loads)));
   }
 
-  await choose('Choose a file', rows.with(15, { ...rows[15], Weight: 0 }));
+  await button('New booking').click();
+  await page.getByRole('button', { name: 'Spreadsheet' }).click();
+  await chooseFile('Choose a file', rows.with(15, { ...rows[15], Weight: 0 }));
   await expect(page.getByText('Row 17, column P · Weight: Must be more than 0')).toBeVisible();
 
   // The server books the loads, and its reply is lost.
@@ -31,7 +33,7 @@ test('a workbook with one bad row: it is named, and the rest are booked once', a
   await button('Book 39 loads').click();
   await expect(page.getByText('39 loads booked')).toBeVisible();
 
-  await choose('Another file', rows);
+  await chooseFile('Another file', rows);
   await button('Book 1 load').click();
   await expect(page.getByRole('tab', { name: 'Booked 40' })).toBeVisible();
 

@@ -13,6 +13,11 @@ export function NewBookingButton(): ReactElement {
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
 
+  function openScreen(screen: (typeof CHOICES)[number]['screen'] | 'Import'): void {
+    setIsChoosing(false);
+    navigation.navigate(screen);
+  }
+
   return (
     <>
       <Button icon="plus" label={t('booking.new')} onPress={() => setIsChoosing(true)} />
@@ -24,12 +29,15 @@ export function NewBookingButton(): ReactElement {
               leading={<IconTile icon={icon} tone="danger" />}
               title={t(`common.shipmentType.${type}`)}
               subtitle={t(`booking.choice.${type}`)}
-              onPress={() => {
-                setIsChoosing(false);
-                navigation.navigate(screen);
-              }}
+              onPress={() => openScreen(screen)}
             />
           ))}
+          <ListRow
+            leading={<IconTile icon="upload" tone="danger" />}
+            title={t('importing.choice.title')}
+            subtitle={t('importing.choice.hint')}
+            onPress={() => openScreen('Import')}
+          />
         </ListGroup>
       </Sheet>
     </>

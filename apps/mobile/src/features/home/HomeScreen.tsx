@@ -13,6 +13,7 @@ import {
 } from '../../api';
 import { Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
+import { ExportButton } from '../export/ExportButton';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactElement {
       actions={
         <>
           {isWide && search}
+          <ExportButton filter={input} />
           <NotificationBell />
           {isDesk && <NewBookingButton />}
         </>

@@ -12,8 +12,8 @@ import { Remarks } from './Remarks';
 const COLUMNS = [
   { key: 'rows', width: 76 },
   { key: 'route', flex: 2 },
-  { key: 'pickup' },
-  { key: 'delivery' },
+  { key: 'pickup', flex: 1.5 },
+  { key: 'delivery', flex: 1.5 },
   { key: 'weight', width: 110, align: 'end' },
   { key: 'state', width: 170, align: 'end' },
 ] as const;

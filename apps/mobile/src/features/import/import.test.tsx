@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, fakeDevice, openApp } from '@wayload/test/app/open-app';
 import { getDocumentAsync } from 'expo-document-picker';
 import { deviceDocumentPicker } from '../../device/document-picker';
@@ -15,7 +15,9 @@ function choose(size) {
 test('a file is previewed, its question answered, and a failed booking taken up again', async () => {
   const api = fakeApi();
   const device = { ...fakeDevice(), documentPicker: deviceDocumentPicker };
-  await openApp(api, api.shipper.booker, { path: '/book/spreadsheet', device });
+  await openApp(api, api.shipper.booker, { device });
+  await press('button', 'New booking');
+  await press('button', /Spreadsheet/);
 
   await choose(6_000_000);
   await screen.findByText(/larger than 5 MB/);
@@ -36,4 +38,17 @@ test('a file is previewed, its question answered, and a failed booking taken up 
     50, 50, 10,
   ]);
   expect(api.shipments).toHaveLength(60);
+});
+
+test('the shipment list is exported with its current filter', async () => {
+  const api = fakeApi();
+  api.handlers.exportShipmentsXlsx = () => '';
+  const { device } = await openApp(api, api.shipper.booker);
+
+  await press('tab', /Delivered/);
+  await press('button', 'Export shipments');
+  await press('button', 'Download');
+
+  await waitFor(() => expect(device.fileSaver.save).toHaveBeenCalled());
+  expect(api.callsTo('exportShipmentsXlsx')[0].input).toMatchObject({ status: ['delivered'] });
 });
