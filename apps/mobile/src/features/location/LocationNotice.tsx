@@ -36,7 +36,7 @@ function SharedWith({ trip }: { trip: Shipment }): ReactElement {
   const { carrierName: carrier, ownerName: owner } = trip;
   return (
     <Text variant="small" color="secondary" align="center">
-      <Icon name="radio" size={14} color={isLocated ? 'success' : 'secondary'} />
+      <Icon name="radio" size={14} color={isLocated ? 'success' : 'secondary'} />{' '}
       {trip.ownerWorkspaceId === trip.carrierWorkspaceId
         ? t('tracking.sharing.withCarrier', { carrier })
         : t('tracking.sharing.withBoth', { carrier, owner })}
