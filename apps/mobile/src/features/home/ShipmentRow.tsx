@@ -4,7 +4,7 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
-import { Stack, StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
+import { StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
 import { UnreadBadge } from '../messages/UnreadBadge';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
@@ -53,16 +53,14 @@ export const ShipmentRow = memo(function ShipmentRow({
       testID={`home-shipment-${id}`}
       cells={{
         shipment: (
-          <Captioned caption={dotted(ref, customerRef, extraStopsOf(digest, t))}>
-            <RouteTitle shipment={shipment} variant="small" />
-          </Captioned>
-        ),
-        status: (
-          <Stack gap="xs">
-            <StatusBadge status={shownStatusOf(shipment)} />
+          <>
+            <Captioned caption={dotted(ref, customerRef, extraStopsOf(digest, t))}>
+              <RouteTitle shipment={shipment} variant="small" />
+            </Captioned>
             {hasUnread && <UnreadBadge shipmentId={id} />}
-          </Stack>
+          </>
         ),
+        status: <StatusBadge status={shownStatusOf(shipment)} />,
         when: <WhenLine shipment={shipment} now={now} />,
         partner: (
           <Captioned caption={vehiclePlate}>

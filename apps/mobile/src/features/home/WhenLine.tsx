@@ -2,7 +2,7 @@ import type { Formats, ShipmentSummary } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
-import { Row, Text } from '../../ui';
+import { Badge, Row, Text } from '../../ui';
 import { DelayNote } from './DelayNote';
 
 export interface SummaryProps {
@@ -29,9 +29,7 @@ export function WhenLine({ shipment, now }: SummaryProps): ReactElement {
       </Text>
       {due && <DelayNote {...due} now={now} />}
       {(exception === 'partial' || exception === 'refused') && (
-        <Text variant="small" weight="semibold" color="danger">
-          {t(`shipment.exception.${exception}`)}
-        </Text>
+        <Badge tone="danger" icon="alert-triangle" label={t(`shipment.exception.${exception}`)} />
       )}
     </Row>
   );

@@ -66,7 +66,9 @@ export function useProofDraft(stop: Stop): ProofDraft {
     },
     submit: (store, onInvalid) =>
       void form.handleSubmit(async (proof) => {
-        if (await store({ proof: proofUnlessBlank(proof), photos })) await stored.erase();
+        // An unchanged form only repeats the recorded outcome, which a signed stop would refuse.
+        const changedProof = isDirty ? proofUnlessBlank(proof) : undefined;
+        if (await store({ proof: changedProof, photos })) await stored.erase();
       }, onInvalid)(),
   };
 }

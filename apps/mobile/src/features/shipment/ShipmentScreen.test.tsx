@@ -187,6 +187,19 @@ describe('proof', () => {
     );
   });
 
+  test('photos added to a signed stop are uploaded without another stop event', async () => {
+    const { api, id } = createLoadedTrip({ outcome: 'partial', signature: 'M1 2L30 40' });
+    await openApp(api, api.carrier.driver, { path: `/trips/${id}` });
+    await press('Add photos');
+    await press('Camera');
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Save', disabled: false, busy: false }),
+    );
+
+    await waitFor(() => expect(api.shipments[0].stops[0].photoUrls).toHaveLength(1));
+    expect(api.callsTo('recordStopEvent')).toEqual([]);
+  });
+
   test('a second touch on the signature pad draws nothing', async () => {
     const { api, id } = createLoadedTrip(undefined);
     await openApp(api, api.carrier.driver, { path: `/trips/${id}` });
