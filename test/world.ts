@@ -3,7 +3,7 @@ import { startSession } from '@wayload/server/accounts/sessions';
 import { aBooking, STAFF } from './freight';
 
 /** Companies, people and shipments of a test's own, on a running server. */
-export function worldOn({ url, db, clock = () => new Date() }) {
+export function worldOn({ url, db, headers: defaultHeaders = {}, clock = () => new Date() }) {
   /** Calls the API over HTTP, as an outside program would. */
   function caller(token?: string) {
     const send =
@@ -11,7 +11,11 @@ export function worldOn({ url, db, clock = () => new Date() }) {
       async (path, body?, headers = {}) => {
         const response = await fetch(`${url}/api${path}`, {
           method,
-          headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
+          headers: {
+            ...defaultHeaders,
+            ...(token && { Authorization: `Bearer ${token}` }),
+            ...headers,
+          },
           body: body instanceof FormData ? body : JSON.stringify(body),
         });
         const bytes = Buffer.from(await response.arrayBuffer());

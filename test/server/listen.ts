@@ -1,13 +1,13 @@
 import { createParser } from 'eventsource-parser';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
-/** Opens someone's event stream until the test ends, and collects what it carries. */
-export async function listen({ url }, { token }) {
-  const hangUp = new AbortController();
-  onTestFinished(() => hangUp.abort());
+/** Opens a user's event stream until the test ends, and collects its events. */
+export async function listen({ url, headers }, { token }) {
+  const abortController = new AbortController();
+  onTestFinished(() => abortController.abort());
   const response = await fetch(`${url}/api/events`, {
-    headers: { Authorization: `Bearer ${token}` },
-    signal: hangUp.signal,
+    headers: { ...headers, Authorization: `Bearer ${token}` },
+    signal: abortController.signal,
   });
 
   const events = [];
@@ -29,4 +29,15 @@ export async function listen({ url }, { token }) {
     hears: (event) =>
       expect.poll(() => events, { timeout: 10_000 }).toContainEqual(expect.objectContaining(event)),
   };
+}
+
+/** Retries `listen` until the server accepts the stream. */
+export function reconnectStream(server, user) {
+  return vi.waitUntil(
+    async () => {
+      const stream = await listen(server, user);
+      return stream.status === 200 && stream;
+    },
+    { timeout: 15_000, interval: 200 },
+  );
 }

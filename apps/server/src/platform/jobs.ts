@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@wayload/core';
-import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import { contextOf, type Context, type Services } from './context';
 import { createPool, openDatabase, addTimeouts, type Database } from './database';
+import { startJobRunner } from './job-runner';
 
 // Nightly cleanup statements run far longer than a request's statement timeout.
 const JOB_STATEMENT_TIMEOUT_MS = 15 * MINUTE_MS;
@@ -39,7 +40,7 @@ export async function startJobs(
     (payload) => job.run(contextOf({ ...services, db }), payload),
   ];
   const pgPool = createPool(config);
-  const runner = await run({
+  const stopRunner = await startJobRunner(services.log, {
     pgPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -49,15 +50,9 @@ export async function startJobs(
       jobs.flatMap(({ name, cron }) => (cron ? [{ task: name, match: cron }] : [])),
     ),
   });
-  runner.events.on('job:error', ({ job, error }) =>
-    services.log.warn(
-      { job: job.task_identifier, attempts: job.attempts, err: error },
-      'job failed',
-    ),
-  );
 
   return async () => {
-    await runner.stop();
+    await stopRunner();
     await Promise.all([pgPool.end(), db.close()]);
   };
 }
