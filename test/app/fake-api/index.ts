@@ -34,6 +34,7 @@ export function fakeApi() {
     handlers: {},
     calls: [],
     reachable: true,
+    isDatabaseUp: true,
     callsTo: (name) => api.calls.filter((call) => call.name === name),
     failNext: (name, fault: keyof typeof FAULTS, field?) =>
       void faults.set(name, FAULTS[fault](field)),
@@ -69,6 +70,7 @@ export function fakeApi() {
       });
 
       try {
+        if (!api.isDatabaseUp) throw new Refusal('unavailable');
         const fault = faults.get(call.name);
         if (faults.delete(call.name)) throw fault;
         return reply(200, await api.as(viewer, call.name, call));

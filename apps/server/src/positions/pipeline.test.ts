@@ -49,13 +49,30 @@ describe('which positions count', () => {
     ]);
   });
 
-  test('a stray first fix is outvoted by the next two', async () => {
+  test('a wrong first fix leaves the trail once the next two contradict it', async () => {
     const trip = await roadTrip(server);
     await trip.send([[500, 1]]);
     await trip.send([[0, 2]]);
     await trip.send([[0, 3]]);
 
     expect((await trip.read()).position).toEqual(trip.ping([0, 3]));
+    expect(await trip.trailMinutes()).toEqual([2, 3]);
+  });
+
+  test.each([
+    ['before any stop event', false],
+    ['after the arrival at the pickup', true],
+  ])('a wrong first fix that is corrected %s hides no later slip', async (_, hasArrived) => {
+    const trip = await roadTrip(server);
+    await trip.send([[500, 1]]);
+    if (hasArrived) await trip.record(0, 'arrived', 2);
+    await trip.send([[0, 2]]);
+    await trip.send([[0, 3]]);
+
+    await trip.record(0, 'done', 100);
+
+    // Loading was planned to end 45 minutes after minute 2.
+    expect(await trip.slipsToldTo(trip.shipper.booker)).toEqual([100 - 47]);
   });
 
   test('a phone whose clock is an hour fast is corrected', async () => {

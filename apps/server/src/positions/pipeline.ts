@@ -49,6 +49,7 @@ export async function runPipeline(
     const estimates = weighed.flatMap(({ estimate }) => estimate ?? []);
     await Promise.all([
       storePings(db, weighed),
+      deleteRetractedPings(db, weighed),
       saveEstimates(db, tracks, estimates),
       notifyOfSlips({ ...context, db }, estimates),
     ]);
@@ -105,6 +106,16 @@ async function storePings(db: Database, outcomes: Outcome[]): Promise<void> {
     kept,
   }));
   await db.rows(STORE_PINGS, [JSON.stringify(rows)]);
+}
+
+const DELETE_PING = 'delete from pings where shipment_id = $1 and at = $2';
+
+async function deleteRetractedPings(db: Database, outcomes: Outcome[]): Promise<void> {
+  await Promise.all(
+    outcomes.flatMap(({ report, retracted }) =>
+      retracted ? [db.rows(DELETE_PING, [report.shipmentId, retracted.at])] : [],
+    ),
+  );
 }
 
 /** A position is the driver's doing, so the driver isn't told of the slip that it shows. */

@@ -4,6 +4,7 @@ import {
   forecastAtPosition,
   forecastAtStart,
   forecastAtStopEvent,
+  retractDeparture,
   type Forecast,
   type ForecastUpdate,
 } from '../tracking/forecast';
@@ -64,8 +65,12 @@ export function filterForTrack(
   return filtered;
 }
 
-export function estimateAtPings(before: Track, { kept, latest, doubted }: FilteredPings): Estimate {
-  const forecast = before.forecast && setOutFrom(before.forecast, kept[0]);
+export function estimateAtPings(
+  before: Track,
+  { kept, retracted, latest, doubted }: FilteredPings,
+): Estimate {
+  const forecast =
+    before.forecast && setOutFrom(retractDeparture(before.forecast, retracted), kept[0]);
   return estimateOf(
     { ...before, latest, doubted },
     forecast && latest && forecastAtPosition(forecast, latest),

@@ -52,6 +52,20 @@ export function forecastAtPosition(forecast: Forecast, latest: Ping): ForecastUp
   return estimate({ plan, announcedEta, awaitsFirstPosition: false }, latest);
 }
 
+/** Removes `retracted` from a forecast that departs from it, with the ETA that it led to. */
+export function retractDeparture(forecast: Forecast, retracted: Ping | null): Forecast {
+  const { plan } = forecast;
+  const { at, from } = plan.departure;
+  if (!from || at !== retracted?.at) return forecast;
+
+  const hasStopEvent = plan.isOnSite || plan.madeAt !== Date.parse(at);
+  return {
+    plan: { ...plan, departure: { at } },
+    announcedEta: null,
+    awaitsFirstPosition: !hasStopEvent,
+  };
+}
+
 function estimate(forecast: Forecast, position?: Ping | null): ForecastUpdate {
   const { plan, announcedEta } = forecast;
   const arrivals = estimateArrivals(plan, position);

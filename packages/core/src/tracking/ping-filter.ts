@@ -31,6 +31,8 @@ export interface FilteredPings extends PingMemory {
   /** For the trail, oldest first. One from before `latest` may repeat an earlier batch's. */
   kept: Ping[];
   rejected: { ping: Ping; reason: PingRejection }[];
+  /** The previous `latest`, if the next two pings contradict it. It leaves the trail. */
+  retracted: Ping | null;
 }
 
 /** What correcting the phone's clock may leave over. */
@@ -43,20 +45,28 @@ const FIX_ERROR_KM = 2;
 /** Sorts a batch, in any order and however late, into the trail and the rejected. */
 export function filterPings(pings: readonly Ping[], trip: PingedTrip, now: Instant): FilteredPings {
   const { latest, doubted } = trip;
-  const { sound, rejected } = screen(pings, trip, epochMsOf(now));
-  const inOrder = (doubted ? [doubted, ...sound] : sound).sort((a, b) => timeOf(a) - timeOf(b));
+  const { sound: valid, rejected } = screen(pings, trip, epochMsOf(now));
+  const sorted = (doubted ? [doubted, ...valid] : valid).sort((a, b) => timeOf(a) - timeOf(b));
 
-  // Both halves are followed away from the latest position, the one ping already trusted.
-  const [older, newer] = partition(inOrder, (ping) => !!latest && timeOf(ping) < timeOf(latest));
-  const past = follow(older.reverse(), latest);
-  const onward = follow(newer, latest);
+  // Both halves are checked outwards from `latest`, the only stored ping that is known here.
+  const [older, newer] = partition(sorted, (ping) => !!latest && timeOf(ping) < timeOf(latest));
+  const past = removeOutliers(older.reverse(), latest);
+  const onward = removeOutliers(newer, latest);
   const kept = [...past.track.reverse(), ...onward.track];
 
-  const onTrack = new Set(kept);
-  for (const ping of sound) {
-    if (!onTrack.has(ping)) rejected.push({ ping, reason: 'impossible_jump' });
+  const keptPings = new Set(kept);
+  for (const ping of valid) {
+    if (!keptPings.has(ping)) rejected.push({ ping, reason: 'impossible_jump' });
   }
-  return { kept, rejected, latest: onward.track.at(-1) ?? latest, doubted: onward.doubted };
+
+  const [successor] = onward.track;
+  return {
+    kept,
+    rejected,
+    retracted: successor && !isWithinReach(latest, successor) ? latest : null,
+    latest: onward.track.at(-1) ?? latest,
+    doubted: onward.doubted,
+  };
 }
 
 /** The checks that need no neighbouring ping. */
@@ -89,7 +99,7 @@ function screen(pings: readonly Ping[], trip: PingedTrip, now: number) {
 }
 
 /** Keeps each ping within reach of the one before. Two that agree outvote one that doesn't. */
-function follow(pings: Ping[], from: Ping | null): { track: Ping[]; doubted: Ping | null } {
+function removeOutliers(pings: Ping[], from: Ping | null): { track: Ping[]; doubted: Ping | null } {
   const track: Ping[] = [];
   let doubted: Ping | null = null;
 
@@ -97,8 +107,8 @@ function follow(pings: Ping[], from: Ping | null): { track: Ping[]; doubted: Pin
     if (isWithinReach(track.at(-1) ?? from, ping)) {
       track.push(ping);
     } else if (doubted && isWithinReach(doubted, ping)) {
-      const lastWasStray = isWithinReach(track.at(-2) ?? from, doubted);
-      if (lastWasStray) track.pop();
+      const isLastOutlier = isWithinReach(track.at(-2) ?? from, doubted);
+      if (isLastOutlier) track.pop();
       track.push(doubted, ping);
     }
     doubted = track.at(-1) === ping ? null : ping;

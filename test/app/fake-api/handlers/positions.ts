@@ -12,6 +12,7 @@ import {
   trailBeginsAt,
   withPosition,
 } from '@wayload/core';
+import { remove } from 'es-toolkit';
 
 export function handlersFor({ shipments, handlers }) {
   const tracks = new Map();
@@ -30,6 +31,7 @@ export function handlersFor({ shipments, handlers }) {
       const filtered = filterForTrack(track, input.pings, { driverId: viewer.id, now });
       const estimate = estimateAtPings(track, filtered);
       tracks.set(id, estimate.track);
+      remove(pings, ({ shipmentId, at }) => shipmentId === id && at === filtered.retracted?.at);
       pings.push(
         ...filtered.kept.map((ping) => positionPingOf(id, { ...ping, driverId: viewer.id })),
       );

@@ -88,3 +88,16 @@ test('a change during a slow first fetch is not lost', async () => {
 
   expect(fetchList).toHaveBeenCalledTimes(2);
 });
+
+test('a throttled change is not fetched after stopping', async () => {
+  watchList();
+  await pass(2);
+  fetchList.mockClear();
+
+  say('data: {"topic":"shipments"}\n\n'.repeat(2));
+  await pass(0);
+  stop();
+  await pass(10);
+
+  expect(fetchList).toHaveBeenCalledTimes(1);
+});

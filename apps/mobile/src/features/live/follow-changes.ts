@@ -4,7 +4,7 @@ import type { Api } from '../../api';
 import type { EventStream, StreamRequest } from '../../device/event-stream';
 import { absorbPosition } from '../tracking/absorb-position';
 import { keepListening } from './keep-listening';
-import { pacedRefresh } from './paced-refresh';
+import { createThrottledRefresh } from './throttled-refresh';
 
 const POLL_EVERY_MS = 30_000;
 const TOPICS = new Set(Object.values(endpoints).map(({ topic }) => topic));
@@ -12,7 +12,7 @@ const TOPICS = new Set(Object.values(endpoints).map(({ topic }) => topic));
 /** Keeps the cache current by the stream, or by polling while that is down. Returns a way to stop. */
 export function followChanges(stream: EventStream, api: Api, client: QueryClient): () => void {
   const following = new AbortController();
-  const refresh = pacedRefresh(client, following.signal);
+  const refresh = createThrottledRefresh(client, following.signal);
   const catchUp = (): void => TOPICS.forEach((topic) => refresh({ topic }));
   let streaming = false;
 

@@ -47,7 +47,10 @@ test('a refusal and a timeout each say so, and keep the typed reason', async () 
   expect(api.shipments[0].timeline.at(-1).reason).toBe('No truck free');
 });
 
-test('a cold start offline shows the list and the shipments that were opened', async () => {
+test.each([
+  ['without a network', { reachable: false }],
+  ['while the API answers 503', { isDatabaseUp: false }],
+])('a cold start %s shows the cached list and shipment', async (_, outage) => {
   const api = fakeApi();
   shipmentIn(api, 'assigned', { notes: 'Ring twice' });
   const { booker } = api.shipper;
@@ -58,7 +61,7 @@ test('a cold start offline shows the list and the shipments that were opened', a
   );
   close();
 
-  api.reachable = false;
+  Object.assign(api, outage);
   await openApp(api, booker);
   await screen.findByText('Offline');
   await press(/Rotterdam → Frankfurt/);
