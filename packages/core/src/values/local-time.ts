@@ -37,9 +37,13 @@ export function instantOf(wallClock: string, timeZone: string): Reading<string> 
 
   // The offsets a day before and a day after lie either side of any clock change.
   const asUtc = readAsUtc(wallClock);
-  const instant = [asUtc - DAY_MS, asUtc + DAY_MS]
-    .map((nearby) => asUtc - offsetMs(nearby, timeZone))
-    .find((candidate) => wallClockOf(candidate, timeZone) === wallClock);
+  const offsetBefore = offsetMs(asUtc - DAY_MS, timeZone);
+  const offsetAfter = offsetMs(asUtc + DAY_MS, timeZone);
+  if (offsetBefore === offsetAfter) return { value: isoOf(asUtc - offsetBefore) };
+
+  const instant = [asUtc - offsetBefore, asUtc - offsetAfter].find(
+    (candidate) => wallClockOf(candidate, timeZone) === wallClock,
+  );
 
   return instant === undefined
     ? { flaw: { key: 'format.time.skipped', values: { time: wallClock.slice(DAY_LENGTH + 1) } } }
