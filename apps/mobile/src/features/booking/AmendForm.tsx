@@ -67,7 +67,7 @@ export function AmendForm({ shipment, draft }: AmendFormProps): ReactElement {
 
   async function save(booking: Booking): Promise<void> {
     const { version } = await send({ params, input: { ...booking, version: opened.version } });
-    draft.erase();
+    await draft.erase();
     toast(t(version === opened.version ? 'booking.amend.unchanged' : 'booking.amend.saved'));
     if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Shipment', params));
   }

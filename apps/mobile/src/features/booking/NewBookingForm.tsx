@@ -61,7 +61,7 @@ export function NewBookingForm({ type, original, draft }: NewBookingFormProps): 
     saveDraft(edited, 'review');
     try {
       const { id } = await send({ input, idempotencyKey: key.current });
-      draft.erase();
+      await draft.erase();
       if (navigation.isFocused()) navigation.dispatch(StackActions.replace('Booked', { id }));
     } catch (error) {
       if (problemIn(error)?.code !== 'key_reused') throw error;

@@ -1,10 +1,10 @@
 import { foldText, placeSearchTextOf, type Place, type TypedBooking } from '@wayload/core';
 import { clamp } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputKeyPressEvent } from 'react-native';
-import { ListGroup, useIsDesk, type TextFieldProps } from '../../ui';
+import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { ListGroup, space, useIsDesk, useReveal, type TextFieldProps } from '../../ui';
 import { PlaceRow } from '../places/PlaceRow';
 import { usePlaceSearch } from '../places/use-place-search';
 import { BookingField } from './BookingField';
@@ -37,22 +37,31 @@ export function PlaceAutocomplete({
   const highlightedIndex = highlight.query === query ? highlight.index : minIndex;
   const highlightedPlace = isDesk ? suggestions[highlightedIndex] : undefined;
 
+  // Without scrolling, the suggestions can open behind the footer or the keyboard. This repeats
+  // for each `query`, since a keystroke cancels a scroll in progress.
+  const container = useRef<View>(null);
+  const reveal = useReveal();
+  const hasSuggestions = suggestions.length > 0;
+  useEffect(() => {
+    if (hasSuggestions) reveal(container.current);
+  }, [hasSuggestions, query, reveal]);
+
   function moveHighlight(event: TextInputKeyPressEvent): void {
     const offset = ARROW_KEY_OFFSETS[event.nativeEvent.key];
-    if (!offset || suggestions.length === 0) return;
+    if (!offset || !hasSuggestions) return;
     event.preventDefault();
     const index = clamp(highlightedIndex + offset, minIndex, suggestions.length - 1);
     setHighlight({ query, index });
   }
 
   return (
-    <>
+    <View ref={container} collapsable={false} style={styles.container}>
       <BookingField
         {...fieldProps}
         {...(highlightedPlace && { onSubmitEditing: () => onPick(highlightedPlace) })}
         onKeyPress={moveHighlight}
       />
-      {suggestions.length > 0 && (
+      {hasSuggestions && (
         <ListGroup>
           {suggestions.map((place) => (
             <PlaceRow
@@ -64,7 +73,7 @@ export function PlaceAutocomplete({
           ))}
         </ListGroup>
       )}
-    </>
+    </View>
   );
 }
 
@@ -77,3 +86,5 @@ function useSuggestions(query: string): Place[] {
     .filter((place) => terms.every((term) => placeSearchTextOf(place).includes(term)))
     .slice(0, MAX_SUGGESTIONS);
 }
+
+const styles = StyleSheet.create({ container: { gap: space.md } });
