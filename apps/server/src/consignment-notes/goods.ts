@@ -2,6 +2,7 @@ import {
   formatContainerNumber,
   totalWeightKg,
   type CargoLine,
+  type ContainerTerms,
   type Formats,
   type Shipment,
   type Translate,
@@ -51,7 +52,7 @@ export function goodsOf({ cargo, container }: Shipment, t: Translate, formats: F
 
 /** The note passes through many hands, so it never holds the release reference. */
 function containerRow(
-  container: NonNullable<Shipment['container']>,
+  container: ContainerTerms,
   t: Translate,
   formats: Formats,
 ): Row {

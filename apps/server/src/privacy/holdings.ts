@@ -60,6 +60,16 @@ export const HOLDINGS: Record<string, Holding> = {
     columns: `'${PHOTO_URL_PREFIX}' || id as url, added_at as at`,
     from: 'photos t where added_by = $1',
   },
+  messages: {
+    columns: `${SHIPMENT}, text, phrase, at`,
+    from: 'messages t where sender_id = $1',
+  },
+  threadsRead: {
+    columns: `${SHIPMENT}, (select at from messages
+      where shipment_id = t.shipment_id and serial = t.read_through) as "lastReadMessageAt"`,
+    from: 'thread_readers t where user_id = $1',
+    order: BY_SHIPMENT,
+  },
   following: {
     columns: `${SHIPMENT}, t.following`,
     from: 'followers t where user_id = $1',

@@ -27,6 +27,7 @@ const ERASURES = [
   'update fuel_stops set lat = null, lng = null where driver_id = $1 and lat is not null',
   'delete from notifications where user_id = $1',
   'delete from followers where user_id = $1',
+  'delete from thread_readers where user_id = $1',
   'delete from idempotency_keys where user_id = $1',
 ];
 

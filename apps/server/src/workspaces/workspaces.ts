@@ -85,17 +85,29 @@ export async function updateWorkspace(
   return workspace;
 }
 
-/** For a workspace that loses its last member: nobody can join or book it, and what it alone saw goes. */
+const WORKSPACE_ERASURES = [
+  'delete from invites where workspace_id = $1',
+  'delete from places where workspace_id = $1',
+  'delete from import_columns where workspace_id = $1',
+  'delete from imported_loads where workspace_id = $1',
+  `delete from vehicles v
+   where workspace_id = $1 and not exists (select from shipments where vehicle_id = v.id)`,
+  // A vehicle that shipments reference keeps only its plate, which those shipments also store.
+  `update vehicles set removed_at = coalesce(removed_at, now()), trailer_plate = null,
+                       tracker_secret_hash = null, tracker_heard_at = null
+   where workspace_id = $1`,
+];
+
+/** Erases the private data and ends the partnerships of a workspace that loses its last member. */
 export async function retireWorkspace(db: Database, id: string): Promise<void> {
-  const [, ended] = await Promise.all([
-    db.rows('delete from invites where workspace_id = $1', [id]),
+  const [, endedPartnerships] = await Promise.all([
+    Promise.all(WORKSPACE_ERASURES.map((sql) => db.rows(sql, [id]))),
     db.rows<{ sides: (string | null)[] }>(
       `update partnerships set status = 'ended', email = null
        where $1 in (workspace_a, workspace_b) and status <> 'ended'
        returning array[workspace_a, workspace_b] as sides`,
       [id],
     ),
-    db.rows('delete from places where workspace_id = $1', [id]),
   ]);
-  await announce(db, ...ended.map(({ sides }) => workspaceChanged(...sides)));
+  await announce(db, ...endedPartnerships.map(({ sides }) => workspaceChanged(...sides)));
 }

@@ -17,7 +17,7 @@ export function amend(
   { version, ...booking }: AmendedBooking,
   act: BookingAct,
 ): Shipment {
-  const amended = { ...shipment, ...booking, stops: layOutStops(shipment, booking.stops, act) };
+  const amended = { ...shipment, ...booking, stops: layOutStops(shipment, booking.stops, act), container: booking.container && { ...booking.container, shipmentId: shipment.id } };
   const changes = changesBetween(shipment, amended);
   const status = statusAfter(
     changesLoad(changes) ? 'amendLoad' : 'amend',

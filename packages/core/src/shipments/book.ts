@@ -25,6 +25,7 @@ export function book(booking: Booking, registration: Registration, act: BookingA
     version: 0,
     ownerWorkspaceId: act.viewer.workspaceId,
     stops: layOutStops({ id, stops: [] }, booking.stops, act),
+    container: booking.container && { ...booking.container, shipmentId: id },
     driverId: null,
     vehicleId: null,
     vehiclePlate: null,

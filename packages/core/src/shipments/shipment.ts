@@ -72,7 +72,7 @@ export const shipmentSchema = shipmentHeadSchema.extend({
   consignee: partySchema,
   stops: z.array(stopSchema),
   cargo: z.array(cargoLineSchema),
-  container: containerSchema.extend({ releaseRef: z.string().nullable() }).nullable(),
+  container: containerSchema.extend({ shipmentId: z.guid(), releaseRef: z.string().nullable() }).nullable(),
   notes: z.string(),
   timeline: z.array(timelineEntrySchema),
   amendments: z.array(amendmentSchema),
@@ -93,6 +93,7 @@ export type ShipmentStatus = (typeof SHIPMENT_STATUSES)[number];
 export type TimelineEntry = z.output<typeof timelineEntrySchema>;
 export type Amendment = z.output<typeof amendmentSchema>;
 export type Shipment = z.output<typeof shipmentSchema>;
+export type ContainerTerms = Omit<NonNullable<Shipment['container']>, 'shipmentId'>;
 
 export function nameOn({ people }: Pick<Shipment, 'people'>, userId: string, t: Translate): string {
   return people.find((person) => person.id === userId)?.name ?? t('common.formerMember');

@@ -1,9 +1,10 @@
+import { omit } from 'es-toolkit';
 import type { Language } from '../i18n/translations';
 import { typedSiteOf, type TypedSite } from '../places/typed-site';
 import { formatContainerNumber } from '../values/container-number';
 import { wallClockOf } from '../values/local-time';
 import { writeNumber } from '../values/typed-number';
-import type { CargoLine, Party, ShipmentType } from './booking';
+import type { Booking, CargoLine, Party, ShipmentType } from './booking';
 import type { Shipment } from './shipment';
 import type { Stop } from './stop';
 
@@ -28,7 +29,7 @@ export interface TypedCargoLine extends AsText<CargoLine> {
   origin?: string;
 }
 
-export type TypedContainer = AsText<NonNullable<Shipment['container']>>;
+export type TypedContainer = AsText<NonNullable<Booking['container']>>;
 
 /** A booking as a form or a spreadsheet holds it: text, exactly as it was typed. */
 export interface TypedBooking {
@@ -87,7 +88,7 @@ export function typedBookingOf(shipment: Shipment, language: Language): TypedBoo
     stops: shipment.stops.map(toTypedStop),
     cargo: typedCargoOf(shipment.cargo, language),
     container: container && {
-      ...container,
+      ...omit(container, ['shipmentId']),
       containerNo: formatContainerNumber(container.containerNo),
       sealNo: container.sealNo ?? '',
       grossKg: writeNumber(container.grossKg, language),

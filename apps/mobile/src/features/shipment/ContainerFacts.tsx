@@ -1,4 +1,4 @@
-import type { Shipment } from '@wayload/core';
+import type { ContainerTerms } from '@wayload/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
@@ -8,7 +8,7 @@ import { containerFacts } from './cargo-words';
 export function ContainerFacts({
   container,
 }: {
-  container: NonNullable<Shipment['container']>;
+  container: ContainerTerms;
 }): ReactNode {
   const { t } = useTranslation();
   return containerFacts(container, t, useFormats()).map(([field, words]) =>

@@ -1,6 +1,7 @@
 import {
   formatContainerNumber,
   type CargoLine,
+  type ContainerTerms,
   type Formats,
   type Shipment,
   type Translate,
@@ -27,14 +28,12 @@ export function loadOf({ container, cargo }: Shipment, t: Translate): string {
   return t(`shipment.${unit}`, { count, amount: count });
 }
 
-type Container = NonNullable<Shipment['container']>;
-
 /** A container's fields in words, each under its name in the booking. */
 export function containerFacts(
-  container: Container,
+  container: ContainerTerms,
   t: Translate,
   formats: Formats,
-): [field: keyof Container, words: string | null][] {
+): [field: keyof ContainerTerms, words: string | null][] {
   return [
     ['containerType', t(`common.containerType.${container.containerType}`)],
     ['containerNo', formatContainerNumber(container.containerNo)],
