@@ -1,4 +1,10 @@
-import { translatorFor, wallClockOf, type FuelStop, type Period } from '@wayload/core';
+import {
+  formatMemberName,
+  translatorFor,
+  wallClockOf,
+  type FuelStop,
+  type Period,
+} from '@wayload/core';
 import { timeZoneAt } from '@wayload/core/booking';
 import type { MemberContext } from '../platform/context';
 import type { Numbered } from '../platform/paging';
@@ -33,7 +39,7 @@ export function fuelSheet(context: MemberContext, period: Period): Spreadsheet<F
       {
         heading: t('exporting.column.driver'),
         width: 24,
-        value: ({ driverName }) => driverName ?? t('common.formerMember'),
+        value: ({ driverName }) => formatMemberName(driverName, t),
       },
       { heading: t('exporting.column.litres'), kind: 'number', value: ({ litres }) => litres },
       {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LANGUAGES } from '../i18n/translations';
+import { LANGUAGES, type Translate } from '../i18n/translations';
 import { NOTIFICATION_TYPES } from '../notifications/notification-types';
 
 export const ROLES = ['admin', 'booker', 'dispatcher', 'driver'] as const;
@@ -44,6 +44,12 @@ export type User = z.infer<typeof userSchema>;
 /** The app asks every newcomer for a name, but the API lets one join without. */
 export function nameOrAddressOf({ name, email }: Pick<User, 'name' | 'email'>): string {
   return name || email;
+}
+
+/** `name` is nullish for a deleted account, and empty for a member who joined through the API. */
+export function formatMemberName(name: string | null | undefined, t: Translate): string {
+  if (name === '') return t('common.unnamedMember');
+  return name ?? t('common.formerMember');
 }
 
 /** All that the rules need to know of someone who belongs to a workspace. */

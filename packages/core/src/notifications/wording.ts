@@ -1,5 +1,5 @@
 import { compact, pick } from 'es-toolkit';
-import type { Member } from '../accounts/user';
+import { formatMemberName, type Member } from '../accounts/user';
 import { translatorFor, type Language, type Translate } from '../i18n/translations';
 import { textOfMessage, type Message } from '../messages/message';
 import { actsAs, hasRight, type ShipmentSides } from '../shipments/permissions';
@@ -61,7 +61,7 @@ function quoteFor(
   t: Translate,
 ): string | null {
   if (!message || !hasRight('see', reader, sides)) return null;
-  return `${message.senderName ?? t('common.formerMember')}: ${textOfMessage(message, t)}`;
+  return `${formatMemberName(message.senderName, t)}: ${textOfMessage(message, t)}`;
 }
 
 function blanksOf(facts: NotificationFacts, language: Language): Record<string, unknown> {
@@ -83,7 +83,7 @@ function blanksOf(facts: NotificationFacts, language: Language): Record<string, 
       return {
         owner: facts.ownerName,
         carrier: facts.carrierName,
-        driver: facts.driverName ?? t('common.formerMember'),
+        driver: formatMemberName(facts.driverName, t),
         plate: notice.vehiclePlate,
         pickup: local(formatsFor(language, digest.origin.timeZone).window(digest.origin)),
         terms: notice.amendedTerms?.map((term) => t(`notifications.term.${term}`)).join(', '),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { formatMemberName } from '../accounts/user';
 import type { Translate } from '../i18n/translations';
 import { issueReportSchema } from '../issues/issue-report';
 import { cargoLineSchema, containerSchema, partySchema, SHIPMENT_TYPES } from './booking';
@@ -72,7 +73,9 @@ export const shipmentSchema = shipmentHeadSchema.extend({
   consignee: partySchema,
   stops: z.array(stopSchema),
   cargo: z.array(cargoLineSchema),
-  container: containerSchema.extend({ shipmentId: z.guid(), releaseRef: z.string().nullable() }).nullable(),
+  container: containerSchema
+    .extend({ shipmentId: z.guid(), releaseRef: z.string().nullable() })
+    .nullable(),
   notes: z.string(),
   timeline: z.array(timelineEntrySchema),
   amendments: z.array(amendmentSchema),
@@ -96,5 +99,5 @@ export type Shipment = z.output<typeof shipmentSchema>;
 export type ContainerTerms = Omit<NonNullable<Shipment['container']>, 'shipmentId'>;
 
 export function nameOn({ people }: Pick<Shipment, 'people'>, userId: string, t: Translate): string {
-  return people.find((person) => person.id === userId)?.name ?? t('common.formerMember');
+  return formatMemberName(people.find((person) => person.id === userId)?.name, t);
 }

@@ -15,6 +15,7 @@ import { Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
 import { ExportButton } from '../export/ExportButton';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { PendingRequestBanner } from '../workspace/PendingRequestBanner';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
 import { NoShipments } from './NoShipments';
@@ -72,6 +73,7 @@ export function HomeScreen(): ReactElement {
       pinned={
         <>
           <OfflineBanner />
+          {!isOffline && <PendingRequestBanner />}
           {!isOffline && list.data && <FailureBanner error={list.error} />}
           {!isWide && search}
           <StatusPills filter={filter} counts={counts.data} />

@@ -1,4 +1,4 @@
-import { textOfMessage, type Shipment } from '@wayload/core';
+import { formatMemberName, textOfMessage, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
@@ -78,7 +78,7 @@ function useLines(shipmentId: string): Line[] {
       message.senderId === userId
         ? null
         : dotted(
-            message.senderName ?? t('common.formerMember'),
+            formatMemberName(message.senderName, t),
             message.byDriver ? t('common.role.driver') : message.companyName,
           ),
     at: message.at,

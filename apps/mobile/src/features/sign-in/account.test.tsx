@@ -47,6 +47,36 @@ test('a sign-in link is used by its button, not by opening it', async () => {
   expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
 });
 
+test('Home leads an admin to a pending partner request', async () => {
+  const api = fakeApi();
+  const { admin } = api.carrier;
+  const [partnership] = api.handlers.listPartnerships({ viewer: admin }).items;
+  const request = { ...partnership, status: 'pending', workspaceB: null, email: admin.email };
+  jest
+    .spyOn(api.handlers, 'listPartnerships')
+    .mockReturnValue({ items: [request], nextCursor: null });
+  await openApp(api, admin, { path: '/shipments' });
+
+  await screen.findByText('Maasdal Foods wants to be your partner');
+  fireEvent.press(screen.getByText('Answer'));
+
+  expect(await screen.findByText('Accept')).toBeOnTheScreen();
+});
+
+test('Home leads a member to an invitation from another workspace', async () => {
+  const api = fakeApi();
+  const { id, email } = api.carrier.admin;
+  const { workspace, workspaceId } = api.shipper.admin;
+  const invite = { id, email, role: 'booker', workspace, workspaceId, sentAt: workspace.createdAt };
+  jest.spyOn(api.handlers, 'listMyInvites').mockReturnValue({ items: [invite], nextCursor: null });
+  await openApp(api, api.carrier.admin, { path: '/shipments' });
+
+  await screen.findByText('Maasdal Foods invites you to join its workspace');
+  fireEvent.press(screen.getByText('Answer'));
+
+  expect(await screen.findByText('Join')).toBeOnTheScreen();
+});
+
 test('a refused role change says why, and keeps the choice for another try', async () => {
   const api = fakeApi();
   api.failNext('changeRole', 403);
