@@ -26,6 +26,12 @@ export const FATES = {
   unavailable: problem('unavailable'),
   rateLimited: problem('rate_limited'),
 };
+export const proxyResponse = (status) => (config) => ({
+  config,
+  status,
+  data: '<html></html>',
+  headers: {},
+});
 export const sessionExpired = problem('unauthenticated');
 
 /**
@@ -40,7 +46,10 @@ export function phoneOf(driver, server) {
   let hurry;
 
   const storage = {
-    getAllKeys: () => [...disk.keys()],
+    getAllKeys() {
+      if (phone.isUnreadable) throw new Error('database is locked');
+      return [...disk.keys()];
+    },
     multiGet: (keys) => keys.map((key) => [key, disk.get(key)]),
     multiSet(pairs) {
       if (phone.isFull) throw new Error('database or disk is full');
@@ -70,6 +79,7 @@ export function phoneOf(driver, server) {
     cacheFolder,
     hasSignal: false,
     isFull: false,
+    isUnreadable: false,
     fates: [],
     requests: [],
     outbox: null,

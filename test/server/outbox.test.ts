@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { ROTTERDAM } from '../freight';
 import { ok } from '../world';
-import { FATES, phoneOf, sessionExpired } from './driver-phone';
+import { FATES, phoneOf, proxyResponse, sessionExpired } from './driver-phone';
 import { testServer } from './test-server';
 
 const server = await testServer();
@@ -78,6 +78,46 @@ test('after a timeout or a Wi-Fi portal’s page, an action is still pending and
     await phone.on(trip).refuel(300);
   }
   await expect.poll(() => litresOf(trip)).toEqual([300, 300]);
+});
+
+describe('two queued photos behind a proxy', () => {
+  async function syncPhotos(fates) {
+    const { trip, phone } = await offlineOn('delivered');
+    const photos = [await phone.takePhoto(), await phone.takePhoto()];
+    await phone.outbox.addStopPhotos({ shipmentId: trip.id, stopId: trip.stops[0].id, photos });
+    phone.fates = fates;
+    await phone.sync();
+    return phone.unsent();
+  }
+
+  test('a 413 sets the first aside, and the second is sent', async () => {
+    expect(await syncPhotos([proxyResponse(413)])).toMatchObject([
+      { state: 'refused', reason: { key: 'problems.too_large' } },
+    ]);
+  });
+
+  test('a fifth 403 sets the first aside if the health check passes', async () => {
+    const fates = range(5).flatMap(() => [proxyResponse(403), FATES.delivered]);
+    expect(await syncPhotos(fates)).toMatchObject([
+      { state: 'refused', reason: { key: 'outbox.blocked' } },
+    ]);
+  });
+
+  test('both are sent after a captive portal has answered every request with 403', async () => {
+    expect(await syncPhotos(Array(20).fill(proxyResponse(403)))).toEqual([]);
+  });
+});
+
+test('a queue that cannot be read at launch is sent once storage is readable', async () => {
+  const { trip, phone, taps } = await offlineOn('in_transit');
+  await taps.refuel(300);
+  phone.isUnreadable = true;
+  phone.restart();
+  await expect(phone.outbox.entries.load()).rejects.toThrow('locked');
+
+  phone.isUnreadable = false;
+  await phone.sync();
+  expect(await litresOf(trip)).toEqual([300]);
 });
 
 test('the queue outlasts an expired session', async () => {

@@ -116,7 +116,14 @@ export function createApi(
   ): ApiFailure {
     if (onlineManager.isOnline()) reportFailedCall(endpoint, proxyStatus ?? cause);
     onlineManager.setOnline(false);
-    return new ApiFailure(cause);
+    return new ApiFailure(cause, proxyStatus);
+  }
+
+  /** A proxy's 413 concerns one request body. Any other status may mean an outage. */
+  function handleProxyResponse(endpoint: Endpoint, status: number): ApiFailure {
+    if (status !== 413) return handleNetworkFailure(endpoint, 'unreachable', status);
+    reportFailedCall(endpoint, status);
+    return new ApiFailure('too_large', status);
   }
 
   async function call<Name extends EndpointName>(
@@ -134,7 +141,7 @@ export function createApi(
       },
     );
     if (!response.headers[API_HEADER.toLowerCase()])
-      throw handleNetworkFailure(endpoint, 'unreachable', response.status);
+      throw handleProxyResponse(endpoint, response.status);
 
     const failure = response.status >= 400 ? new ApiFailure(problemOf(response)) : undefined;
     onlineManager.setOnline(failure?.code !== 'unavailable');

@@ -5,12 +5,15 @@ export class ApiFailure extends Error {
   readonly code: ProblemCode | 'unreachable' | 'timeout';
   /** Present only if the API itself answered. */
   readonly problem: Problem | undefined;
+  /** The HTTP status, if a proxy or a captive portal answered in place of the API. */
+  readonly proxyStatus: number | undefined;
 
-  constructor(cause: Problem | 'unreachable' | 'timeout') {
+  constructor(cause: Problem | 'unreachable' | 'timeout' | 'too_large', proxyStatus?: number) {
     const code = typeof cause === 'string' ? cause : cause.code;
     super(code);
     this.code = code;
     this.problem = typeof cause === 'string' ? undefined : cause;
+    this.proxyStatus = proxyStatus;
   }
 }
 

@@ -81,7 +81,7 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     // Without the lock, a later action would overtake one whose photos are still being copied.
     await enqueueMutex.acquire();
     try {
-      await entries.loading;
+      await entries.load();
       for (const { name, uri } of copies) await photoStore.keep(name, uri);
       // Counted and not timed, so that setting the clock back cannot reorder the queue.
       const serial = Math.max(0, ...entries.all().map((entry) => entry.serial)) + 1;
@@ -97,7 +97,7 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
   }
 
   async function requeue(isMeant: (entry: Entry) => boolean | undefined): Promise<void> {
-    await entries.loading;
+    await entries.load();
     await mark(
       idsOf(entries.all().filter((entry) => entry.state === 'refused' && isMeant(entry))),
       WAITING,
@@ -143,13 +143,13 @@ export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions
     },
 
     async forgetLongSent() {
-      await entries.loading;
+      await entries.load();
       const limit = isoOf(Date.now() - KEEP_SENT_MS);
       await discard(idsOf(entries.all().filter(({ sentAt }) => sentAt && sentAt < limit)));
     },
 
     async erase() {
-      await Promise.all([entries.loading, pings.loading]);
+      await Promise.all([entries.load(), pings.load()]);
       await Promise.all([discard(idsOf(entries.all())), pings.drop(idsOf(pings.all()))]);
     },
   };

@@ -1,12 +1,14 @@
 import type { EndpointName, Phrase } from '@wayload/core';
+import { inRange } from 'es-toolkit';
 import type { CallOptions } from '../api/client';
-import { problemIn } from '../api/failure';
+import { ApiFailure, problemIn } from '../api/failure';
 import type { Courier } from './courier';
 import { isTripEntry, type Action, type Entry } from './entry';
 import { isRefusal } from './lane';
 import { settleAgainstTrip } from './stranded';
 
 const MAX_SERVER_ERRORS = 5;
+const TRANSIENT_CLIENT_ERRORS = [408, 429];
 
 /** Resolves once the entry is out of the way, whether it arrived or was set aside. */
 export async function sendEntry(courier: Courier, entry: Entry): Promise<void> {
@@ -36,20 +38,35 @@ function perform<Name extends EndpointName>(
 }
 
 async function setAsideOrRethrow(courier: Courier, entry: Entry, error: unknown): Promise<void> {
-  const { outbox } = courier;
-  if (problemIn(error)?.status === 500) {
+  const { outbox, api } = courier;
+  if (!(error instanceof ApiFailure)) throw error;
+
+  if (isRefusal(error)) {
+    if (isTripEntry(entry) && (await settleAgainstTrip(courier, entry))) return;
+  } else if (error.code !== 'too_large') {
+    if (error.problem?.status !== 500 && !(await isBlockedByProxy(api, error))) throw error;
     const serverErrors = entry.serverErrors + 1;
     await outbox.mark([entry.id], { serverErrors });
     if (serverErrors < MAX_SERVER_ERRORS) throw error;
-  } else if (!isRefusal(error)) {
-    throw error;
-  } else if (isTripEntry(entry) && (await settleAgainstTrip(courier, entry))) {
-    return;
   }
-  await outbox.mark([entry.id], { state: 'refused', reason: reasonIn(error) });
+  await outbox.mark([entry.id], { state: 'refused', reason: describeFailure(error) });
 }
 
-function reasonIn(error: unknown): Phrase {
-  const { fields = {}, detail = '' } = problemIn(error) ?? {};
+/** True if a proxy rejects this request but passes others. A captive portal rejects them all. */
+async function isBlockedByProxy(
+  api: Courier['api'],
+  { proxyStatus = 0 }: ApiFailure,
+): Promise<boolean> {
+  if (!inRange(proxyStatus, 400, 500) || TRANSIENT_CLIENT_ERRORS.includes(proxyStatus))
+    return false;
+  return api.call('checkHealth', {}).then(
+    () => true,
+    () => false,
+  );
+}
+
+function describeFailure({ code, problem }: ApiFailure): Phrase {
+  if (!problem) return { key: code === 'too_large' ? 'problems.too_large' : 'outbox.blocked' };
+  const { fields = {}, detail = '' } = problem;
   return { key: 'outbox.refusedBecause', values: { reason: Object.values(fields)[0] ?? detail } };
 }

@@ -12,9 +12,16 @@ export interface KeyValueStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
+interface ShelfState<Item> {
+  items: Item[];
+  loaded: boolean;
+  loadError: Error | null;
+}
+
 export interface Shelf<Item> {
-  store: StoreApi<{ items: Item[]; loaded: boolean }>;
-  loading: Promise<void>;
+  store: StoreApi<ShelfState<Item>>;
+  /** Reads the stored records once. After a failure, the next call reads them again. */
+  load(): Promise<void>;
   all(): Item[];
   /** Shows the items at once, and takes them back if they cannot be stored. */
   put(items: Item[]): Promise<void>;
@@ -36,7 +43,12 @@ export function openShelf<Item extends { id: string }>(
   storage: KeyValueStorage,
   prefix: string,
 ): Shelf<Item> {
-  const store = createStore(() => ({ items: [] as Item[], loaded: false }));
+  const store = createStore<ShelfState<Item>>(() => ({
+    items: [],
+    loaded: false,
+    loadError: null,
+  }));
+  let loading: Promise<void> | undefined;
   const beingStored = new Set<Item>();
   const all = (): Item[] => store.getState().items;
 
@@ -44,17 +56,29 @@ export function openShelf<Item extends { id: string }>(
     store.setState({ items: [...all().filter(({ id }) => !ids.includes(id)), ...items] });
   }
 
-  async function load(): Promise<void> {
+  async function readRecords(): Promise<void> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
     const stored = (await storage.multiGet(keys)).flatMap(([, value]) => parse<Item>(value));
-    store.setState({ items: unionBy(all(), stored, ({ id }) => id), loaded: true });
+    store.setState({
+      items: unionBy(all(), stored, ({ id }) => id),
+      loaded: true,
+      loadError: null,
+    });
   }
 
   const shelf: Shelf<Item> = {
     store,
     all,
-    loading: load(),
     isBeingStored: (item) => beingStored.has(item),
+
+    load() {
+      loading ??= readRecords().catch((loadError: Error) => {
+        loading = undefined;
+        store.setState({ loadError });
+        throw loadError;
+      });
+      return loading;
+    },
 
     async put(items) {
       if (items.length === 0) return;

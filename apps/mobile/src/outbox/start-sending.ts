@@ -18,11 +18,16 @@ export function startSending(courier: Courier, signal: AbortSignal): () => void 
     return entry && !entries.isBeingStored(entry) ? () => sendEntry(courier, entry) : undefined;
   };
 
+  const nextPingDelivery = pingDeliveries(courier);
+
+  // Loading is each lane's first task, so a failed read is retried with the same back-off.
   const lanes = [
     firstWaiting(({ endpoint }) => endpoint !== 'uploadPhoto'),
     firstWaiting(({ endpoint }) => endpoint === 'uploadPhoto'),
-    pingDeliveries(courier),
-  ].map((next) => openLane(() => (entries.store.getState().loaded ? next() : undefined), signal));
+    () => (pings.store.getState().loaded ? nextPingDelivery() : pings.load),
+  ].map((next) =>
+    openLane(() => (entries.store.getState().loaded ? next() : entries.load), signal),
+  );
 
   const nudge = (): void => lanes.forEach((lane) => lane.nudge());
   for (const { store } of [entries, pings])

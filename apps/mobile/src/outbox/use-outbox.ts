@@ -35,6 +35,10 @@ export function useIsOutboxLoaded(): boolean {
   return useStore(useOutbox().entries.store, ({ loaded }) => loaded);
 }
 
+export function useOutboxLoadError(): Error | null {
+  return useStore(useOutbox().entries.store, ({ loadError }) => loadError);
+}
+
 /** Actions and photos that are waiting or were refused. Positions don't count. */
 export function useUnsentCount(): number {
   return useStore(useOutbox().entries.store, ({ items }) => items.filter(isUnsent).length);

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { endpoints } from '@wayload/core';
+import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { absorbWrite, refresh, useApi, useUser } from '../api';
 import type { Courier } from './courier';
@@ -45,7 +46,7 @@ export function useSending({
     }
     watchOtherTabs(outbox.entries.mirror, signal);
     watchOtherTabs(outbox.pings.mirror, signal);
-    void outbox.forgetLongSent();
+    outbox.forgetLongSent().catch(noop);
     return () => sending.abort();
   }, [outbox, api, client, userId]);
 }

@@ -68,6 +68,14 @@ function UnsentCard({ entry }: { entry: Entry }): ReactElement {
           <SyncBadge state={entry.state} />
         </Row>
       </Stack>
+      {/* An upload can fail for ever without a refusal, if a proxy resets its connection. */}
+      {!entry.reason && entry.endpoint === 'uploadPhoto' && (
+        <Button
+          variant="outline"
+          label={t('outbox.discard.action')}
+          onPress={() => void discard()}
+        />
+      )}
       {entry.reason && (
         <>
           <Text variant="small" color="danger">

@@ -39,6 +39,24 @@ async function driving(status, { terms = {}, language = 'en' } = {}) {
   };
 }
 
+test('Trips offers a retry if the queue cannot be read at launch', async () => {
+  const api = fakeApi();
+  const trip = shipmentIn(api, 'assigned');
+  const outboxKey = `wayload.outbox.${api.carrier.driver.id}.1`;
+  await AsyncStorage.setItem(outboxKey, '{}');
+  const multiGet = AsyncStorage.multiGet.getMockImplementation();
+  AsyncStorage.multiGet.mockImplementation((keys) =>
+    keys.includes(outboxKey) ? Promise.reject(new Error('database is locked')) : multiGet(keys),
+  );
+  await openApp(api, api.carrier.driver);
+  const retryButton = await screen
+    .findByText('Retry')
+    .finally(() => AsyncStorage.multiGet.mockImplementation(multiGet));
+
+  fireEvent.press(retryButton);
+  expect(await screen.findByText(new RegExp(trip.ref))).toBeOnTheScreen();
+});
+
 describe('acceptance check 8: Navigation handoff', () => {
   const terms = { stops: [aPickup({ lat: 38.72, lng: -9.14 }), aDelivery()] };
 

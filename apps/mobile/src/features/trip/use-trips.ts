@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Page, Shipment } from '@wayload/core';
-import { useMemo } from 'react';
+import { noop } from 'es-toolkit';
+import { useCallback, useMemo } from 'react';
 import { useApiQuery, useMember } from '../../api';
-import { useEntries, useIsOutboxLoaded } from '../../outbox';
+import { useEntries, useIsOutboxLoaded, useOutbox, useOutboxLoadError } from '../../outbox';
 import { withQueue } from './with-queue';
 
 const NO_TRIPS: Shipment[] = [];
@@ -19,14 +20,24 @@ export function useServerTrips(): UseQueryResult<Page<Shipment>> {
 /** The user's trips, with everything that they have done on this device, sent or not. */
 export function useTrips(): TripsQuery {
   const member = useMember();
-  const { data: page, error, isFetching, refetch } = useServerTrips();
+  const { data: page, error, isFetching, refetch: refetchPage } = useServerTrips();
+  const outbox = useOutbox();
   const entries = useEntries();
   const isLoaded = useIsOutboxLoaded();
+  const loadError = useOutboxLoadError();
 
   const data = useMemo(() => {
     if (!member.drives && !page) return NO_TRIPS;
     return isLoaded ? page?.items.map((trip) => withQueue(trip, entries, member)) : undefined;
   }, [page, entries, isLoaded, member]);
 
-  return { data, error, isFetching, refetch };
+  const refetch = useCallback<TripsQuery['refetch']>(
+    (options) => {
+      outbox.entries.load().catch(noop);
+      return refetchPage(options);
+    },
+    [outbox, refetchPage],
+  );
+
+  return { data, error: loadError ?? error, isFetching, refetch };
 }
