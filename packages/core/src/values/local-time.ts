@@ -1,29 +1,51 @@
 import { memoize } from 'es-toolkit';
-import { DAY_MS, epochMsOf, isoOf, type Instant } from './instant';
+import { DAY_MS, epochMsOf, HOUR_MS, isoOf, type Instant } from './instant';
 import type { Reading } from './reading';
 
 const WALL_CLOCK = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d$/;
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
-const clockIn = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    }),
-);
+/** The zone of a position at sea. Hermes on iOS may reject these names. */
+const NAUTICAL_ZONE = /^Etc\/GMT([+-]\d+)?$/;
+
+/** Hermes uses the system's zone list, which may have only the former name. */
+const FORMER_ZONE_NAMES: Record<string, string> = {
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Asia/Kolkata': 'Asia/Calcutta',
+};
+
+function createClockFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+}
+
+const getClockFormat = memoize((timeZone: string) => {
+  try {
+    return createClockFormat(timeZone);
+  } catch (error) {
+    const formerName = FORMER_ZONE_NAMES[timeZone];
+    if (!formerName) throw error;
+    return createClockFormat(formerName);
+  }
+});
 
 /** What a clock in that zone shows: "2027-01-11T08:00". */
 export function wallClockOf(instant: Instant, timeZone: string): string {
-  // Engines agree on the order of these digits, and not on what stands between them.
-  return clockIn(timeZone)
+  const [nauticalZone, hoursWest = 0] = NAUTICAL_ZONE.exec(timeZone) ?? [];
+  if (nauticalZone) return wallClockOf(epochMsOf(instant) - Number(hoursWest) * HOUR_MS, 'UTC');
+
+  // Engines agree on the order of these digits, but not on the separators or on midnight's hour.
+  return getClockFormat(timeZone)
     .format(epochMsOf(instant))
-    .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5');
+    .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5')
+    .replace('T24', 'T00');
 }
 
 /** The calendar day in that zone: "2027-01-11". */
