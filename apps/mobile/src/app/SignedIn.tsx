@@ -9,7 +9,7 @@ import {
   useApiQuery,
   UserContext,
 } from '../api';
-import { Splash } from '../ui';
+import { cancelConfirmation, Splash } from '../ui';
 import { MemberNavigator } from './MemberNavigator';
 import { getSecondaryScreen } from './screen-loader';
 
@@ -26,6 +26,9 @@ export function SignedIn({ user }: { user: User }): ReactElement {
     void openStoredCache(client, { id, workspaceId }, saver).finally(() => setCacheOpen(true));
     return () => saver.abort();
   }, [client, id, workspaceId]);
+
+  // An open confirmation must not outlive the session that asked for it.
+  useEffect(() => cancelConfirmation, []);
 
   if (!cacheOpen) return <Splash />;
   return (

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { ModalLayer } from './ModalLayer';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { createUseIsTopmost } from './topmost';
 
@@ -23,8 +26,13 @@ const useIsTopmost = createUseIsTopmost();
 
 /** Asks before something that is hard to undo. Closing the dialog counts as no. */
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  cancelConfirmation();
+  if (Keyboard.isVisible()) Keyboard.dismiss();
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }));
+}
+
+export function cancelConfirmation(): void {
+  answer(false);
 }
 
 function answer(confirmed: boolean): void {
@@ -39,14 +47,13 @@ export function ConfirmHost(): ReactElement | null {
   if (!question || !isTopmost) return null;
 
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive } = question;
-  return (
+  const dialog = (
     <Dialog
-      visible
       title={title}
-      onClose={() => answer(false)}
+      onClose={cancelConfirmation}
       footer={
         <>
-          <Button variant="outline" label={cancelLabel} onPress={() => answer(false)} />
+          <Button variant="outline" label={cancelLabel} onPress={cancelConfirmation} />
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
@@ -57,5 +64,14 @@ export function ConfirmHost(): ReactElement | null {
     >
       <Text color="secondary">{message}</Text>
     </Dialog>
+  );
+
+  // A confirmation often closes its sheet too. Of two nested modals that are dismissed together,
+  // iOS may leave the outer one on screen, where it blocks every touch.
+  if (Platform.OS === 'ios') return <Overlay>{dialog}</Overlay>;
+  return (
+    <ModalLayer label={title} onClose={cancelConfirmation}>
+      {dialog}
+    </ModalLayer>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow, ButtonWidth } from './ButtonRow';
 import { flex, InRow } from './flex';
@@ -10,7 +10,6 @@ import { SystemPalette } from './SystemPalette';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space, widths } from './tokens';
-import { createUseIsTopmost } from './topmost';
 import { useIsDesk } from './use-is-desk';
 
 export interface SheetProps {
@@ -26,40 +25,18 @@ export interface SheetProps {
   width?: 'narrow' | 'regular';
 }
 
-interface DialogProps extends SheetProps {
-  /** Drawn above the panel, inside the same modal. */
-  overlay?: ReactNode;
-}
+type DialogProps = Omit<SheetProps, 'visible'>;
 
-const useIsTopmost = createUseIsTopmost();
-
-/** The modal frame that sheets and questions share. */
-export function Dialog({ visible, overlay, ...panel }: DialogProps): ReactElement {
-  const isTopmost = useIsTopmost(visible);
-  const inBrowser = Platform.OS === 'web';
+/** The scrim and panel of a sheet or a confirmation. It inherits no style from where it opens. */
+export function Dialog(props: DialogProps): ReactElement {
   return (
-    <Modal
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // A browser's dialog would neither hold the focus nor hear Escape while it fades in.
-      animationType={inBrowser ? 'none' : 'fade'}
-      aria-hidden={inBrowser && !isTopmost}
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={panel.title}
-      onRequestClose={panel.onClose}
-    >
-      {/* A dialog looks the same wherever it is opened from. */}
-      <SystemPalette>
-        <ButtonWidth value={null}>
-          <InRow value={false}>
-            <Panel {...panel} />
-            {overlay}
-          </InRow>
-        </ButtonWidth>
-      </SystemPalette>
-    </Modal>
+    <SystemPalette>
+      <ButtonWidth value={null}>
+        <InRow value={false}>
+          <Panel {...props} />
+        </InRow>
+      </ButtonWidth>
+    </SystemPalette>
   );
 }
 
@@ -71,7 +48,7 @@ function Panel({
   footer,
   scroll = true,
   width = 'narrow',
-}: Omit<SheetProps, 'visible'>): ReactElement {
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -84,15 +61,22 @@ function Panel({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.scrim, isDesk && styles.centred]}
+      style={[
+        styles.scrim,
+        isDesk && styles.centred,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       {/* Not a Pressable, which would take the dialog's first focus. */}
       <View
+        testID="scrim"
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderRelease={(event) => {
           event.preventDefault();
-          onClose();
+          // iOS's number pads have no key that closes them, so a tap outside must not lose the form.
+          if (Keyboard.isVisible()) Keyboard.dismiss();
+          else onClose();
         }}
       />
       <View onAccessibilityEscape={onClose} style={[styles.panel, placement]}>

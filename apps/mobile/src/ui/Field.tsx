@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { InRow, useFlexStyle } from './flex';
-import { useReveal } from './Scroller';
+import { useKeepVisible, useReveal } from './Scroller';
 import { Text } from './Text';
 import type { ColorRole } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -39,6 +39,7 @@ interface FrameProps extends FieldProps {
   /** For the control's `aria-describedby`. */
   noteId?: string;
   minWidth?: number;
+  isFocused?: boolean;
 }
 
 function noteOf({
@@ -58,6 +59,7 @@ export function Field({
   control,
   noteId,
   minWidth,
+  isFocused = false,
   ref,
   ...field
 }: FrameProps): ReactElement {
@@ -67,6 +69,7 @@ export function Field({
   const note = noteOf(field);
 
   useAnnouncement(field.error);
+  useKeepVisible(frame, isFocused);
   useImperativeHandle(
     ref,
     () => ({

@@ -1,9 +1,19 @@
-import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   RefreshControl,
   ScrollView,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -20,6 +30,18 @@ const RevealContext = createContext<Reveal>(() => undefined);
 /** Gives a function that scrolls a view into sight. For components inside a screen or sheet. */
 export function useReveal(): Reveal {
   return use(RevealContext);
+}
+
+const FocusedFieldContext = createContext<(field: View | null) => void>(() => undefined);
+
+/** While `isFocused`, the enclosing scroller keeps `field` visible when the keyboard shrinks it. */
+export function useKeepVisible(field: RefObject<View | null>, isFocused: boolean): void {
+  const setFocusedField = use(FocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) return;
+    setFocusedField(field.current);
+    return () => setFocusedField(null);
+  }, [field, isFocused, setFocusedField]);
 }
 
 interface ScrollerProps {
@@ -40,6 +62,8 @@ export function Scroller({
   const { accent } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const focusedField = useRef<View>(null);
+  const scrollOffset = useRef(0);
 
   const reveal = useCallback<Reveal>((target) => {
     if (!content.current) return;
@@ -48,12 +72,27 @@ export function Scroller({
     );
   }, []);
 
+  const setFocusedField = useCallback((field: View | null) => {
+    focusedField.current = field;
+  }, []);
+
+  function scrollToFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!content.current) return;
+    focusedField.current?.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.min(top, top + height + space.md - layout.height);
+      if (y > scrollOffset.current) scroller.current?.scrollTo({ y });
+    });
+  }
+
   return (
     <ScrollView
       ref={scroller}
       // A page of plain text must scroll by keyboard too.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFocusedField}
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       style={[styles.scroller, style]}
       contentContainerStyle={styles.filling}
       refreshControl={
@@ -68,7 +107,9 @@ export function Scroller({
       }
     >
       <View ref={content} collapsable={false} style={[styles.filling, contentStyle]}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={reveal}>
+          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        </RevealContext>
       </View>
     </ScrollView>
   );

@@ -37,7 +37,7 @@ export function TextField({
   const note = error || warning || success || hint;
 
   return (
-    <Field {...field} control={control} noteId={noteId}>
+    <Field {...field} control={control} noteId={noteId} isFocused={focused}>
       <View
         style={[
           styles.box,

@@ -2,11 +2,12 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { createTranslations } from '@wayload/core';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Keyboard, Modal, Platform, ScrollView, Text, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm, ConfirmHost } from './ConfirmHost';
 import { DateTimeField } from './DateTimeField';
 import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -73,4 +74,59 @@ test('a question asked over a sheet shows once, inside that sheet', async () => 
 
   await expect(answer).resolves.toBe(true);
   expect(screen.queryByText('Remove it?')).toBeNull();
+});
+
+test('a confirmation over a sheet opens no second native modal on iOS', async () => {
+  render(<Sheet visible title="Vehicle" onClose={jest.fn()} />, { wrapper });
+  await act(async () => void confirm({ title: 'Remove it?', message: '', confirmLabel: 'Remove' }));
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await press('Cancel');
+});
+
+test('a sheet does not inherit the safe area insets of its screen', () => {
+  const BottomInset = () => <Text testID="inset">{useSafeAreaInsets().bottom}</Text>;
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 99, left: 0 }}>
+      <Sheet visible title="Vehicle" onClose={jest.fn()}>
+        <BottomInset />
+      </Sheet>
+    </SafeAreaInsetsContext>,
+    { wrapper },
+  );
+  expect(screen.getByTestId('inset')).toHaveTextContent('0');
+});
+
+test('a tap outside a sheet closes only the keyboard while that is open', () => {
+  const onClose = jest.fn();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  render(<Sheet visible title="Vehicle" onClose={onClose} />, { wrapper });
+
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  fireEvent(screen.getByTestId('scrim'), 'responderRelease', { preventDefault() {} });
+
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('the focused field scrolls into view when the keyboard shrinks its scroller', () => {
+  const [fieldTop, fieldHeight, viewportHeight, margin] = [500, 120, 300, 12];
+  View.prototype.measureLayout.mockImplementationOnce((_content, onSuccess) =>
+    onSuccess(0, fieldTop, 350, fieldHeight),
+  );
+  render(
+    <Sheet visible title="Vehicle" onClose={jest.fn()}>
+      <TextField label="Note" multiline value="" onChangeText={jest.fn()} />
+    </Sheet>,
+    { wrapper },
+  );
+
+  fireEvent(screen.getByLabelText('Note'), 'focus');
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
+    nativeEvent: { layout: { height: viewportHeight } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: fieldTop + fieldHeight + margin - viewportHeight,
+  });
 });

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
 import { aContainer, aDelivery, aPickup, FRANKFURT, LODZ, ROTTERDAM } from '@wayload/test/freight';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 const type = async (label, text, scope = screen) =>
   fireEvent.changeText(await scope.findByLabelText(label), text);
@@ -26,6 +26,20 @@ async function pick(field, wallClock) {
     act(() => dialog.onValueChange({}, date));
   }
 }
+
+test("Android's Back returns to the previous step", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const api = fakeApi();
+  await openApp(api, api.shipper.dispatcher, { path: '/book/road' });
+  await type('Name', 'Mainmarkt', await part('Consignee'));
+  await press('Continue');
+  await part('Stop 1');
+
+  const [, handleBack] = addListener.mock.lastCall;
+  act(() => void handleBack());
+
+  expect(await screen.findByDisplayValue('Mainmarkt')).toBeOnTheScreen();
+});
 
 test("a dispatcher books the own fleet from saved places, with the phone's pickers", async () => {
   const api = fakeApi();

@@ -11,6 +11,7 @@ import {
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
+import { useBackOverride } from '../../device/use-back-override';
 import { Banner, Button, PillTabs, ProgressLine, Row, Screen, useIsDesk } from '../../ui';
 import { DiscardButton } from './DiscardButton';
 import { LiveBooking } from './LiveBooking';
@@ -60,6 +61,9 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const previous = isPrefilled ? !isReview && 'review' : steps[number - 2];
   const reload = { label: t('common.reload'), onPress: () => onReload?.(form.getValues()) };
 
+  const goBack = (): void => (previous ? goTo(previous) : navigation.goBack());
+  useBackOverride(!!previous, goBack);
+
   const saveButton = useRef<View>(null);
   const shouldFocusSave = isDesk && wizard.target === SAVE_BUTTON && !wizard.justContinued;
   useEffect(() => {
@@ -72,7 +76,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       scrollKey={step}
       title={t(`booking.step.${step}`)}
       subtitle={isPrefilled ? name : `${name} · ${progress}`}
-      onBack={() => (previous ? goTo(previous) : navigation.goBack())}
+      onBack={goBack}
       actions={hasDraft && <DiscardButton onDiscard={props.onDiscard} />}
       pinned={
         isDesk ? (

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useOutbox } from '../../outbox';
 import { Banner, IconButton, Row, Stack } from '../../ui';
 import { useDraft } from '../drafts/use-draft';
@@ -30,6 +31,13 @@ export function Composer({ shipmentId, withPhrases }: ComposerProps): ReactEleme
   useEffect(() => {
     void (isBlank ? draft?.erase() : draft?.save(typed));
   }, [draft, isBlank, typed]);
+
+  // Android's Back hides the keyboard without blurring the field, so the phrases would stay hidden.
+  useEffect(() => {
+    if (!isTyping) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, [isTyping]);
 
   function send(content: Partial<NewMessage>): void {
     setFailure(undefined);

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FixedPalette, IconButton, palettes, Row, Stack, Text } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FixedPalette, IconButton, ModalLayer, palettes, Row, Text } from '../../ui';
 import { Magnifier } from './Magnifier';
 import { PhotoImage } from './PhotoImage';
 
@@ -15,7 +15,6 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
   const [zoomed, setZoomed] = useState(false);
   const total = photos.length;
@@ -28,15 +27,10 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps): React
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <StatusBar style="light" />
       <FixedPalette value={palettes.night}>
-        <Stack grow gap="none" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+        <SafeAreaView style={styles.page}>
           <Row padding="lg">
             <Text variant="subtitle" heading={2} aria-live="polite" grow>
               {title}
@@ -63,10 +57,10 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps): React
               <IconButton icon="chevron-right" label={t('photos.next')} onPress={() => turn(1)} />
             )}
           </Row>
-        </Stack>
+        </SafeAreaView>
       </FixedPalette>
-    </Modal>
+    </ModalLayer>
   );
 }
 
-const styles = StyleSheet.create({ page: { backgroundColor: palettes.night.page } });
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: palettes.night.page } });
