@@ -6,11 +6,12 @@ import { aPicture, asUpload } from '@wayload/test/photos';
 import { listen } from '@wayload/test/server/listen';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
-import { filterAsync, range } from 'es-toolkit';
+import { difference, filterAsync, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { hashOf } from '../accounts/hash-of';
 import { mailUnread, sweepUnread } from '../notifications/unread-mail';
 import { mailInvitation } from '../workspaces/invitation-mail';
+import { HOLDINGS } from './holdings';
 import { eraseLateTraces } from './traces';
 
 // No worker takes the mail jobs, so they stay queued for the search to look at.
@@ -319,6 +320,17 @@ describe('closing a workspace', () => {
 });
 
 describe('the download', () => {
+  test('reads every table that references a user', async () => {
+    const { tables } = await server.db.one(
+      `select array_agg(distinct conrelid::regclass::text) as tables
+       from pg_constraint where confrelid = 'users'::regclass`,
+    );
+    const exportedTables = Object.values(HOLDINGS).map(({ from }) => from.split(' ')[0]);
+
+    // These two hold the companies' terms, and are exported only as timeline entries.
+    expect(difference(tables, exportedTables)).toEqual(['amendments', 'shipments']);
+  });
+
   test("holds every kind of the person's data, and no secret or other person", async () => {
     const profile = { name: 'Jan "Żubr" Wrona', phone: '+48 601 000 111' };
     const { person, shipper, trip } = await createActiveUser(profile);

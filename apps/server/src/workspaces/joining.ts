@@ -38,7 +38,7 @@ export function acceptInvite(caller: UserContext, id: string): Promise<User> {
     ]);
 
     await enterWorkspace(context, workspaceId, role);
-    if (viewer.workspaceId) await leaveBehind(db, viewer.workspaceId);
+    if (viewer.workspaceId) await retireUnusedWorkspace(db, viewer.workspaceId);
     return readUser(db, viewer.id);
   });
 }
@@ -57,13 +57,17 @@ async function takeInvite({ db, viewer }: UserContext, id: string): Promise<Invi
   );
 }
 
-/** Moving is for someone who made a workspace by mistake: it must have no one and nothing left in it. */
-async function leaveBehind(db: Database, workspaceId: string): Promise<void> {
-  const { inUse } = await db.one<{ inUse: boolean }>(
+/** Retires the workspace that a user has just left. Throws if it still has members or shipments. */
+async function retireUnusedWorkspace(db: Database, workspaceId: string): Promise<void> {
+  const { isInUse, hasAdmin } = await db.one<{ isInUse: boolean; hasAdmin: boolean }>(
     `select exists (select from users where workspace_id = $1)
-         or exists (select from visible_shipments where audience = $1) as "inUse"`,
+              or exists (select from visible_shipments where audience = $1) as "isInUse",
+            exists (select from users where workspace_id = $1 and role = 'admin') as "hasAdmin"`,
     [workspaceId],
   );
-  if (inUse) throw new Refusal('conflict', { reason: { key: 'workspace.flaws.cannotMove' } });
+  if (isInUse) {
+    const key = hasAdmin ? 'workspace.flaws.cannotMove' : 'workspace.flaws.onlyAdminCannotMove';
+    throw new Refusal('conflict', { reason: { key } });
+  }
   await retireWorkspace(db, workspaceId);
 }

@@ -108,6 +108,16 @@ test('only someone alone in a workspace without shipments can move, which retire
   );
 });
 
+test.each([
+  ['booker', /Have one of its admins remove you/],
+  ['admin', /you are its only admin/],
+])('a refused move tells the %s how to leave', async (role, expectedDetail) => {
+  const member = (await server.company('Odra Cargo', 'carrier'))[role];
+  const { id } = await invite(await founder(), member);
+
+  expect((await member.post(`/invites/${id}/accept`)).body.detail).toMatch(expectedDetail);
+});
+
 test('a workspace mails one address three times a day, and no colleague at all', async () => {
   const admin = await founder();
   const email = 'often@example.com';

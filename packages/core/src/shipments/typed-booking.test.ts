@@ -4,19 +4,16 @@ import { set } from 'es-toolkit/compat';
 import { describe, expect, test } from 'vitest';
 import {
   adjustWindowEnd,
-  amend,
   blankBooking,
   blankCargoLine,
   blankStop,
-  book,
   bookingSchema,
-  bookingWarnings,
   mergeEdits,
   movedToDay,
-  readBooking,
   repeatOf,
   typedBookingOf,
 } from '.';
+import { amend, book, bookingWarnings, readBooking } from '../booking';
 
 const now = '2027-01-07T12:00:00.000Z';
 const viewer = { id: newId(), role: 'booker', workspaceId: newId() };
