@@ -6,7 +6,7 @@ import { drivingMs, towards } from './roads';
 import { SITES } from './sites';
 import type { Stage, Story } from './stage';
 import { THREADS } from './threads';
-import { Truck } from './truck';
+import { getTimeScale, Truck } from './truck';
 
 const BOOKED_AHEAD_MS = 46 * HOUR_MS;
 const APPROACH_KM = 25;
@@ -75,7 +75,8 @@ async function* driveTrip(
   const driver = await stage.as(load.driver);
   const pickup = SITES[load.from[0]];
   const layBy = towards(pickup, SITES[load.to[0]], APPROACH_KM);
-  const truck = new Truck(driver, id, layBy, pickupAt - drivingMs(layBy, pickup));
+  const startTime = pickupAt - drivingMs(layBy, pickup);
+  const truck = new Truck(driver, id, layBy, startTime, getTimeScale(load));
   yield truck.time;
   await driver('startTrip', {}, { id });
 

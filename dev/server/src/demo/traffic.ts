@@ -6,7 +6,7 @@ import type { DrivenLoad } from './load';
 import { storyOf } from './load-story';
 import { RUNNING } from './loads';
 import { openStage, type Stage, type Story } from './stage';
-import { Truck } from './truck';
+import { getTimeScale, Truck } from './truck';
 
 /** Sets the simulated trucks going, and returns what stops them. */
 export async function startTraffic(databaseUrl: string): Promise<() => Promise<void>> {
@@ -33,7 +33,7 @@ async function* shuttle(stage: Stage, load: DrivenLoad): Story {
     try {
       const driver = await stage.as(load.driver);
       const [trip] = (await driver('listShipments', { status: 'in_transit' })).items;
-      if (trip) yield* resumeTrip(driver, trip.id);
+      if (trip) yield* resumeTrip(driver, trip.id, getTimeScale(load));
       else
         yield* storyOf(stage, load, Math.max(pickupTimeOf(load, Date.now()), freeAt + HOUR_MS / 2));
       freeAt = stage.time();
@@ -45,7 +45,7 @@ async function* shuttle(stage: Stage, load: DrivenLoad): Story {
   }
 }
 
-async function* resumeTrip(driver: Caller, id: string): Story {
+async function* resumeTrip(driver: Caller, id: string, timeScale: number): Story {
   const { stops, position, timeline } = await driver('getShipment', undefined, { id });
   const openStops = stops.filter(({ status }) => status !== 'done');
   const lastPosition = position ?? openStops[0];
@@ -57,6 +57,7 @@ async function* resumeTrip(driver: Caller, id: string): Story {
     id,
     lastPosition,
     Math.max(...reports.map(({ at }) => Date.parse(at))),
+    timeScale,
   );
   for (const stop of openStops) {
     yield* truck.driveTo(stop);

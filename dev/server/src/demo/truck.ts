@@ -9,15 +9,22 @@ import {
 } from '@wayload/core';
 import { TIME_ON_SITE_MS } from './booking';
 import type { Caller } from './caller';
-import type { DeliveryException } from './load';
+import type { DeliveryException, DrivenLoad } from './load';
 import { CRUISING_KMH, towards } from './roads';
 import { generateSignature } from './signature';
 import type { Story } from './stage';
 
-const PAST = { pingEveryMs: 5 * MINUTE_MS, kmh: CRUISING_KMH };
-/** Fast enough to watch, and still under the speed at which the server doubts a position. */
-const LIVE = { pingEveryMs: 3000, kmh: 190 };
+const PAST_PING_INTERVAL_MS = 5 * MINUTE_MS;
+const LIVE_PING_INTERVAL_MS = 2000;
 const PINGS_PER_BATCH = 36;
+
+/** Makes each live step 670 m: visible on the map, and within the ping filter's margin of error. */
+const DEFAULT_TIME_SCALE = 20;
+
+/** A late load runs in real time, so that it stays late. */
+export function getTimeScale({ lateMinutes }: DrivenLoad): number {
+  return lateMinutes ? 1 : DEFAULT_TIME_SCALE;
+}
 
 /** A truck on one trip, which reports what its driver's phone would. */
 export class Truck {
@@ -25,24 +32,29 @@ export class Truck {
     private readonly driver: Caller,
     private readonly shipmentId: string,
     public position: Coordinates,
-    /** The moment up to which its story has been told. */
+    /** The time up to which the truck has been simulated. */
     public time: number,
+    /** Speeds up driving and waiting from the present on. The past is simulated in real time. */
+    private readonly timeScale: number,
   ) {}
 
   waitUntil(time: number): void {
-    this.time = Math.max(this.time, time);
+    const presentTime = Math.max(this.time, Date.now());
+    this.time =
+      time > presentTime
+        ? presentTime + Math.round((time - presentTime) / this.timeScale)
+        : Math.max(this.time, time);
   }
 
-  async *driveTo(place: Coordinates): Story {
-    const unsent: Ping[] = [];
-    const isThere = (): boolean => distanceKm(this.position, place) === 0;
+  async *driveTo(destination: Coordinates): Story {
+    const unsentPings: Ping[] = [];
+    const hasArrived = (): boolean => distanceKm(this.position, destination) === 0;
 
-    while (!isThere()) {
-      unsent.push(this.rollTowards(place));
-      const isUpToDate = this.time + LIVE.pingEveryMs > Date.now();
-      if (isUpToDate || isThere() || unsent.length === PINGS_PER_BATCH) {
+    while (!hasArrived()) {
+      unsentPings.push(this.moveTowards(destination));
+      if (this.isLive() || hasArrived() || unsentPings.length === PINGS_PER_BATCH) {
         yield this.time;
-        await this.report(unsent.splice(0));
+        await this.report(unsentPings.splice(0));
       }
     }
   }
@@ -64,7 +76,8 @@ export class Truck {
       signerName,
       signature: signerName && generateSignature(signerName),
     };
-    yield (this.time += TIME_ON_SITE_MS);
+    this.waitUntil(this.time + TIME_ON_SITE_MS);
+    yield this.time;
     await this.driver(
       'recordStopEvent',
       { type: 'done', proof },
@@ -74,14 +87,21 @@ export class Truck {
 
   async *refuel(litres: number, odometerKm: number): Story {
     const { shipmentId, position } = this;
-    yield (this.time += 12 * MINUTE_MS);
+    this.waitUntil(this.time + 12 * MINUTE_MS);
+    yield this.time;
     await this.driver('confirmFuelStop', { shipmentId, litres, odometerKm, ...position });
   }
 
-  private rollTowards(place: Coordinates): Ping {
-    const { pingEveryMs, kmh } = this.time + PAST.pingEveryMs < Date.now() ? PAST : LIVE;
-    this.time += pingEveryMs;
-    this.position = towards(this.position, place, (kmh * pingEveryMs) / HOUR_MS);
+  private isLive(): boolean {
+    return this.time + LIVE_PING_INTERVAL_MS > Date.now();
+  }
+
+  private moveTowards(destination: Coordinates): Ping {
+    const isPast = this.time + PAST_PING_INTERVAL_MS < Date.now();
+    const intervalMs = isPast ? PAST_PING_INTERVAL_MS : LIVE_PING_INTERVAL_MS;
+    const drivingMs = this.isLive() ? intervalMs * this.timeScale : intervalMs;
+    this.time += intervalMs;
+    this.position = towards(this.position, destination, (CRUISING_KMH * drivingMs) / HOUR_MS);
     const speedKmh = Math.round(80 + 6 * Math.sin(this.time / MINUTE_MS));
     return { ...this.position, speedKmh, at: isoOf(this.time) };
   }
