@@ -158,7 +158,7 @@ describe('wording', () => {
     );
 
     expect(await headlinesOf(carrier.dispatcher)).toEqual(['New request', 'Needs a driver']);
-    expect((await inboxOf(shipper.booker))[1].body).toContain('Former member drives');
+    expect((await inboxOf(shipper.booker))[1].body).toContain('Former member is the driver');
   });
 });
 

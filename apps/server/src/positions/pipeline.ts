@@ -44,16 +44,19 @@ export async function runPipeline(
 ): Promise<Map<PingReport, PingReceipt>> {
   const outcomes = await context.db.transaction(async (db) => {
     const shipmentIds = reports.map(({ shipmentId }) => shipmentId);
-    const [tracks, wanted] = await Promise.all([lock(db, shipmentIds), withoutErased(db, reports)]);
-    const weighed = filterAndEstimate(wanted, tracks, context.now);
-    const estimates = weighed.flatMap(({ estimate }) => estimate ?? []);
+    const [tracks, validReports] = await Promise.all([
+      lock(db, shipmentIds),
+      withoutErased(db, reports),
+    ]);
+    const results = filterAndEstimate(validReports, tracks, context.now);
+    const estimates = results.flatMap(({ estimate }) => estimate ?? []);
     await Promise.all([
-      storePings(db, weighed),
-      deleteRetractedPings(db, weighed),
+      storePings(db, results),
+      deleteRetractedPings(db, results),
       saveEstimates(db, tracks, estimates),
       notifyOfSlips({ ...context, db }, estimates),
     ]);
-    return weighed;
+    return results;
   });
 
   // NOTIFY makes commits queue for one lock, so it follows ours. The next position mends a lost one.

@@ -57,7 +57,7 @@ test.each([
   const { close } = await openApp(api, booker);
   await press(/Rotterdam → Frankfurt/);
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem(`wayload.cache.${booker.id}`)).toContain('Ring twice'),
+    expect(await AsyncStorage.getItem(`wayload.cache.${booker.id}`)).toContain('"getShipment"'),
   );
   close();
 
@@ -66,6 +66,23 @@ test.each([
   await screen.findByText('Offline');
   await press(/Rotterdam → Frankfurt/);
   expect(await screen.findByText('Ring twice')).toBeOnTheScreen();
+});
+
+test('the tracking card does not show an abandoned trip as on time', async () => {
+  const api = fakeApi();
+  const { dispatcher } = api.carrier;
+  const { id, stops } = shipmentIn(api, 'in_transit');
+  const recordEvent = (stop, type) =>
+    api.as(dispatcher, 'recordStopEvent', { params: { id, stopId: stop.id }, input: { type } });
+  recordEvent(stops[0], 'done');
+  const { version } = recordEvent(stops[1], 'arrived');
+  api.as(dispatcher, 'abandonTrip', { params: { id }, input: { version, reason: 'Gate closed' } });
+
+  await openApp(api, dispatcher, { path: `/shipments/${id}` });
+
+  const card = await screen.findByLabelText('Tracking');
+  expect(card).toHaveTextContent(/Planned route/);
+  expect(card).not.toHaveTextContent(/On time/);
 });
 
 test('the history names the dispatcher who recorded a stop for the driver', async () => {

@@ -90,15 +90,17 @@ function Progress({
 function RouteFacts({ shipment: { stops, status }, now }: TripProps): ReactElement {
   const { t } = useTranslation();
   const lastStop = stops.at(-1);
+  const isCompleted =
+    status === 'delivered' && stops.every(({ outcome }) => outcome !== 'not_carried_out');
   return (
     <Row>
-      {lastStop?.arrivedAt ? (
+      {isCompleted && lastStop?.arrivedAt ? (
         <ArrivalFact variant="tile" grow label={t('tracking.arrived')} stop={lastStop} now={now} />
       ) : (
         <Fact variant="tile" grow label={t('tracking.stops')} value={stops.length} />
       )}
       <DistanceTile
-        label={t(status === 'delivered' ? 'tracking.route' : 'tracking.plannedRoute')}
+        label={t(isCompleted ? 'tracking.route' : 'tracking.plannedRoute')}
         km={routeKm(stops)}
       />
     </Row>
