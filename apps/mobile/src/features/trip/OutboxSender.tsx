@@ -12,7 +12,7 @@ import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { ReaderTimeZone, useFormats } from '../../device/locale';
-import { useOutbox, useSending } from '../../outbox';
+import { useIsOutboxLoaded, useOutbox, useSending } from '../../outbox';
 import { cacheFuelStop } from '../fuel/cache-fuel-stop';
 import { cacheIssue } from '../issues/cache-issue';
 import { absorbMessage } from '../messages/use-thread';
@@ -27,6 +27,7 @@ export function OutboxSender(): null {
   const zone = use(ReaderTimeZone);
   const client = useQueryClient();
   const outbox = useOutbox();
+  const isOutboxLoaded = useIsOutboxLoaded();
   const member = useMember();
   const { data: trips, dataUpdatedAt } = useServerTrips();
 
@@ -48,10 +49,11 @@ export function OutboxSender(): null {
 
   useLostTripWatch(trips?.items);
   useEffect(() => {
+    if (!isOutboxLoaded) return;
     for (const trip of trips?.items ?? []) {
       if (isDrivenBy(member.id, trip)) void outbox.resume(trip.id);
     }
-  }, [trips, dataUpdatedAt, outbox, member.id]);
+  }, [isOutboxLoaded, trips, dataUpdatedAt, outbox, member.id]);
 
   return null;
 }
