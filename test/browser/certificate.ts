@@ -7,8 +7,8 @@ import { generate } from 'selfsigned';
 export default async function makeCertificate() {
   const folder = await mkdtemp(join(tmpdir(), 'wayload-tls-'));
   const altNames = [
-    { type: 7, ip: '127.0.0.1' },
-    { type: 2, value: 'localhost' },
+    { type: 7 as const, ip: '127.0.0.1' },
+    { type: 2 as const, value: 'localhost' },
   ];
   const pems = await generate([{ name: 'commonName', value: 'localhost' }], {
     algorithm: 'sha256',

@@ -36,6 +36,30 @@ test('an offline cold start shows the cached list and an opened shipment', async
   await expect(banner).toBeHidden();
 });
 
+test('an offline start can switch to a language that was never shown', async ({ open }) => {
+  const page = await open(undefined, '/', PHONE);
+  await goOffline(page);
+  await page.reload();
+
+  await page.getByRole('radio', { name: 'Polski' }).click();
+  await expect(page.getByRole('radiogroup', { name: 'Język' })).toBeVisible();
+});
+
+test('Retry opens a screen whose chunk failed to download', async ({ open }) => {
+  const page = await open(undefined, 'about:blank', { ...PHONE, serviceWorkers: 'block' });
+  await page.route('**/secondary-screens-*.js', (route) => route.abort());
+  await page.goto('/privacy');
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+
+  // Unblocked by the reload itself, so that the background prefetch cannot succeed first.
+  await page.route('**/privacy', async (route) => {
+    await page.unroute('**/secondary-screens-*.js');
+    await route.continue();
+  });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('heading', { level: 1, name: /privacy/i })).toBeVisible();
+});
+
 test('a new release leaves an open tab its typing and its chunks until it reloads', async ({
   open,
 }) => {

@@ -41,7 +41,7 @@ export async function startProductionStack(settings = {}) {
   return {
     url: `https://127.0.0.1:${port}`,
     db,
-    mailsTo: (address) => mailbox.mails.filter((mail) => mail.to === address),
+    mailsTo: (address: string) => mailbox.mails.filter((mail) => mail.to === address),
     async stop() {
       server.kill();
       await Promise.all([once(server, 'exit'), db.close()]);

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { usePalette } from '../ui';
 import type { AppRoutes } from './routes';
-import { loadSecondaryScreens } from './screen-loader';
+import { prefetchSecondaryScreens } from './screen-loader';
 
 export const AppStack = createNativeStackNavigator<AppRoutes>();
 
@@ -28,7 +28,7 @@ export function NavigationRoot(props: NavigationRootProps): ReactElement {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={loadSecondaryScreens}
+      onReady={prefetchSecondaryScreens}
       {...props}
     />
   );

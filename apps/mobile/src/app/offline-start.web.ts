@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { waitForSecondaryScreens } from './screen-loader.web';
 
 const LOOK_FOR_RELEASE_EVERY_MS = 60 * 60 * 1000;
 
@@ -10,5 +11,6 @@ async function installServiceWorker(): Promise<void> {
 
 /** Has the browser keep the app's files. Where it refuses, as in some private windows, the app runs online. */
 export function prepareOfflineStart(): void {
-  addEventListener('load', () => void installServiceWorker().catch(noop));
+  // Precaching starts last, so that it takes no bandwidth from the first screens and their fonts.
+  waitForSecondaryScreens().then(installServiceWorker).catch(noop);
 }

@@ -9,4 +9,4 @@ export function getSecondaryScreen<Name extends keyof SecondaryScreens>(
 }
 
 /** Does nothing: a native bundle already contains every screen. */
-export function loadSecondaryScreens(): void {}
+export function prefetchSecondaryScreens(): void {}

@@ -5,6 +5,9 @@ import { create } from 'zustand';
 import { useIsOffline } from '../api';
 import { ErrorState, Screen, Spinner } from '../ui';
 
+/** Lets the first screen paint and request its data first. */
+const PREFETCH_DELAY_MS = 300;
+
 type ScreenName = keyof typeof import('./secondary-screens');
 
 interface ChunkState {
@@ -15,8 +18,21 @@ interface ChunkState {
 // Not React.lazy, which caches a rejected import and suspends even for a chunk that has loaded.
 const useChunk = create<ChunkState>(() => ({ hasFailed: false }));
 
+export function prefetchSecondaryScreens(): void {
+  setTimeout(loadSecondaryScreens, PREFETCH_DELAY_MS);
+}
+
+/** Resolves when the download of the chunk next ends, whether or not it succeeds. */
+export function waitForSecondaryScreens(): Promise<void> {
+  return new Promise((resolve) => {
+    useChunk.subscribe(({ screens, hasFailed }) => {
+      if (screens || hasFailed) resolve();
+    });
+  });
+}
+
 /** Downloads the chunk, unless it is loaded or loading. */
-export function loadSecondaryScreens(): void {
+function loadSecondaryScreens(): void {
   useChunk.setState({ hasFailed: false });
   import('./secondary-screens').then(
     (screens) => useChunk.setState({ screens }),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import mark from '../../assets/brand/mark.json';
+import { Path, Rect, Svg } from './svg';
 import { usePalette } from './theme';
 
 interface BrandMarkProps {

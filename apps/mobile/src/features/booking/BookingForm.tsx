@@ -3,6 +3,7 @@ import type { Booking, TypedBooking } from '@wayload/core';
 import {
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -10,6 +11,7 @@ import {
 } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { View } from 'react-native';
 import { useBackOverride } from '../../device/use-back-override';
 import { Banner, Button, PillTabs, ProgressLine, Row, Screen, useIsDesk } from '../../ui';
@@ -18,7 +20,7 @@ import { LiveBooking } from './LiveBooking';
 import { StepContent } from './StepContent';
 import type { Step } from './steps';
 import { useOnEdit } from './use-on-edit';
-import { SAVE_BUTTON, useWizard, WizardContext } from './use-wizard';
+import { SAVE_BUTTON, useWizard, WizardContext, WizardTargetContext } from './use-wizard';
 
 interface BookingFormProps {
   name: string;
@@ -45,7 +47,10 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const isDesk = useIsDesk();
   const form = useForm({ defaultValues: props.typed });
   const wizard = useWizard(form, { startAt: resumeAt, isPrefilled, onSave });
-  const { steps, step, obstacle, goTo } = wizard;
+  const { steps, step, obstacle } = wizard;
+  const goTo = useLatestCallback(wizard.goTo);
+  const advance = useLatestCallback(wizard.advance);
+  const wizardActions = useMemo(() => ({ goTo, advance }), [goTo, advance]);
 
   const [hasDraft, setHasDraft] = useState(resumeAt !== undefined);
   const keepAt = useEffectEvent((reached: Step) => hasDraft && onKeep(form.getValues(), reached));
@@ -112,14 +117,16 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       }
     >
       <FormProvider {...form}>
-        <WizardContext value={wizard}>
-          <LiveBooking>
-            <StepContent
-              step={step}
-              fixedCarrier={props.fixedCarrier}
-              aboveReview={props.children}
-            />
-          </LiveBooking>
+        <WizardContext value={wizardActions}>
+          <WizardTargetContext value={wizard.target}>
+            <LiveBooking>
+              <StepContent
+                step={step}
+                fixedCarrier={props.fixedCarrier}
+                aboveReview={props.children}
+              />
+            </LiveBooking>
+          </WizardTargetContext>
         </WizardContext>
       </FormProvider>
     </Screen>

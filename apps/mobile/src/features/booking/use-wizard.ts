@@ -38,10 +38,13 @@ export interface Wizard {
   advance: () => void;
 }
 
-export const WizardContext = createContext<Pick<Wizard, 'target' | 'goTo' | 'advance'>>({
+export const WizardContext = createContext<Pick<Wizard, 'goTo' | 'advance'>>({
   goTo: noop,
   advance: noop,
 });
+
+/** Separate from `WizardContext`, so that moving the cursor does not render every field again. */
+export const WizardTargetContext = createContext<Wizard['target']>(undefined);
 
 interface WizardOptions {
   startAt?: Step;

@@ -1,8 +1,8 @@
 import { SIGNATURE_BOX } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../../ui';
+import { Path, Svg } from '../../ui/svg';
 
 const { width, height } = SIGNATURE_BOX;
 const BASELINE = `M30 ${height - 50}H${width - 30}`;

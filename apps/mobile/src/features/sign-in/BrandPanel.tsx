@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
 import { FixedPalette, palettes, space, Stack, Text, widths } from '../../ui';
+import { Circle, G, Path, Svg } from '../../ui/svg';
 import { Wordmark } from './Wordmark';
 
 const { page, border, markers, onAccent } = palettes.night;

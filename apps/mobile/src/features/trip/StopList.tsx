@@ -5,7 +5,7 @@ import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, useUnsent } from '../../outbox';
-import { Badge, Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
+import { Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
 import { StopProof } from '../proof/StopProof';
 import { StopTimes } from '../shipment/StopTimes';
 
@@ -44,10 +44,6 @@ function StopLine({
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
-  // An event's photos carry the mark themselves.
-  const unsent = useUnsent('recordStopEvent', stop.shipmentId).find(
-    ({ request, photos }) => request.params.stopId === stop.id && !(stop.doneAt && photos.length),
-  );
 
   const name = siteNameOf(stop);
 
@@ -71,9 +67,18 @@ function StopLine({
           <StopTimes stop={stop} now={now} />
         </Stack>
         {stop.status === 'done' && <StopProof shipment={trip} stop={stop} />}
-        {unsent && <SyncBadge state={unsent.state} />}
+        <StopSyncBadge stop={stop} />
       </Stack>
       {isChoosable && <Icon name="chevron-right" color="secondary" />}
     </Row>
   );
+}
+
+/** Subscribes to the queue itself, so that a queue change does not render every stop again. */
+function StopSyncBadge({ stop }: { stop: Stop }): ReactElement | undefined {
+  // A completed stop's photos show their own badges.
+  const unsent = useUnsent('recordStopEvent', stop.shipmentId).find(
+    ({ request, photos }) => request.params.stopId === stop.id && !(stop.doneAt && photos.length),
+  );
+  return unsent && <SyncBadge state={unsent.state} />;
 }

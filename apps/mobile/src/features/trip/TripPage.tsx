@@ -10,19 +10,17 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
-import { Card, Columns, Screen, Section, Text, useIsDesk } from '../../ui';
-import { ConsignmentNoteButton } from '../consignment-note/ConsignmentNoteButton';
+import { Card, Columns, Screen, Text, useIsDesk } from '../../ui';
 import { FuelStopList } from '../fuel/FuelStopList';
 import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
 import { CallButton } from '../shipment/CallButton';
 import { AllStopsButton } from './AllStopsButton';
 import { CurrentStop } from './CurrentStop';
-import { LoadDetails } from './LoadDetails';
 import { LostTripNotices } from './LostTripNotices';
-import { StopList } from './StopList';
 import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
+import { TripDetails } from './TripDetails';
 import { TripEnd } from './TripEnd';
 import { TripIssues } from './TripIssues';
 import { TripTiles } from './TripTiles';
@@ -63,11 +61,7 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       <Columns
         aside={
           <>
-            <Section title={t('trip.stops')}>
-              <StopList trip={trip} onChoose={choose} />
-            </Section>
-            <LoadDetails trip={trip} />
-            <ConsignmentNoteButton shipment={trip} />
+            <TripDetails trip={trip} onChooseStop={setChosenId} />
             <FuelStopList shipment={trip} />
             <TripIssues trip={trip} />
           </>

@@ -5,7 +5,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../device/locale';
 import { Card, Icon, Row, useIsDesk } from '../../../ui';
-import { WizardContext } from '../use-wizard';
+import { WizardContext, WizardTargetContext } from '../use-wizard';
 import { StopFields } from './StopFields';
 import { StopLine } from './StopLine';
 
@@ -20,7 +20,8 @@ export function StopCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const isDesk = useIsDesk();
-  const { target, goTo } = use(WizardContext);
+  const { goTo } = use(WizardContext);
+  const target = use(WizardTargetContext);
   const stop = useFormContext<TypedBooking>().getValues(`stops.${index}`);
   const [isOpen, setIsOpen] = useState(() => !stop.address || !scheduleOf(stop, language));
   if (!isOpen && `${target}.`.startsWith(`stops.${index}.`)) setIsOpen(true);

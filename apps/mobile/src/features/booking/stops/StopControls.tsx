@@ -1,5 +1,5 @@
 import { STOP_KINDS, type TypedBooking } from '@wayload/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, confirm, Divider, IconButton, Row } from '../../../ui';
@@ -7,12 +7,17 @@ import { Chip, confirm, Divider, IconButton, Row } from '../../../ui';
 interface StopControlsProps {
   index: number;
   count: number;
-  onMove: (to: number) => void;
-  onRemove: () => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onRemove: (index: number) => void;
 }
 
 /** A stop's part in the route: its kind, its place, and whether it stays. */
-export function StopControls({ index, count, onMove, onRemove }: StopControlsProps): ReactNode {
+export const StopControls = memo(function StopControls({
+  index,
+  count,
+  onMove,
+  onRemove,
+}: StopControlsProps): ReactNode {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext<TypedBooking>();
   const { field } = useController({ control, name: `stops.${index}.kind` });
@@ -20,7 +25,7 @@ export function StopControls({ index, count, onMove, onRemove }: StopControlsPro
   async function askToRemove(): Promise<void> {
     const message = getValues(`stops.${index}.address`);
     const question = { title: t('booking.stop.removeQuestion'), confirmLabel: t('common.remove') };
-    if (!message || (await confirm({ ...question, message, destructive: true }))) onRemove();
+    if (!message || (await confirm({ ...question, message, destructive: true }))) onRemove(index);
   }
 
   // One pickup before one delivery can be arranged in no other way.
@@ -46,14 +51,14 @@ export function StopControls({ index, count, onMove, onRemove }: StopControlsPro
             icon="arrow-up"
             label={t('booking.stop.earlier')}
             disabled={index === 0}
-            onPress={() => onMove(index - 1)}
+            onPress={() => onMove(index, index - 1)}
           />
           <IconButton
             variant="plain"
             icon="arrow-down"
             label={t('booking.stop.later')}
             disabled={index === count - 1}
-            onPress={() => onMove(index + 1)}
+            onPress={() => onMove(index, index + 1)}
           />
           {count > 2 && (
             <IconButton
@@ -67,4 +72,4 @@ export function StopControls({ index, count, onMove, onRemove }: StopControlsPro
       </Row>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Place, TypedBooking } from '@wayload/core';
-import { use, useState, type ReactElement } from 'react';
+import { memo, use, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, StopMarker, Text } from '../../../ui';
@@ -12,7 +12,7 @@ import { AddressField } from './AddressField';
 import { copyPlaceToStop } from './copy-place';
 import { WindowFields } from './WindowFields';
 
-export function StopFields({ index }: { index: number }): ReactElement {
+export const StopFields = memo(function StopFields({ index }: { index: number }): ReactElement {
   const { t } = useTranslation();
   const { goTo } = use(WizardContext);
   const { control, setValue } = useFormContext<TypedBooking>();
@@ -85,4 +85,4 @@ export function StopFields({ index }: { index: number }): ReactElement {
       {isPicking && <PlacePicker onPick={applyPlace} onClose={() => setIsPicking(false)} />}
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import { blankStop, MAX_STOPS, type TypedBooking } from '@wayload/core';
 import { use, type ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../ui';
 import { WizardContext } from '../use-wizard';
 import { StopCard } from './StopCard';
@@ -20,6 +21,11 @@ export function StopsStep(): ReactElement {
     change();
   }
 
+  const moveStop = useLatestCallback((fromIndex: number, toIndex: number) =>
+    rearrange(() => move(fromIndex, toIndex)),
+  );
+  const removeStop = useLatestCallback((index: number) => rearrange(() => remove(index)));
+
   function add(): void {
     append(blankStop('delivery'), { shouldFocus: false });
     goTo('stops', `stops.${fields.length}.address`);
@@ -32,8 +38,8 @@ export function StopsStep(): ReactElement {
           <StopControls
             index={index}
             count={fields.length}
-            onMove={(to) => rearrange(() => move(index, to))}
-            onRemove={() => rearrange(() => remove(index))}
+            onMove={moveStop}
+            onRemove={removeStop}
           />
         </StopCard>
       ))}
