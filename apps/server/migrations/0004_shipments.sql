@@ -113,6 +113,7 @@ create table timeline_entries (
   amendment_id uuid references amendments,
   driver_id uuid references users,
   vehicle_plate text,
+  trailer_plate text,
   reason text,
   primary key (shipment_id, serial)
 );

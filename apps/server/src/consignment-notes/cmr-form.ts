@@ -1,6 +1,7 @@
 import {
   foldText,
   formatsFor,
+  getTrailerPlate,
   nameOn,
   shownStatusOf,
   summaryOf,
@@ -45,7 +46,7 @@ export function cmrFormOf(
       box(1, senderOf(consignment, wording)),
       { lead: 'CMR', lines: [t('consignmentNote.statement')] },
     ],
-    [box(2, partyOf(consignment.consignee)), box(16, carrierOf(consignment, wording))],
+    [box(2, partyOf(consignment.consignee)), box(16, buildCarrierBox(consignment, wording))],
     [box(3, placeOf(last, wording, seeList)), box(17, BLANK)],
     [box(4, placeOf(first, wording)), box(5, BLANK)],
   ];
@@ -93,13 +94,15 @@ function senderOf(
   return partyOf(shipper, t('consignmentNote.bookedBy', { name }), reference);
 }
 
-function carrierOf(consignment: Consignment, { t }: Wording): Box {
+function buildCarrierBox(consignment: Consignment, { t }: Wording): Box {
   const { carrierName, carrierAddress, vehiclePlate: plate, driverId } = consignment;
+  const trailerPlate = getTrailerPlate(consignment);
   return {
     lead: carrierName,
     lines: [
       carrierAddress,
       plate && t('consignmentNote.vehicle', { plate }),
+      trailerPlate && t('consignmentNote.trailer', { plate: trailerPlate }),
       driverId && t('consignmentNote.driver', { name: nameOn(consignment, driverId, t) }),
     ],
   };

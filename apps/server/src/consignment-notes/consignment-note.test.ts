@@ -4,7 +4,7 @@ import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { range } from 'es-toolkit';
 import { extractText } from 'unpdf';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const server = await testServer();
 const { shipper, carrier, outsider, shipment } = await server.partners();
@@ -98,6 +98,45 @@ test('a finished stop shows its waiting time', async () => {
   await ok(carrier.driver.post(eventsPath, { type: 'done', at: dayAt(-1, '08:45') }));
 
   expect((await noteOf(trip)).text).toContain('Waited 45 min');
+});
+
+describe('the trailer plate', () => {
+  function assignVehicle({ id, version }, vehicle) {
+    const crew = {
+      driverId: carrier.driver.id,
+      vehicleId: vehicle.id,
+      vehiclePlate: vehicle.plate,
+    };
+    return ok(carrier.admin.post(`/shipments/${id}/assign`, { version, ...crew }));
+  }
+
+  async function assignThenSwapTrailer(plate) {
+    const vehicle = await ok(carrier.admin.post('/vehicles', { plate, trailerPlate: 'PO 11T' }));
+    const trip = await assignVehicle(await shipment('accepted'), vehicle);
+    await ok(carrier.admin.put(`/vehicles/${vehicle.id}`, { plate, trailerPlate: 'PO 22T' }));
+    return { trip, vehicle };
+  }
+
+  test('stays as assigned when the fleet vehicle is edited', async () => {
+    const { trip } = await assignThenSwapTrailer('PO 1A');
+
+    expect((await noteOf(trip)).text).toContain('Vehicle: PO 1A Trailer: PO 11T');
+  });
+
+  test('changes when the same vehicle is assigned again', async () => {
+    const { trip, vehicle } = await assignThenSwapTrailer('PO 2A');
+    await assignVehicle(trip, vehicle);
+
+    expect((await noteOf(trip)).text).toContain('Vehicle: PO 2A Trailer: PO 22T');
+  });
+
+  test('is omitted once an amendment has released the vehicle', async () => {
+    const { trip } = await assignThenSwapTrailer('PO 3A');
+    const cargo = [{ description: 'Butter', pieces: 10, weightKg: 9000 }];
+    await ok(shipper.booker.put(`/shipments/${trip.id}`, { ...trip, cargo }));
+
+    expect((await noteOf(trip)).text).not.toContain('Trailer');
+  });
 });
 
 test('the German column headings break no word', async () => {

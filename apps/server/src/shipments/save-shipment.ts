@@ -38,10 +38,10 @@ const SAVE = `
   )
   insert into timeline_entries (
     shipment_id, type, status, user_id, at, recorded_at,
-    stop_id, amendment_id, driver_id, vehicle_plate, reason
+    stop_id, amendment_id, driver_id, vehicle_plate, trailer_plate, reason
   )
   select $1, type, status, user_id, at, recorded_at,
-         stop_id, amendment_id, driver_id, vehicle_plate, reason
+         stop_id, amendment_id, driver_id, vehicle_plate, trailer_plate, reason
   from json_populate_recordset(null::timeline_entries, $6)`;
 
 /** Writes what is new in `after`, in one statement. History is only ever added to. */

@@ -25,7 +25,7 @@ const STOPS = `
 const TIMELINE = `
   select type, status, user_id as "userId", iso(at) as at, iso(recorded_at) as "recordedAt",
          stop_id as "stopId", amendment_id as "amendmentId", driver_id as "driverId",
-         vehicle_plate as "vehiclePlate", reason
+         vehicle_plate as "vehiclePlate", trailer_plate as "trailerPlate", reason
   from timeline_entries where shipment_id = s.id order by serial`;
 
 const AMENDMENTS = `

@@ -3,7 +3,7 @@ import { idField, requiredText } from '../api/fields';
 import { withEntry, type Act } from './act';
 import { versionField } from './booking';
 import { statusAfter } from './lifecycle';
-import type { Shipment } from './shipment';
+import type { Shipment, TimelineEntry } from './shipment';
 import type { Stop } from './stop';
 
 export const decisionSchema = z.object({ version: versionField });
@@ -54,20 +54,31 @@ export function cancel(
   return withEntry(shipment, { type: 'cancelled', status, reason }, act);
 }
 
-export function assign(shipment: Shipment, { version, ...crew }: Assignment, act: Act): Shipment {
+export function assign(
+  shipment: Shipment,
+  { version, trailerPlate, ...crew }: Assignment & Pick<TimelineEntry, 'trailerPlate'>,
+  act: Act,
+): Shipment {
   const status = statusAfter('assign', act.viewer, shipment, version);
   const { driverId, vehiclePlate, vehicleId } = crew;
   const unchanged =
     driverId === shipment.driverId &&
     vehiclePlate === shipment.vehiclePlate &&
-    vehicleId === shipment.vehicleId;
+    vehicleId === shipment.vehicleId &&
+    trailerPlate === getTrailerPlate(shipment);
   if (unchanged) return shipment;
 
   return withEntry(
     { ...shipment, ...crew },
-    { type: 'assigned', status, driverId, vehiclePlate },
+    { type: 'assigned', status, driverId, vehiclePlate, trailerPlate },
     act,
   );
+}
+
+/** Returns the trailer of the latest assignment, unless its vehicle has since been released. */
+export function getTrailerPlate({ vehiclePlate, timeline }: Shipment): string | undefined {
+  if (!vehiclePlate) return undefined;
+  return timeline.findLast(({ type }) => type === 'assigned')?.trailerPlate;
 }
 
 /** For a driver who leaves the company. A running trip keeps its truck and awaits a handover. */

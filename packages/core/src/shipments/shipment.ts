@@ -35,6 +35,8 @@ export const timelineEntrySchema = z.object({
   /** Who was assigned or released, or for whom the office recorded a stop. */
   driverId: z.guid().optional(),
   vehiclePlate: z.string().optional(),
+  /** The trailer that the fleet vehicle had when it was assigned. */
+  trailerPlate: z.string().optional(),
   reason: z.string().optional(),
 });
 
