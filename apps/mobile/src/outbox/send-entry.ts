@@ -1,7 +1,7 @@
 import type { EndpointName, Phrase } from '@wayload/core';
 import { inRange } from 'es-toolkit';
 import type { CallOptions } from '../api/client';
-import { ApiFailure, problemIn } from '../api/failure';
+import { ApiFailure } from '../api/failure';
 import type { Courier } from './courier';
 import { isTripEntry, type Action, type Entry } from './entry';
 import { isRefusal } from './lane';
