@@ -3,9 +3,10 @@ import type { ComponentType, ReactElement } from 'react';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { useSections, type SectionName } from '../features/sections/use-sections';
 import { TripsScreen } from '../features/trip/TripsScreen';
-import { AboveTabBar, TabBar, useIsDesk } from '../ui';
+import { TabBar, useIsDesk } from '../ui';
 import type { SectionRoutes } from './routes';
 import { getSecondaryScreen } from './screen-loader';
+import { SectionFrame } from './SectionFrame';
 import { useNavigationItems } from './use-navigation-items';
 
 const Tabs = createBottomTabNavigator<SectionRoutes>();
@@ -30,7 +31,7 @@ export function SectionNavigator(): ReactElement {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      screenLayout={({ children }) => <SectionFrame>{children}</SectionFrame>}
       tabBar={({ state }) => !isDesk && <SectionTabs current={state.routes[state.index]?.name} />}
     >
       {all.map(({ name }) => (

@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useSession } from '../api';
 import { deviceLanguage } from '../device/locale';
+import { useDocumentLanguage } from './use-document-language';
 
 interface AppTranslations {
   translations: i18n;
@@ -23,6 +24,7 @@ export function useAppTranslations(): AppTranslations {
   useEffect(() => {
     void translations.changeLanguage(language).then(() => setLoadedLanguage(language));
   }, [language, userLanguage, translations]);
+  useDocumentLanguage(loadedLanguage);
 
   return { translations, isLoading: loadedLanguage !== language };
 }

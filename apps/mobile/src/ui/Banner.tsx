@@ -31,11 +31,10 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { fill } = usePalette().tones[tone];
-  useAnnouncement(title ?? message);
+  useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       testID={testID}
       style={[styles.banner, { backgroundColor: fill }]}
     >

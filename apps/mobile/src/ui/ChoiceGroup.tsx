@@ -1,7 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceItem, type Choice } from './ChoiceItem';
 import { Field, type FieldProps } from './Field';
+import { createRovingFocus } from './roving-focus';
 import { space } from './tokens';
 
 export interface ChoiceProps<Value extends string> extends FieldProps {
@@ -13,6 +14,8 @@ export interface ChoiceProps<Value extends string> extends FieldProps {
 
 interface ChoiceGroupProps<Value extends string> extends ChoiceProps<Value> {
   variant?: 'rows' | 'tiles';
+  /** False where `onChange` saves or closes: the arrow keys then only move the focus. */
+  selectOnFocus?: boolean;
 }
 
 export function ChoiceGroup<Value extends string>({
@@ -20,23 +23,31 @@ export function ChoiceGroup<Value extends string>({
   value,
   onChange,
   variant = 'rows',
+  selectOnFocus = true,
   testID,
   ...field
 }: ChoiceGroupProps<Value>): ReactElement {
-  const first = useRef<View>(null);
+  const tabStop = useRef<View>(null);
+  const noteId = useId();
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const rovingFocus = createRovingFocus({ selectedIndex, selectOnFocus });
   const tiles = variant === 'tiles';
   return (
-    <Field {...field} control={first}>
+    <Field {...field} control={tabStop} noteId={noteId}>
       <View
+        {...rovingFocus.groupProps}
         role="radiogroup"
         aria-label={field.label}
+        aria-invalid={!!field.error}
+        aria-describedby={field.error || field.hint ? noteId : undefined}
         testID={testID}
         style={[styles.group, tiles && styles.tiles]}
       >
         {options.map((choice, index) => (
           <ChoiceItem
             key={choice.value}
-            ref={index === 0 ? first : undefined}
+            ref={index === Math.max(selectedIndex, 0) ? tabStop : undefined}
+            tabIndex={rovingFocus.getTabIndex(index)}
             choice={choice}
             tile={tiles}
             checked={choice.value === value}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { flex } from './flex';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -22,6 +22,7 @@ interface ChoiceItemProps {
   choice: Choice;
   tile?: boolean;
   checked: boolean;
+  tabIndex: ViewProps['tabIndex'];
   onPress: () => void;
   ref?: Ref<View>;
 }

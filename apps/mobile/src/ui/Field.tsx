@@ -68,7 +68,7 @@ export function Field({
   const reveal = useReveal();
   const note = noteOf(field);
 
-  useAnnouncement(field.error);
+  useAnnouncement(field.error ?? field.warning);
   useKeepVisible(frame, isFocused);
   useImperativeHandle(
     ref,

@@ -3,6 +3,7 @@ import { Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
 import { createUseIsTopmost } from './topmost';
+import { useFocusReturn } from './use-focus-return';
 
 interface ModalLayerProps {
   label: string;
@@ -16,6 +17,7 @@ const useIsTopmost = createUseIsTopmost();
 /** A transparent, full-screen native modal that is open while it is mounted. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
   const isTopmost = useIsTopmost();
+  useFocusReturn();
   return (
     <Modal
       transparent

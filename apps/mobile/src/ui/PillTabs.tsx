@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { useFlexStyle } from './flex';
 import { IconButton } from './IconButton';
+import { createRovingFocus } from './roving-focus';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -38,6 +39,9 @@ export function PillTabs<Key extends string>({
   const visibleWidth = trackWidth - TOUCH_TARGET;
   const atEnd = offset + visibleWidth >= tabsWidth - space.xs;
   const selectedLeft = lefts[value] ?? 0;
+  const rovingFocus = createRovingFocus({
+    selectedIndex: tabs.findIndex(({ key }) => key === value),
+  });
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, selectedLeft - visibleWidth / 3) });
@@ -58,12 +62,13 @@ export function PillTabs<Key extends string>({
         onContentSizeChange={(width) => setTabsWidth(width)}
         contentContainerStyle={styles.tabs}
       >
-        <View role="tablist" aria-label={label} style={styles.tabs}>
-          {tabs.map((tab) => (
+        <View {...rovingFocus.groupProps} role="tablist" aria-label={label} style={styles.tabs}>
+          {tabs.map((tab, index) => (
             <Pill
               key={tab.key}
               tab={tab}
               selected={tab.key === value}
+              tabIndex={rovingFocus.getTabIndex(index)}
               onPress={() => onChange(tab.key)}
               onPlaced={(left) => setLefts((others) => ({ ...others, [tab.key]: left }))}
             />
@@ -85,16 +90,24 @@ export function PillTabs<Key extends string>({
 interface PillProps {
   tab: PillTab<string>;
   selected: boolean;
+  tabIndex: ViewProps['tabIndex'];
   onPress: () => void;
   onPlaced: (left: number) => void;
 }
 
-function Pill({ tab: { label, count }, selected, onPress, onPlaced }: PillProps): ReactElement {
+function Pill({
+  tab: { label, count },
+  selected,
+  tabIndex,
+  onPress,
+  onPlaced,
+}: PillProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       role="tab"
       aria-selected={selected}
+      tabIndex={tabIndex}
       onPress={onPress}
       onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.x)}
       style={styles.target}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { ScreenTitle } from './ScreenTitle';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useIsDesk } from './use-is-desk';
@@ -27,14 +28,13 @@ export function ScreenHeader({
     <Row gap="md" style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <Stack gap="none" grow>
-        <Text
+        <ScreenTitle
           variant={onBack && !isDesk ? 'title' : 'display'}
-          heading={1}
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
         >
           {title}
-        </Text>
+        </ScreenTitle>
         {subtitle ? (
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {subtitle}

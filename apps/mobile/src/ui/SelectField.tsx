@@ -34,6 +34,7 @@ export function SelectField<Value extends string>({
         <ChoiceGroup
           label={field.label}
           hideLabel
+          selectOnFocus={false}
           options={options}
           value={value}
           onChange={choose}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from './BrandMark';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import type { NavigationItem } from './navigation-item';
+import { createRovingFocus } from './roving-focus';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -23,7 +24,12 @@ interface SidebarProps {
 export function Sidebar({ workspaceName, items }: SidebarProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom, left } = useSafeAreaInsets();
-  const entries = items.map((item) => <Entry key={item.key} item={item} />);
+  const rovingFocus = createRovingFocus({
+    selectedIndex: items.findIndex((item) => item.selected),
+  });
+  const entries = items.map((item, index) => (
+    <Entry key={item.key} item={item} tabIndex={rovingFocus.getTabIndex(index)} />
+  ));
   const safeArea = {
     width: widths.sidebar + left,
     paddingTop: top,
@@ -49,7 +55,12 @@ export function Sidebar({ workspaceName, items }: SidebarProps): ReactElement {
               </Text>
             </Stack>
           </Row>
-          <View role="tablist" aria-orientation="vertical" style={styles.entries}>
+          <View
+            {...rovingFocus.groupProps}
+            role="tablist"
+            aria-orientation="vertical"
+            style={styles.entries}
+          >
             {entries.slice(0, -1)}
             <View style={styles.foot}>{entries.at(-1)}</View>
           </View>
@@ -59,13 +70,19 @@ export function Sidebar({ workspaceName, items }: SidebarProps): ReactElement {
   );
 }
 
-function Entry({ item }: { item: NavigationItem }): ReactElement {
+interface EntryProps {
+  item: NavigationItem;
+  tabIndex: ViewProps['tabIndex'];
+}
+
+function Entry({ item, tabIndex }: EntryProps): ReactElement {
   const { label, icon, badge, selected, onPress } = item;
   return (
     <Tappable
       role="tab"
       aria-label={useUnreadLabel(label, badge)}
       aria-selected={selected}
+      tabIndex={tabIndex}
       onPress={onPress}
       style={[styles.entry, selected && styles.selected]}
     >

@@ -6,6 +6,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface SwitchRowProps {
   label: string;
@@ -31,6 +32,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const note = error || hint;
+  useAnnouncement(error);
   return (
     <Tappable
       {...tappable}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import type { NavigationItem } from './navigation-item';
+import { createRovingFocus } from './roving-focus';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -15,22 +16,30 @@ export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const rovingFocus = createRovingFocus({
+    selectedIndex: items.findIndex((item) => item.selected),
+  });
   return (
     <View
       role="navigation"
       aria-label={t('ui.mainNavigation')}
       style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
-      <View role="tablist" style={styles.tabs}>
-        {items.map((item) => (
-          <Tab key={item.key} item={item} />
+      <View {...rovingFocus.groupProps} role="tablist" style={styles.tabs}>
+        {items.map((item, index) => (
+          <Tab key={item.key} item={item} tabIndex={rovingFocus.getTabIndex(index)} />
         ))}
       </View>
     </View>
   );
 }
 
-function Tab({ item }: { item: NavigationItem }): ReactElement {
+interface TabProps {
+  item: NavigationItem;
+  tabIndex: ViewProps['tabIndex'];
+}
+
+function Tab({ item, tabIndex }: TabProps): ReactElement {
   const styles = useStyles();
   const { label, icon, badge, selected, onPress } = item;
   const color = selected ? 'accent' : 'secondary';
@@ -39,6 +48,7 @@ function Tab({ item }: { item: NavigationItem }): ReactElement {
       role="tab"
       aria-label={useUnreadLabel(label, badge)}
       aria-selected={selected}
+      tabIndex={tabIndex}
       onPress={onPress}
       style={styles.tab}
     >

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TableCell, type TableColumn } from './TableCell';
 import { Tappable } from './Tappable';
@@ -24,16 +24,17 @@ export function TableRow<Key extends string>({
   testID,
 }: TableRowProps<Key>): ReactElement {
   const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
   const [interactive, plain] = partition(columns, (column) => column.interactive === true);
   const hasButtons = interactive.length > 0;
-  const look = [styles.cells, !hasButtons && styles.last];
+  const cellsStyle = [styles.cells, !hasButtons && styles.last];
 
-  function cellOf(column: TableColumn<Key>): ReactElement {
+  function renderCell(column: TableColumn<Key>): ReactElement {
     const content: ReactNode = cells[column.key];
-    const isWords = typeof content === 'string' || typeof content === 'number';
+    const isText = typeof content === 'string' || typeof content === 'number';
     return (
       <TableCell key={column.key} column={column}>
-        {isWords ? (
+        {isText ? (
           <Text variant="small" numberOfLines={2}>
             {content}
           </Text>
@@ -47,16 +48,23 @@ export function TableRow<Key extends string>({
   return (
     <View
       testID={testID}
-      style={[styles.row, hasButtons && styles.last, selected && styles.selected]}
+      onPointerEnter={() => setIsHovered(true)}
+      onPointerLeave={() => setIsHovered(false)}
+      style={[
+        styles.row,
+        hasButtons && styles.last,
+        selected && styles.selected,
+        onPress && isHovered && styles.hovered,
+      ]}
     >
       {onPress ? (
-        <Tappable aria-current={selected} onPress={onPress} style={look}>
-          {plain.map(cellOf)}
+        <Tappable aria-current={selected} tintOnHover={false} onPress={onPress} style={cellsStyle}>
+          {plain.map(renderCell)}
         </Tappable>
       ) : (
-        <View style={look}>{plain.map(cellOf)}</View>
+        <View style={cellsStyle}>{plain.map(renderCell)}</View>
       )}
-      {interactive.map(cellOf)}
+      {interactive.map(renderCell)}
     </View>
   );
 }
@@ -64,6 +72,7 @@ export function TableRow<Key extends string>({
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', minHeight: 60, borderTopWidth: 1, borderColor: palette.border },
   selected: { backgroundColor: palette.fill },
+  hovered: { boxShadow: `inset 0 0 0 999px ${palette.hover}` },
   cells: { flex: 1, flexDirection: 'row', paddingLeft: space.sm, outlineOffset: -3 },
   last: { paddingRight: space.sm },
 }));

@@ -11,6 +11,8 @@ import { themedStyles } from './theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** False where a parent shows the hover instead. */
+  tintOnHover?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -21,6 +23,7 @@ export function Tappable({
   role = 'button',
   onPress,
   disabled,
+  tintOnHover = true,
   style,
   ...pressable
 }: TappableProps): ReactElement {
@@ -46,7 +49,7 @@ export function Tappable({
       onPress={() => onPress()}
       style={({ hovered, pressed }) => [
         style,
-        hovered && styles.hovered,
+        hovered && tintOnHover && styles.hovered,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}

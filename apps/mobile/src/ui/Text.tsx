@@ -4,7 +4,7 @@ import { useFlexStyle } from './flex';
 import { useColor, type ColorRole } from './theme';
 import { fonts, typeScale } from './tokens';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   color?: ColorRole;
   weight?: keyof typeof fonts;

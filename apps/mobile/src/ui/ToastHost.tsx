@@ -32,7 +32,7 @@ export function ToastHost(): ReactElement {
   }, [shown]);
 
   return (
-    <View aria-live="polite" style={[styles.host, { top: top + space.md }]}>
+    <View role="status" style={[styles.host, { top: top + space.md }]}>
       {shown && (
         <View style={styles.toast}>
           <Text variant="small" weight="medium" color="inverse">

@@ -3,7 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { Card, Divider, Fact, IconTile, Row, Stack, StatusBadge, StopMarker, Text } from '../../ui';
+import {
+  Card,
+  Divider,
+  Fact,
+  IconTile,
+  Row,
+  ScreenTitle,
+  Stack,
+  StatusBadge,
+  StopMarker,
+  Text,
+} from '../../ui';
 
 export function Confirmation({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation();
@@ -17,9 +28,7 @@ export function Confirmation({ shipment }: { shipment: Shipment }): ReactElement
     <>
       <Stack align="center" padding="lg">
         <IconTile icon="check" tone="success" size={96} round />
-        <Text variant="display" heading={1} align="center">
-          {t('booking.booked.title')}
-        </Text>
+        <ScreenTitle align="center">{t('booking.booked.title')}</ScreenTitle>
         <Text color="secondary" align="center">
           {isOwnFleet
             ? t('booking.booked.ownFleet')

@@ -32,6 +32,7 @@ export function LanguageRow(): ReactElement {
         <ChoiceGroup
           label={t('profile.language')}
           hideLabel
+          selectOnFocus={false}
           options={LANGUAGES.map((value) => ({
             value,
             label: LANGUAGE_NAMES[value],

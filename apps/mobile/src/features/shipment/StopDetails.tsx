@@ -31,7 +31,7 @@ export function StopDetails({ shipment, stop, now }: StopDetailsProps): ReactEle
           <Text variant="overline" color="secondary">
             {t(`common.stopKind.${kind}`)}
           </Text>
-          <Text variant="subtitle" heading={3} selectable>
+          <Text variant="subtitle" heading={2} selectable>
             {site}
           </Text>
           {site !== stop.address && (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen, space, Stack, Text, useIsDesk } from '../../ui';
+import { Screen, ScreenTitle, space, Stack, Text, useIsDesk } from '../../ui';
 import { BrandPanel } from './BrandPanel';
 import { Wordmark } from './Wordmark';
 
@@ -22,9 +22,7 @@ export function Entrance({ title, lead, children, foot }: EntranceProps): ReactE
         <Stack gap="xl" justify={isDesk ? 'center' : 'start'} style={styles.step}>
           {!isDesk && <Wordmark />}
           <Stack gap="xs">
-            <Text variant="display" heading={1}>
-              {title}
-            </Text>
+            <ScreenTitle>{title}</ScreenTitle>
             <Text color="secondary">{lead}</Text>
           </Stack>
           <Stack gap="lg">{children}</Stack>

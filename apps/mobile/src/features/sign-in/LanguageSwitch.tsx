@@ -1,21 +1,40 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { radius, Row, space, Tappable, Text, themedStyles, TOUCH_TARGET } from '../../ui';
+import {
+  createRovingFocus,
+  radius,
+  Row,
+  space,
+  Tappable,
+  Text,
+  themedStyles,
+  TOUCH_TARGET,
+} from '../../ui';
 
 /** For someone who isn't signed in. A new account takes the language chosen here. */
 export function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
+  const selectedIndex = LANGUAGES.findIndex((language) => language === i18n.language);
+  const rovingFocus = createRovingFocus({ selectedIndex, selectOnFocus: true });
   return (
-    <Row role="radiogroup" aria-label={t('profile.language')} gap="xs" justify="center" wrap>
-      {LANGUAGES.map((language) => {
-        const chosen = language === i18n.language;
+    <Row
+      {...rovingFocus.groupProps}
+      role="radiogroup"
+      aria-label={t('profile.language')}
+      gap="xs"
+      justify="center"
+      wrap
+    >
+      {LANGUAGES.map((language, index) => {
+        const chosen = index === selectedIndex;
         return (
           <Tappable
             key={language}
             role="radio"
             aria-checked={chosen}
+            tabIndex={rovingFocus.getTabIndex(index)}
             onPress={() => i18n.changeLanguage(language)}
             style={[styles.choice, chosen && styles.chosen]}
           >

@@ -13,6 +13,7 @@ const SIZES = { stop: 30, truck: 28, pin: 40, town: 6 };
 const TRUCK =
   'M-6.5-4.5h8v7h-8zM1.5-2h2.8l2.2 2.2v2.3h-5M-2.6 4a1.4 1.4 0 1 0 0 .01M5.2 4a1.4 1.4 0 1 0 0 .01';
 const TICK = 'M6.6-9l1.7 1.7 3-3.4';
+const EXCLAMATION_MARK = 'M8.5-11.3v2.8M8.5-5.9v.01';
 const PIN = 'M0 19C-4 13-14 5-14-5a14 14 0 0 1 28 0C14 5 4 13 0 19z';
 
 /** An image's id describes it, so that it can be drawn when the map first asks for it. */
@@ -31,14 +32,19 @@ function fill(pen: Pen, path: Path2D, color: string): void {
   pen.fill(path);
 }
 
-function outline(pen: Pen, path: Path2D, lineWidth: number): void {
-  Object.assign(pen, {
-    strokeStyle: markerColors.glyph,
+function strokePath(
+  context: CanvasRenderingContext2D,
+  path: Path2D,
+  lineWidth: number,
+  color: string = markerColors.glyph,
+): void {
+  Object.assign(context, {
+    strokeStyle: color,
     lineWidth,
     lineCap: 'round',
     lineJoin: 'round',
   });
-  pen.stroke(path);
+  context.stroke(path);
 }
 
 /** A stop that is done turns hollow and gets a tick. */
@@ -54,18 +60,25 @@ function drawStop(pen: Pen, { kind, number, done }: StopMarker): void {
   pen.fillText(String(number), 0, 4.5);
   if (!done) return;
   fill(pen, circle(5.5, 9, -9), ink);
-  outline(pen, new Path2D(TICK), 1.4);
+  strokePath(pen, new Path2D(TICK), 1.4);
 }
 
-function drawTruck(pen: Pen, tone: TruckTone): void {
-  fill(pen, circle(14), markerColors.glyph);
-  fill(pen, circle(12), markerColors[tone]);
-  outline(pen, new Path2D(TRUCK), 1.2);
+/** The tones differ in shape as well as colour: `silent` is hollow, and `late` has a badge. */
+function drawTruck(context: CanvasRenderingContext2D, tone: TruckTone): void {
+  const isHollow = tone === 'silent';
+  const foreground = isHollow ? markerColors[tone] : markerColors.glyph;
+  fill(context, circle(14), foreground);
+  fill(context, circle(12), isHollow ? markerColors.glyph : markerColors[tone]);
+  strokePath(context, new Path2D(TRUCK), 1.2, foreground);
+  if (tone !== 'late') return;
+  fill(context, circle(5.5, 8.5, -8.5), markerColors.late);
+  fill(context, circle(4.7, 8.5, -8.5), markerColors.glyph);
+  strokePath(context, new Path2D(EXCLAMATION_MARK), 1.6, markerColors.late);
 }
 
 function drawPin(pen: Pen): void {
   fill(pen, new Path2D(PIN), markerColors.pin);
-  outline(pen, new Path2D(PIN), 2);
+  strokePath(pen, new Path2D(PIN), 2);
   fill(pen, circle(5, 0, -5), markerColors.glyph);
 }
 

@@ -1,0 +1,2 @@
+/** Only the browser has a document. */
+export function useDocumentLanguage(_language: string | undefined): void {}
