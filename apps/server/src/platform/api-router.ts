@@ -45,18 +45,16 @@ export function createApiRouter(
     // A 429 would make a load balancer take a healthy process out of service.
     if (endpoint === endpoints.checkHealth) return null;
     if (endpoint.access === 'public') {
-      await rateLimiter.countRequest(request);
+      rateLimiter.countRequest(request);
       return null;
     }
 
-    const viewer = await authenticate(context, bearerTokenOf(request)).catch(
-      async (error: unknown) => {
-        if (error instanceof Refusal && error.code === 'unauthenticated')
-          await rateLimiter.countRequest(request);
-        throw error;
-      },
-    );
-    await rateLimiter.countRequest(request, viewer.id);
+    const viewer = await authenticate(context, bearerTokenOf(request)).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'unauthenticated')
+        rateLimiter.countRequest(request);
+      throw error;
+    });
+    rateLimiter.countRequest(request, viewer.id);
     return viewer;
   }
 

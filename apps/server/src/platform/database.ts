@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import type { Writable } from 'node:stream';
 import { Refusal } from '@wayload/core';
 import { invariant, mapKeys, memoize, noop, snakeCase } from 'es-toolkit';
 import pg from 'pg';
@@ -10,7 +11,12 @@ export interface Database {
   /** For statements that always yield a row. */
   one<Row extends object>(sql: string, values?: unknown[]): Promise<Row>;
   /** Inside a transaction, this joins it. Statements sent together share one round trip. */
-  transaction<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
+  transaction<Result>(work: (db: Transaction) => Promise<Result>): Promise<Result>;
+}
+
+export interface Transaction extends Database {
+  /** Sends the statement in the same round trip as `commit`. Its failure fails the transaction. */
+  runAtCommit(sql: string, values?: unknown[]): void;
 }
 
 const types = new pg.TypeOverrides();
@@ -57,34 +63,42 @@ export function openDatabase(config: pg.PoolConfig): Database & { close(): Promi
   }
 
   return {
-    ...readingWith((sql, values) => withClient((client) => run(client, sql, values))),
-    transaction: (work) => withClient((client) => inTransaction(client, work)),
+    ...readingWith((sql, values) => withClient((client) => runStatement(client, sql, values))),
+    transaction: (work) => withClient((client) => runTransaction(client, work)),
     close: () => pool.end(),
   };
 }
 
-async function inTransaction<Result>(
+async function runTransaction<Result>(
   client: pg.PoolClient,
-  work: (db: Database) => Promise<Result>,
+  work: (db: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  let open = true;
-  const db: Database = {
+  const finalStatements: Parameters<Transaction['runAtCommit']>[] = [];
+  let isOpen = true;
+  const db: Transaction = {
     ...readingWith(async (sql, values) => {
       // Work that outlives a failed transaction must not write outside it.
-      invariant(open, 'The transaction has ended');
-      return run(client, sql, values);
+      invariant(isOpen, 'The transaction has ended');
+      return runStatement(client, sql, values);
     }),
     transaction: (nested) => nested(db),
+    runAtCommit(sql, values) {
+      invariant(isOpen, 'The transaction has ended');
+      finalStatements.push([sql, values]);
+    },
   };
 
   try {
-    const [, result] = await Promise.all([run(client, 'begin'), work(db)]);
-    open = false;
-    const { command } = await client.query('commit').catch(explainFailure);
+    const [, result] = await Promise.all([runStatement(client, 'begin'), work(db)]);
+    isOpen = false;
+    const [, { command }] = await Promise.all([
+      Promise.all(finalStatements.map(([sql, values]) => runStatement(client, sql, values))),
+      client.query('commit').catch(explainFailure),
+    ]);
     invariant(command === 'COMMIT', 'A failed statement went unnoticed');
     return result;
   } catch (error) {
-    open = false;
+    isOpen = false;
     await client.query('rollback').catch(noop);
     throw error;
   }
@@ -105,15 +119,22 @@ function readingWith(rows: Database['rows']): Omit<Database, 'transaction'> {
 
 const statementName = memoize((sql: string) => hash('sha1', sql, 'base64url'));
 
-async function run<Row extends object>(
+async function runStatement<Row extends object>(
   client: pg.PoolClient,
   text: string,
   values?: unknown[],
 ): Promise<Row[]> {
+  corkUntilNextTick(client.connection.stream);
   const result = await client
     .query<Row>({ name: statementName(text), text, values })
     .catch(explainFailure);
   return result.rows;
+}
+
+/** Statements that are sent in one tick then share one system call. */
+function corkUntilNextTick(socket: Writable): void {
+  socket.cork();
+  process.nextTick(() => socket.uncork());
 }
 
 // Retryable SQLSTATEs: lost connection, read-only standby, deadlock, no resources, timeout, shutdown.

@@ -47,7 +47,7 @@ export function atomically<C extends WriteCall>(
       return await call.db.transaction(async (db) => {
         const written = await write({ ...call, db });
         const recordId = reread && (written as { id: string }).id;
-        await db.rows(
+        db.runAtCommit(
           `insert into idempotency_keys (user_id, key, request_hash, record_id, created_at)
            values ($1, $2, $3, $4, $5)`,
           [call.viewer.id, key, hashOf(call), recordId, call.now],
