@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', 'workbook-worker': 'src/imports/workbook-worker.js' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

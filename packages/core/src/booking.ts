@@ -2,9 +2,15 @@
 // time zone table, which the main entry omits so that the app's first screen loads without it.
 export * from './imports/conventions';
 export * from './imports/headings';
-export { groupLoads, type CellNote, type LoadRow, type LoadRows } from './imports/load-rows';
+export {
+  groupLoads,
+  mapRow,
+  type CellNote,
+  type LoadRow,
+  type LoadRows,
+} from './imports/load-rows';
 export * from './imports/read-load';
-export type { NamedCarrier } from './imports/row-carrier';
+export { groupCarriersByName, type NamedCarrier } from './imports/row-carrier';
 export { placeNameIn, placesByName, type PlacesByName } from './imports/row-site';
 export { typedDayIn } from './imports/typed-day';
 export type { ImportSetting } from './imports/typed-load';

@@ -1,23 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import { getFonts } from './fonts';
 import type { Form, FormPart } from './form';
 import { heightOfRow, INK, printRow } from './print-row';
 
 const MARGINS = { top: 66, right: 32, bottom: 44, left: 32 };
 /** A text that runs on begins on a page only if a few of its lines fit there. */
 const FIRST_LINES_HEIGHT = 60;
-
-// The fonts that every PDF reader has lack the Polish letters.
-const inter = (weight: string): Buffer =>
-  readFileSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
-    ),
-  );
-const FONTS = { regular: inter('400Regular'), bold: inter('600SemiBold') };
 
 export async function printForm(form: Form): Promise<Buffer> {
   const pdf = new PDFDocument({
@@ -27,7 +17,8 @@ export async function printForm(form: Form): Promise<Buffer> {
     lang: form.language,
     info: { Title: `${form.title} ${form.reference}`, Creator: 'Wayload' },
   });
-  pdf.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold).lineGap(1);
+  const fonts = getFonts();
+  pdf.registerFont('regular', fonts.regular).registerFont('bold', fonts.bold).lineGap(1);
 
   for (const part of form.parts) await printPart(pdf, part);
   const pages = pdf.bufferedPageRange().count;

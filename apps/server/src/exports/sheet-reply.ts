@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { SHEET_MEDIA_TYPES, type Language, type SheetFormat } from '@wayload/core';
 import { writeXlsxStream } from 'hucre/xlsx';
@@ -28,11 +28,33 @@ export interface Spreadsheet<Row> {
 export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
   return async (response) => {
     response.attachment(`${sheet.name}.${format}`).type(SHEET_MEDIA_TYPES[format]);
-    const file = format === 'xlsx' ? writeWorkbook(sheet) : csvOf(sheet);
+    const throttled = { ...sheet, rows: applyBackpressure(sheet.rows, response) };
+    const file = format === 'xlsx' ? writeWorkbook(throttled) : writeCsv(throttled);
     await pipeline(Readable.from(file), response).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
   };
+}
+
+/** hucre deflates through Node's `CompressionStream`, which buffers 16,384 chunks of any size. */
+async function* applyBackpressure<Row>(
+  rows: Spreadsheet<Row>['rows'],
+  output: Writable,
+): AsyncIterable<Row> {
+  for await (const row of rows) {
+    yield row;
+    while (output.writableNeedDrain) await waitForDrainOrClose(output);
+  }
+}
+
+function waitForDrainOrClose(output: Writable): Promise<void> {
+  return new Promise((resolve) => {
+    function handleEvent(): void {
+      output.off('drain', handleEvent).off('close', handleEvent);
+      resolve();
+    }
+    output.on('drain', handleEvent).on('close', handleEvent);
+  });
 }
 
 // "@" keeps a cell text even after someone edits it.
@@ -74,19 +96,30 @@ const CSV_DIALECTS: Record<Language, { delimiter: string; decimalMark: string }>
 // Without it, Excel reads UTF-8 in the system's code page.
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^[=+\-@＝＋－＠\t\r\n\0]/;
+const CSV_ROWS_PER_CHUNK = 50;
 
-async function* csvOf<Row>({ language, columns, rows }: Spreadsheet<Row>): AsyncIterable<string> {
+async function* writeCsv<Row>({
+  language,
+  columns,
+  rows,
+}: Spreadsheet<Row>): AsyncIterable<string> {
   const { delimiter, decimalMark } = CSV_DIALECTS[language];
-  const lineOf = (fields: string[]): string =>
-    `${Papa.unparse([fields], { delimiter, quotes: true })}\r\n`;
+  const formatLines = (records: string[][]): string =>
+    `${Papa.unparse(records, { delimiter, quotes: true })}\r\n`;
 
-  function fieldOf(cell: Cell, { kind }: SheetColumn<Row>): string {
+  function formatField(cell: Cell, { kind }: SheetColumn<Row>): string {
     if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
     if (!cell) return '';
     return kind === 'time' ? cell.replace('T', ' ') : cell.replace(FORMULA_START, "'$&");
   }
 
-  yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));
-  for await (const row of rows)
-    yield lineOf(columns.map((column) => fieldOf(column.value(row), column)));
+  yield BYTE_ORDER_MARK + formatLines([columns.map(({ heading }) => heading)]);
+  let records: string[][] = [];
+  for await (const row of rows) {
+    records.push(columns.map((column) => formatField(column.value(row), column)));
+    if (records.length < CSV_ROWS_PER_CHUNK) continue;
+    yield formatLines(records);
+    records = [];
+  }
+  if (records.length > 0) yield formatLines(records);
 }

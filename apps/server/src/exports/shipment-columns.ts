@@ -1,49 +1,60 @@
 import {
-  digestOf,
-  nameOn,
+  canSeeReleaseRef,
+  formatMemberName,
   shownStatusOf,
-  totalWeightKg,
   wallClockOf,
-  type Shipment,
+  type Member,
   type Stop,
+  type TextKey,
   type Translate,
 } from '@wayload/core';
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
+import type { ExportedShipment } from './exported-shipment';
 import type { SheetColumn } from './sheet-reply';
 
-type Columns = SheetColumn<Shipment>[];
+type Columns = SheetColumn<ExportedShipment>[];
 
 const WIDE = 30;
 
-export function shipmentColumns(t: Translate): Columns {
+export function buildShipmentColumns(viewer: Member, t: Translate): Columns {
   return [
-    ...headColumns(t),
-    ...routeEndColumns('pickup', t),
-    ...routeEndColumns('delivery', t),
-    { heading: t('exporting.column.stops'), kind: 'number', value: ({ stops }) => stops.length },
-    ...cargoColumns(t),
-    ...containerColumns(t),
+    ...buildHeadColumns(t),
+    ...buildRouteEndColumns('pickup', t),
+    ...buildRouteEndColumns('delivery', t),
+    {
+      heading: t('exporting.column.stops'),
+      kind: 'number',
+      value: ({ digest }) => digest.stopCount,
+    },
+    ...buildCargoColumns(t),
+    ...buildContainerColumns(viewer, t),
     {
       heading: t('exporting.column.driver'),
-      value: (shipment) => shipment.driverId && nameOn(shipment, shipment.driverId, t),
+      value: ({ driverId, driverName }) => driverId && formatMemberName(driverName, t),
     },
     { heading: t('exporting.column.plate'), value: ({ vehiclePlate }) => vehiclePlate },
-    { heading: t('exporting.column.issues'), kind: 'number', value: ({ issues }) => issues.length },
+    {
+      heading: t('exporting.column.issues'),
+      kind: 'number',
+      value: ({ issueCount }) => issueCount,
+    },
     { heading: t('exporting.column.notes'), width: WIDE, value: ({ notes }) => notes },
   ];
 }
 
-function headColumns(t: Translate): Columns {
-  const statusOf = (shipment: Shipment): string =>
-    t(`common.status.${shownStatusOf({ status: shipment.status, digest: digestOf(shipment) })}`);
+function buildHeadColumns(t: Translate): Columns {
+  const getLabel = memoizeLabels(t);
   return [
     { heading: t('exporting.column.ref'), value: ({ ref }) => ref },
     { heading: t('exporting.column.customerRef'), value: ({ customerRef }) => customerRef },
-    { heading: t('exporting.column.status'), value: statusOf },
+    {
+      heading: t('exporting.column.status'),
+      value: (shipment) => getLabel(`common.status.${shownStatusOf(shipment)}`),
+    },
     {
       heading: t('exporting.column.type'),
       width: 11,
-      value: ({ type }) => t(`common.shipmentType.${type}`),
+      value: ({ type }) => getLabel(`common.shipmentType.${type}`),
     },
     { heading: t('exporting.column.customer'), width: WIDE, value: ({ ownerName }) => ownerName },
     {
@@ -51,41 +62,44 @@ function headColumns(t: Translate): Columns {
       width: WIDE,
       value: ({ carrierName }) => carrierName,
     },
-    { heading: t('exporting.column.shipper'), width: WIDE, value: ({ shipper }) => shipper.name },
+    {
+      heading: t('exporting.column.shipper'),
+      width: WIDE,
+      value: ({ shipperName }) => shipperName,
+    },
     {
       heading: t('exporting.column.consignee'),
       width: WIDE,
-      value: ({ consignee }) => consignee.name,
+      value: ({ consigneeName }) => consigneeName,
     },
   ];
 }
 
 /** The first pickup or the last delivery, with its times on its own clock. */
-function routeEndColumns(end: Stop['kind'], t: Translate): Columns {
+function buildRouteEndColumns(end: Stop['kind'], t: Translate): Columns {
   const words = { stop: t(`common.stopKind.${end}`) };
-  const stopOf = ({ stops }: Shipment): Stop | undefined => stops.at(end === 'pickup' ? 0 : -1);
 
-  const place: Columns = (['siteName', 'address', 'town'] as const).map((field) => ({
+  const siteColumns: Columns = (['siteName', 'address', 'town'] as const).map((field) => ({
     heading: t(`exporting.stop.${field}`, words),
     width: field === 'town' ? undefined : WIDE,
-    value: (shipment) => stopOf(shipment)?.[field],
+    value: (shipment) => shipment[end][field],
   }));
-  const times: Columns = (['windowFrom', 'windowTo', 'arrivedAt', 'doneAt'] as const).map(
+  const timeColumns: Columns = (['windowFrom', 'windowTo', 'arrivedAt', 'doneAt'] as const).map(
     (field) => ({
       heading: t(`exporting.stop.${field}`, words),
       kind: 'time',
       value(shipment) {
-        const stop = stopOf(shipment);
+        const stop = shipment[end];
         // Such a stop was closed by the office, and nothing was loaded or unloaded then.
-        if (field === 'doneAt' && stop?.outcome === 'not_carried_out') return null;
-        return stop?.[field] && wallClockOf(stop[field], stop.timeZone);
+        if (field === 'doneAt' && stop.outcome === 'not_carried_out') return null;
+        return stop[field] === null ? null : wallClockOf(stop[field], stop.timeZone);
       },
     }),
   );
-  return [...place, ...times];
+  return [...siteColumns, ...timeColumns];
 }
 
-function cargoColumns(t: Translate): Columns {
+function buildCargoColumns(t: Translate): Columns {
   return [
     {
       heading: t('exporting.column.cargo'),
@@ -105,7 +119,7 @@ function cargoColumns(t: Translate): Columns {
     {
       heading: t('exporting.column.weightKg'),
       kind: 'number',
-      value: ({ cargo }) => totalWeightKg(cargo),
+      value: ({ digest }) => digest.weightKg,
     },
   ];
 }
@@ -119,16 +133,26 @@ const CONTAINER_FIELDS = [
   'returnDepot',
 ] as const;
 
-function containerColumns(t: Translate): Columns {
+function buildContainerColumns(viewer: Member, t: Translate): Columns {
+  const getLabel = memoizeLabels(t);
   return [
     {
       heading: t('exporting.column.containerType'),
-      value: ({ container }) => container && t(`common.containerType.${container.containerType}`),
+      value: ({ container }) =>
+        container && getLabel(`common.containerType.${container.containerType}`),
     },
-    ...CONTAINER_FIELDS.map((field): SheetColumn<Shipment> => ({
+    ...CONTAINER_FIELDS.map((field): SheetColumn<ExportedShipment> => ({
       heading: t(`exporting.column.${field}`),
       kind: field === 'grossKg' ? 'number' : 'text',
-      value: ({ container }) => container?.[field],
+      value(shipment) {
+        if (field === 'releaseRef' && !canSeeReleaseRef(viewer, shipment)) return null;
+        return shipment.container?.[field];
+      },
     })),
   ];
+}
+
+/** Translates each key once, instead of once for each row. */
+function memoizeLabels(t: Translate): (key: TextKey) => string {
+  return memoize((key: TextKey) => t(key));
 }

@@ -18,7 +18,7 @@ export async function openFile(
 ): Promise<OpenedFile> {
   const tabs: Tab[] = /\.xls[xm]$/i.test(originalname)
     ? await listTabs(buffer)
-    : [{ name: '', read: async () => readCsv(buffer) }];
+    : [{ name: '', read: () => readCsv(buffer) }];
 
   const opened: OpenedFile[] = [];
   for (const tab of chosenTab === undefined ? range(TABS_SEARCHED) : [chosenTab]) {

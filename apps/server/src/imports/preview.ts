@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import {
   invalidField,
   mayBookWith,
@@ -14,23 +13,23 @@ import {
 import {
   dateOrderIn,
   findDecimalMark,
+  groupCarriersByName,
   groupLoads,
+  mapRow,
   readLoad,
   type CellNote,
   type ImportSetting,
   type LoadReading,
   type LoadRows,
 } from '@wayload/core/booking';
-import { chunk } from 'es-toolkit';
 import type { MemberContext } from '../platform/context';
 import { readMapping } from './column-mapping';
 import { findBooked, findBookedBySource, findSuperseded } from './imported-loads';
 import { carriersOf, placesNamedIn } from './known-names';
+import { mapInBatches } from './map-in-batches';
 import { openFile, type Upload } from './open-file';
 
 type KeyedReading = LoadReading & { key: string | null; sourceKey: string };
-
-const BATCH_SIZE = 25;
 
 export async function previewImport(
   context: MemberContext,
@@ -44,7 +43,8 @@ export async function previewImport(
     throw invalidField('carrierId', { key: 'fields.notAPartner' });
 
   const { rows, ...sheet } = await openFile(file, mapping, tab);
-  const loads = sheet.missing.length > 0 ? [] : groupLoads({ rows, columns: sheet.columns });
+  const readableRows = sheet.missing.length > 0 ? [] : rows;
+  const loads = groupLoads(await mapInBatches(readableRows, (row) => mapRow(row, sheet.columns)));
   const places = await placesNamedIn(context, loads.flat());
   const dates = dateOrderIn(loads.flat());
   const numbers = findDecimalMark(loads.flat());
@@ -54,7 +54,7 @@ export async function previewImport(
     now,
     language: viewer.language,
     places,
-    carriers,
+    carriers: groupCarriersByName(carriers),
     carrierId,
     dateOrder: dates.settled ?? answers.dateOrder,
     decimalMark: numbers.settled ?? answers.decimalMark,
@@ -144,17 +144,4 @@ function supersessionOf([row]: number[], ref: string | undefined): CellNote[] {
   if (!row || !ref) return [];
   const phrase = { key: 'importing.warning.sameReference', values: { ref } } as const;
   return [{ row, field: 'customerRef', phrase }];
-}
-
-/** Yields to the event loop after each batch, so that other requests are served meanwhile. */
-async function mapInBatches<Load, Result>(
-  loads: Load[],
-  work: (load: Load) => Result,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const batch of chunk(loads, BATCH_SIZE)) {
-    results.push(...batch.map(work));
-    await setImmediate();
-  }
-  return results;
 }

@@ -5,10 +5,10 @@ import {
   Refusal,
   type SheetRow,
 } from '@wayload/core';
-import { readXlsx } from 'hucre/xlsx';
 import yauzl from 'yauzl';
 import { readWorksheet } from './read-worksheet';
 import { tooLarge } from './sheet-rows';
+import { runWorkbookTask } from './workbook-pool';
 
 export interface Tab {
   name: string;
@@ -19,15 +19,11 @@ export interface Tab {
 export async function listTabs(bytes: Buffer): Promise<Tab[]> {
   await limitUnpackedSize(bytes).catch(refuseWorkbook);
 
-  const tabs: Tab[] = [];
-  await readXlsx(bytes, {
-    sheets({ name, index, hidden, veryHidden }) {
-      if (!hidden && !veryHidden)
-        tabs.push({ name, read: () => readWorksheet(bytes, index).catch(refuseWorkbook) });
-      return false;
-    },
-  }).catch(refuseWorkbook);
-  return tabs.slice(0, MAX_IMPORT_TABS);
+  const sheets = await runWorkbookTask('listVisibleSheets', { bytes }).catch(refuseWorkbook);
+  return sheets.slice(0, MAX_IMPORT_TABS).map(({ name, index }) => ({
+    name,
+    read: () => readWorksheet(bytes, index).catch(refuseWorkbook),
+  }));
 }
 
 /** Counts the bytes that really come out, since a zip's own figures can be anything. */

@@ -1,29 +1,25 @@
 import type { SheetCell, SheetRow } from '@wayload/core';
-import { cellRef, readXlsx, streamXlsxRows, type MergeRange } from 'hucre/xlsx';
+import { cellRef, streamXlsxRows, type MergeRange } from 'hucre/xlsx';
+import { mapInBatches } from './map-in-batches';
 import { SheetRows, tooLarge } from './sheet-rows';
 import { convertCell } from './workbook-cell';
+import { runWorkbookTask } from './workbook-pool';
 
 /** `readXlsx` allocates every cell of a range, empty ones included. */
 const MAX_RANGE_CELLS = 2_000_000;
-/** Excel's own limit. */
-const MAX_NUMBER_FORMAT_LENGTH = 255;
 
 export async function readWorksheet(bytes: Buffer, sheetIndex: number): Promise<SheetRow[]> {
   const range = await findUsedRange(bytes, sheetIndex);
-  const workbook = await readXlsx(bytes, { sheets: [sheetIndex], range, readStyles: true });
-  const { rows = [], cells, rowDefs, merges = [] } = workbook.sheets[0] ?? {};
+  const { rows, merges } = await runWorkbookTask('parseSheet', { bytes, sheetIndex, range });
 
   const sheet = new SheetRows();
-  for (const [rowIndex, values] of rows.entries()) {
-    const converted = values.map((value, columnIndex) => {
-      const style = cells?.get(`${rowIndex},${columnIndex}`)?.style;
-      return convertCell(value, style?.numFmt?.slice(0, MAX_NUMBER_FORMAT_LENGTH));
-    });
-    sheet.add(rowIndex + 1, converted);
-  }
+  await mapInBatches(rows, ({ number, values, numberFormats }) => {
+    const converted = values.map((value, index) => convertCell(value, numberFormats[index]));
+    sheet.add(number, converted);
+  });
   return addMergedCells(sheet.rows, merges).map((row) => ({
     ...row,
-    isHidden: rowDefs?.get(row.number - 1)?.hidden,
+    isHidden: rows[row.number - 1]?.isHidden,
   }));
 }
 

@@ -13,6 +13,9 @@ import { dropRightWhile, sumBy } from 'es-toolkit';
 const MAX_CHARACTERS = 10_000_000;
 const CHARACTERS_PER_ROW = 100;
 
+/** `SheetRows` refuses a sheet with more rows than this, even if they are empty. */
+export const MAX_PARSED_ROWS = MAX_CHARACTERS / CHARACTERS_PER_ROW;
+
 export function tooLarge(reason: Phrase): Refusal {
   return new Refusal('too_large', { reason });
 }

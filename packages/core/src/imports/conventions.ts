@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit';
 import { STOP_KINDS } from '../shipments/booking';
 import { isAmbiguousNumber, readNumber, type DecimalMark } from '../values/typed-number';
-import { QUANTITY_FIELDS, textsIn, type LoadRow } from './load-rows';
+import { QUANTITY_FIELDS, collectTexts, type LoadRow } from './load-rows';
 import type { DateOrder } from './preview';
 import { isAmbiguousDay, typedDayIn } from './typed-day';
 
@@ -16,7 +16,7 @@ export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
   const fields = STOP_KINDS.flatMap(
     (kind) => [`${kind}.day`, `${kind}.windowFrom`, `${kind}.windowTo`] as const,
   );
-  return conventionAmong(textsIn(rows, fields), (text) => {
+  return conventionAmong(collectTexts(rows, fields), (text) => {
     const day = typedDayIn(text);
     if (!day || day.meanings.dayFirst === day.meanings.monthFirst) return undefined;
     if (isAmbiguousDay(day)) return 'either';
@@ -30,7 +30,7 @@ export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
  */
 export function findDecimalMark(rows: readonly LoadRow[]): Convention<DecimalMark> {
   const typedNumbers = rows.flatMap((row) =>
-    textsIn([row], difference(QUANTITY_FIELDS, row.numericFields)),
+    collectTexts([row], difference(QUANTITY_FIELDS, row.numericFields)),
   );
   return conventionAmong(typedNumbers, (text) => {
     if (isAmbiguousNumber(text)) return 'either';

@@ -42,11 +42,12 @@ export const CONTAINER_FIELDS = [
 export type StopPart = (typeof STOP_PARTS)[number];
 export type StopField = `${Stop['kind']}.${StopPart}`;
 
-export function stopFieldsOf(kind: Stop['kind']): StopField[] {
-  return STOP_PARTS.map((part) => `${kind}.${part}` as const);
-}
+export const STOP_FIELDS_BY_KIND: Record<Stop['kind'], readonly StopField[]> = {
+  pickup: STOP_PARTS.map((part) => `pickup.${part}` as const),
+  delivery: STOP_PARTS.map((part) => `delivery.${part}` as const),
+};
 
-export const STOP_FIELDS = STOP_KINDS.flatMap(stopFieldsOf);
+export const STOP_FIELDS = STOP_KINDS.flatMap((kind) => STOP_FIELDS_BY_KIND[kind]);
 
 /** Everything that a column can stand for. */
 export const IMPORT_FIELDS = [

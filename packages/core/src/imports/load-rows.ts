@@ -4,7 +4,12 @@ import { STOP_KINDS } from '../shipments/booking';
 import { foldText } from '../values/fold-text';
 import { writeNumber } from '../values/typed-number';
 import type { LoadTable } from './headings';
-import { CARGO_FIELDS, IMPORT_FIELDS, stopFieldsOf, type ImportField } from './import-fields';
+import {
+  CARGO_FIELDS,
+  IMPORT_FIELDS,
+  STOP_FIELDS_BY_KIND,
+  type ImportField,
+} from './import-fields';
 import type { SheetCell, SheetRow } from './sheet';
 
 /** A row's filled cells, by what they stand for. */
@@ -14,6 +19,7 @@ export interface LoadRow {
   /** The fields whose text was generated from a workbook's number cell. */
   numericFields: ImportField[];
   isHidden: boolean;
+  isTotal: boolean;
 }
 
 export type LoadRows = [LoadRow, ...LoadRow[]];
@@ -29,19 +35,22 @@ export type Objection = (row: LoadRow, field: ImportField, why: Phrase | 'unansw
 
 export const QUANTITY_FIELDS: ImportField[] = ['weightKg', 'grossKg', 'pieces', 'pallets'];
 
+const DESCRIPTIVE_FIELDS = IMPORT_FIELDS.filter(
+  (field) => field !== 'load' && !QUANTITY_FIELDS.includes(field),
+);
+
 const NOTHING = /^([-–—]?|n\/a|null)$/i;
 
 const TOTAL_LABEL =
   /^((grand |sub-?)?totals?|sum|(zwischen|gesamt)?summe|gesamt|ergebnis|razem|suma|ogolem|lacznie):?$/;
 
 /** Rows with the same `load` cell are one load. A row without one is a load of its own. */
-export function groupLoads({ columns, rows }: LoadTable): LoadRows[] {
+export function groupLoads(rows: readonly LoadRow[]): LoadRows[] {
   const loads = new Map<string | number, LoadRows>();
   let previousKey: string | number | undefined;
 
-  for (const sheetRow of rows) {
-    const row = mapRow(sheetRow, columns);
-    if (Object.keys(row.cells).length === 0 || isTotalRow(sheetRow, row)) continue;
+  for (const row of rows) {
+    if (Object.keys(row.cells).length === 0 || row.isTotal) continue;
 
     // `checkCells` rejects such a row, so the load above isn't booked with a part missing.
     const fallbackKey: string | number =
@@ -59,15 +68,22 @@ export function hasAnyField({ cells }: LoadRow, fields: readonly ImportField[]):
   return fields.some((field) => cells[field]);
 }
 
-export function textsIn(rows: readonly LoadRow[], fields: readonly ImportField[]): string[] {
-  return rows.flatMap(({ cells }) => fields.flatMap((field) => cells[field] ?? []));
+export function collectTexts(rows: readonly LoadRow[], fields: readonly ImportField[]): string[] {
+  const texts: string[] = [];
+  for (const { cells } of rows) {
+    for (const field of fields) {
+      const text = cells[field];
+      if (text !== undefined) texts.push(text);
+    }
+  }
+  return texts;
 }
 
-function mapRow(
+export function mapRow(
   { number, cells, mergedCells = {}, isHidden = false }: SheetRow,
   columns: LoadTable['columns'],
 ): LoadRow {
-  const row: LoadRow = { number, cells: {}, numericFields: [], isHidden };
+  const row: LoadRow = { number, cells: {}, numericFields: [], isHidden, isTotal: false };
   const hasQuantity = columns.some(
     ({ field }, index) => field && QUANTITY_FIELDS.includes(field) && cells[index],
   );
@@ -82,21 +98,19 @@ function mapRow(
     if (!NOTHING.test(text)) row.cells[field] = text;
     if (typeof cell === 'number') row.numericFields.push(field);
   }
-  return row;
+  return { ...row, isTotal: isTotalRow(row, cells) };
 }
 
 /** A label such as "Total", in any column, beside nothing but sums. */
-function isTotalRow(sheetRow: SheetRow, row: LoadRow): boolean {
+function isTotalRow({ cells }: LoadRow, sheetCells: SheetCell[]): boolean {
   const isLabel = (cell: SheetCell): boolean => TOTAL_LABEL.test(foldText(String(cell)));
-  const otherFields = IMPORT_FIELDS.filter(
-    (field) => field !== 'load' && !QUANTITY_FIELDS.includes(field),
-  );
-  return textsIn([row], otherFields).every(isLabel) && sheetRow.cells.some(isLabel);
+  const hasOtherText = DESCRIPTIVE_FIELDS.some((field) => cells[field] && !isLabel(cells[field]));
+  return !hasOtherText && sheetCells.some(isLabel);
 }
 
 /** Has cargo or a stop, but not both a pickup and a delivery. */
 function isPartialLoad(row: LoadRow): boolean {
-  const stopCount = STOP_KINDS.filter((kind) => hasAnyField(row, stopFieldsOf(kind))).length;
+  const stopCount = STOP_KINDS.filter((kind) => hasAnyField(row, STOP_FIELDS_BY_KIND[kind])).length;
   return stopCount === 1 || (stopCount === 0 && hasAnyField(row, ['description']));
 }
 

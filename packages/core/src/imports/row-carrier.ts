@@ -10,6 +10,18 @@ export interface NamedCarrier {
   name: string;
 }
 
+/** Keyed by the folded name. */
+export type CarriersByName = ReadonlyMap<string, NamedCarrier[]>;
+
+export function groupCarriersByName(carriers: readonly NamedCarrier[]): CarriersByName {
+  const carriersByName = new Map<string, NamedCarrier[]>();
+  for (const carrier of carriers) {
+    const name = foldText(carrier.name);
+    carriersByName.set(name, [...(carriersByName.get(name) ?? []), carrier]);
+  }
+  return carriersByName;
+}
+
 const ownFleetNames = once(() =>
   LANGUAGES.map((language) => foldText(translatorFor(language)('common.ownFleet'))),
 );
@@ -17,13 +29,13 @@ const ownFleetNames = once(() =>
 /** The id of the one company of that name, among the viewer's own and its active partners. */
 export function readCarrier(
   name: string,
-  carriers: readonly NamedCarrier[],
+  carriers: CarriersByName,
   viewer: Member,
 ): Reading<string> {
   const folded = foldText(name);
   const [carrier, namesake] = ownFleetNames().includes(folded)
     ? [{ id: viewer.workspaceId }]
-    : carriers.filter((known) => foldText(known.name) === folded);
+    : (carriers.get(folded) ?? []);
 
   if (!carrier) return { flaw: { key: 'importing.flaw.unknownCarrier', values: { name } } };
   if (namesake) return { flaw: { key: 'importing.flaw.severalCarriers', values: { name } } };

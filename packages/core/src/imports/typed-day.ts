@@ -10,7 +10,8 @@ export interface TypedDay {
   rest: string;
 }
 
-const LONGEST_TEXT = 80;
+const MIN_TEXT_LENGTH = '1/2/27'.length;
+const MAX_TEXT_LENGTH = 80;
 const WEEKDAY = /^[a-z]+\.?,? /;
 const SPELLINGS = [
   /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?!\d)/,
@@ -24,7 +25,7 @@ const SPELLINGS = [
 
 /** The day that a cell starts with. Whether the calendar has it is checked with the booking. */
 export function typedDayIn(cell: string): TypedDay | undefined {
-  if (cell.length > LONGEST_TEXT) return undefined;
+  if (cell.length < MIN_TEXT_LENGTH || cell.length > MAX_TEXT_LENGTH) return undefined;
   const text = foldText(cell);
   return dayAtStartOf(text) ?? dayAtStartOf(text.replace(WEEKDAY, ''));
 }

@@ -4,10 +4,10 @@ import { STOP_KINDS, type ContainerType } from '../shipments/booking';
 import type { Notation } from '../shipments/read-booking';
 import type { Stop } from '../shipments/stop';
 import type { TypedBooking, TypedContainer } from '../shipments/typed-booking';
-import { CARGO_FIELDS, stopFieldsOf, type ImportField } from './import-fields';
-import { textsIn, type LoadRow, type LoadRows, type Objection } from './load-rows';
+import { CARGO_FIELDS, STOP_FIELDS_BY_KIND, type ImportField } from './import-fields';
+import { collectTexts, type LoadRow, type LoadRows, type Objection } from './load-rows';
 import type { DateOrder } from './preview';
-import { readCarrier, type NamedCarrier } from './row-carrier';
+import { readCarrier, type CarriersByName } from './row-carrier';
 import { siteIn, type PlacesByName } from './row-site';
 import { parseWindow } from './row-window';
 
@@ -16,7 +16,7 @@ export interface ImportSetting extends Notation {
   viewer: Member;
   now: string;
   places: PlacesByName;
-  carriers: readonly NamedCarrier[];
+  carriers: CarriersByName;
   /** For the loads that name none. */
   carrierId?: string;
   dateOrder?: DateOrder;
@@ -46,8 +46,8 @@ export function layoutOf(rows: LoadRows): LoadLayout {
   }
 
   const stops = STOP_KINDS.flatMap((kind) => {
-    const fields = stopFieldsOf(kind);
-    const distinct = uniqBy(rowsWith(fields), (row) => textsIn([row], fields).join('\n'));
+    const fields = STOP_FIELDS_BY_KIND[kind];
+    const distinct = uniqBy(rowsWith(fields), (row) => collectTexts([row], fields).join('\n'));
     return distinct.map((row) => ({ kind, row }));
   });
   return { rows, stops, cargo: rowsWith(CARGO_FIELDS) };
@@ -76,7 +76,7 @@ export function typedLoadOf(
   return {
     type: container ? 'container' : 'road',
     carrierWorkspaceId: carrierIn(rows, setting, object) ?? setting.viewer.workspaceId,
-    customerRef: uniq(textsIn(rows, ['customerRef'])).join(', '),
+    customerRef: uniq(collectTexts(rows, ['customerRef'])).join(', '),
     shipper: partyAt(0, 'shipper'),
     consignee: partyAt(-1, 'consignee'),
     stops,
@@ -89,7 +89,7 @@ export function typedLoadOf(
       }),
     ),
     container,
-    notes: uniq(textsIn(rows, ['notes'])).join('\n'),
+    notes: uniq(collectTexts(rows, ['notes'])).join('\n'),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Member } from '../accounts/user';
-import { actsAs } from './permissions';
-import type { Amendment, Shipment } from './shipment';
+import { actsAs, type ShipmentSides } from './permissions';
+import type { Amendment, Shipment, TimelineEntry } from './shipment';
 
 const RELEASE_REF = 'container.releaseRef';
 
@@ -11,7 +11,7 @@ export function shipmentAsSeenBy(viewer: Member, shipment: Shipment): Shipment {
       ? person
       : { ...person, phone: null, workspaceId: null },
   );
-  if (!shipment.container || seesReleaseRef(viewer, shipment)) return { ...shipment, people };
+  if (!shipment.container || canSeeReleaseRef(viewer, shipment)) return { ...shipment, people };
 
   return {
     ...shipment,
@@ -22,7 +22,10 @@ export function shipmentAsSeenBy(viewer: Member, shipment: Shipment): Shipment {
 }
 
 /** Whoever knows the release reference can collect the container, so a carrier must accept first. */
-function seesReleaseRef(viewer: Member, shipment: Shipment): boolean {
+export function canSeeReleaseRef(
+  viewer: Member,
+  shipment: ShipmentSides & { timeline: Pick<TimelineEntry, 'type'>[] },
+): boolean {
   return (
     actsAs(['ownerOffice'], viewer, shipment) ||
     shipment.timeline.some(({ type }) => type === 'accepted')

@@ -9,6 +9,8 @@ interface Angle {
 
 /** Room for any two numbers written out in full. */
 const LONGEST_PAIR = 700;
+/** The usual form, "52.4512, 16.8430", which has only one possible split. */
+const DECIMAL_PAIR = /^(\d{1,3}\.\d+), ?(-?)(\d{1,3}\.\d+)$/;
 const LONE_NUMBER = /^[NSEW]? ?[+-]?\d+,\d+°? ?[NSEW]?$/;
 const PLACES_TO_SPLIT = /[ ,;/]+|(?=[NSEW])|(?<=[NSEW])/g;
 const HEMISPHERE_SIGN_SIZE = /^([NSEW]?) ?([+-]?)(\d.*?) ?([NSEW]?)$/;
@@ -17,7 +19,10 @@ const DEGREES_MINUTES_SECONDS = /^([\d.]+)(?:°|[°: ]([\d.]+)(?:'|[': ]([\d.]+)
 /** Two angles, decimal or in degrees, minutes and seconds. Their range is not checked. */
 export function parseCoordinatePair(typed: string): Coordinates | undefined {
   if (typed.length > LONGEST_PAIR) return undefined;
-  const text = tidy(typed);
+  const [, lat, lngSign, lng] = DECIMAL_PAIR.exec(typed) ?? [];
+  if (lat && lng) return { lat: Number(lat), lng: lngSign ? 0 - Number(lng) : Number(lng) };
+
+  const text = normalizeNotation(typed);
   if (LONE_NUMBER.test(text)) return undefined;
 
   // Commas and spaces stand both inside angles and between them, so try every split.
@@ -30,7 +35,7 @@ export function parseCoordinatePair(typed: string): Coordinates | undefined {
   return meanings.length === 1 ? meanings[0] : undefined;
 }
 
-function tidy(text: string): string {
+function normalizeNotation(text: string): string {
   return text
     .toUpperCase()
     .replace(/\bLAT(ITUDE)?\b[:=]?/, 'N')

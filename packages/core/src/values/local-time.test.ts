@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from './instant';
 import { addDays, instantOf, localDayOf, wallClockOf } from './local-time';
 
 test.each([
@@ -16,6 +18,24 @@ test.each([
   expect(wallClockOf(`${utc}:00.000Z`, timeZone)).toBe(wallClock);
 });
 
+test.each([
+  ['Europe/Warsaw', '2027-03-28'],
+  ['Europe/Chisinau', '2021-10-31'], // changes at midnight UTC
+  ['Australia/Lord_Howe', '2027-04-04'], // changes by 30 minutes
+  ['Pacific/Apia', '2011-12-30'], // skips a whole day
+])('cached offsets agree with Intl around the clock change in %s on %s', (timeZone, day) => {
+  const intl = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const instants = range(
+    Date.parse(day) - 2 * DAY_MS,
+    Date.parse(day) + 2 * DAY_MS,
+    30 * MINUTE_MS,
+  );
+
+  expect(instants.map((instant) => wallClockOf(instant, timeZone))).toEqual(
+    instants.map((instant) => intl.format(instant).replace(' ', 'T')),
+  );
+});
+
 test('the hour that spring skips is a flaw', () => {
   expect(instantOf('2027-03-28T02:30', 'Europe/Warsaw')).toEqual({
     flaw: { key: 'format.time.skipped', values: { time: '02:30' } },
@@ -27,6 +47,7 @@ test.each([
   '2027-01-11',
   '2027-02-29T08:00',
   '2027-13-01T08:00',
+  '2027-01-11T24:00',
   '2027-01-11T25:00',
   '0027-01-11T08:00',
 ])('%j is on no calendar', (wallClock) => {

@@ -4,6 +4,8 @@ import type { Reading } from './reading';
 
 const WALL_CLOCK = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d$/;
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
+const MAX_CACHED_DAYS_PER_ZONE = 1000;
 
 /** The zone of a position at sea. Hermes on iOS may reject these names. */
 const NAUTICAL_ZONE = /^Etc\/GMT([+-]\d+)?$/;
@@ -36,14 +38,24 @@ const getClockFormat = memoize((timeZone: string) => {
   }
 });
 
+const getMidnightOffsets = memoize((_timeZone: string) => new Map<number, number>());
+
 /** What a clock in that zone shows: "2027-01-11T08:00". */
 export function wallClockOf(instant: Instant, timeZone: string): string {
+  const epochMs = epochMsOf(instant);
+  const offsetMs = findConstantOffsetMs(epochMs, timeZone);
+  return offsetMs === undefined
+    ? formatWithIntl(epochMs, timeZone)
+    : isoOf(epochMs + offsetMs).slice(0, WALL_CLOCK_LENGTH);
+}
+
+function formatWithIntl(epochMs: number, timeZone: string): string {
   const [nauticalZone, hoursWest = 0] = NAUTICAL_ZONE.exec(timeZone) ?? [];
-  if (nauticalZone) return wallClockOf(epochMsOf(instant) - Number(hoursWest) * HOUR_MS, 'UTC');
+  if (nauticalZone) return formatWithIntl(epochMs - Number(hoursWest) * HOUR_MS, 'UTC');
 
   // Engines agree on the order of these digits, but not on the separators or on midnight's hour.
   return getClockFormat(timeZone)
-    .format(epochMsOf(instant))
+    .format(epochMs)
     .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5')
     .replace('T24', 'T00');
 }
@@ -59,8 +71,8 @@ export function instantOf(wallClock: string, timeZone: string): Reading<string> 
 
   // The offsets a day before and a day after lie either side of any clock change.
   const asUtc = readAsUtc(wallClock);
-  const offsetBefore = offsetMs(asUtc - DAY_MS, timeZone);
-  const offsetAfter = offsetMs(asUtc + DAY_MS, timeZone);
+  const offsetBefore = getOffsetMs(asUtc - DAY_MS, timeZone);
+  const offsetAfter = getOffsetMs(asUtc + DAY_MS, timeZone);
   if (offsetBefore === offsetAfter) return { value: isoOf(asUtc - offsetBefore) };
 
   const instant = [asUtc - offsetBefore, asUtc - offsetAfter].find(
@@ -79,13 +91,37 @@ export function addDays(wallClockOrDay: string, days: number): string {
 }
 
 export function isOnCalendar(wallClock: string): boolean {
-  const asUtc = readAsUtc(wallClock);
-  // Date.parse rolls 30 February over into March.
-  return WALL_CLOCK.test(wallClock) && !Number.isNaN(asUtc) && isoOf(asUtc).startsWith(wallClock);
+  // Date.parse rolls 30 February and 24:00 over into a later day.
+  const dayOfMonth = Number(wallClock.slice('YYYY-MM-'.length, DAY_LENGTH));
+  return WALL_CLOCK.test(wallClock) && new Date(readAsUtc(wallClock)).getUTCDate() === dayOfMonth;
 }
 
-function offsetMs(epochMs: number, timeZone: string): number {
-  return readAsUtc(wallClockOf(epochMs, timeZone)) - epochMs;
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return findConstantOffsetMs(epochMs, timeZone) ?? computeOffsetMs(epochMs, timeZone);
+}
+
+/** Returns the zone's offset on the UTC day of `epochMs`, or undefined if it changes that day. */
+function findConstantOffsetMs(epochMs: number, timeZone: string): number | undefined {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(epochDay, timeZone);
+  return offsetMs === getMidnightOffsetMs(epochDay + 1, timeZone) ? offsetMs : undefined;
+}
+
+/** Cached, because `Intl` is slow, and on Hermes each call crosses into the platform's library. */
+function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
+  const offsetsByDay = getMidnightOffsets(timeZone);
+  const cachedOffsetMs = offsetsByDay.get(epochDay);
+  if (cachedOffsetMs !== undefined) return cachedOffsetMs;
+
+  const offsetMs = computeOffsetMs(epochDay * DAY_MS, timeZone);
+  if (offsetsByDay.size >= MAX_CACHED_DAYS_PER_ZONE) offsetsByDay.clear();
+  offsetsByDay.set(epochDay, offsetMs);
+  return offsetMs;
+}
+
+/** `epochMs` must be a whole minute. */
+function computeOffsetMs(epochMs: number, timeZone: string): number {
+  return readAsUtc(formatWithIntl(epochMs, timeZone)) - epochMs;
 }
 
 function readAsUtc(wallClock: string): number {
