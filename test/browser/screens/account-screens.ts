@@ -40,6 +40,7 @@ export const ACCOUNT_SCREENS = [
       },
     },
   },
+  { name: 'sign-in link during a session', viewer: 'booker', route: 'SignInLink' },
   { name: 'privacy notice', viewer: 'booker', route: 'Privacy' },
   { name: 'about', viewer: 'booker', route: 'About' },
   {

@@ -20,6 +20,8 @@ interface SessionState {
   /** How the last session ended, if one did since the app started. */
   ending?: 'signedOut' | 'expired';
   deletion?: 'underWay' | 'done';
+  /** The token of the last sign-in link used since the app started. */
+  redeemedLinkToken?: string;
 }
 
 export const useSession = create<SessionState>(() => ({ session: null, restored: false }));
@@ -30,9 +32,11 @@ export async function restoreSession(): Promise<void> {
     const [token, user] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(USER_KEY)]);
     useSession.setState({
       session: token && user ? { token, user: JSON.parse(user) as User } : null,
+      restored: true,
     });
-  } finally {
-    useSession.setState({ restored: true });
+  } catch {
+    // Signing in again overwrites the unreadable values.
+    useSession.setState({ session: null, restored: true, ending: 'expired' });
   }
 }
 

@@ -40,6 +40,20 @@ test('a trip list of a million characters is restored whole', async () => {
   expect((await readRestoredData()) === LARGE_DATA).toBe(true);
 });
 
+test('a stored copy that is not valid JSON is replaced', async () => {
+  await AsyncStorage.setItem(`wayload.cache.${user.id}`, '\n{"edition":');
+  await fetchAndStore(await openClient(), () => 'trips');
+
+  expect(await readRestoredData()).toBe('trips');
+});
+
+test('a failed read does not stop later writes', async () => {
+  jest.spyOn(AsyncStorage, 'getItem').mockRejectedValueOnce(new Error('Disk I/O error'));
+  await fetchAndStore(await openClient(), () => 'trips');
+
+  expect(await readRestoredData()).toBe('trips');
+});
+
 test('every stored value is well-formed Unicode of under 500 KB', async () => {
   await fetchAndStore(await openClient(), () => LARGE_DATA);
   const values = await readStoredValues();

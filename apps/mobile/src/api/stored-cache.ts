@@ -62,7 +62,7 @@ export async function openStoredCache(
   const edition = `${FORMAT} ${workspaceId}`;
   const { signal } = controller;
   controllersByUser.set(userId, controller);
-  let storedText = await readChunked(getCacheKey(userId));
+  let storedText = await restoreCache(client, userId, edition);
 
   async function writeIfChanged(): Promise<void> {
     await storageMutex.acquire();
@@ -88,9 +88,22 @@ export async function openStoredCache(
     if (!signal.aborted && (type === 'updated' || type === 'removed')) scheduleWrite();
   });
   signal.addEventListener('abort', unsubscribe);
+}
 
-  const cache = JSON.parse(storedText ?? '{}') as DehydratedState & { edition?: string };
-  if (cache.edition === edition) hydrate(client, cache);
+/** Returns the stored text. An unreadable copy counts as none, and the next write replaces it. */
+async function restoreCache(
+  client: QueryClient,
+  userId: string,
+  edition: string,
+): Promise<string | null> {
+  try {
+    const text = await readChunked(getCacheKey(userId));
+    const cache = JSON.parse(text ?? '{}') as DehydratedState & { edition?: string };
+    if (cache.edition === edition) hydrate(client, cache);
+    return text;
+  } catch {
+    return null;
+  }
 }
 
 export async function eraseStoredCache(userId: string): Promise<void> {

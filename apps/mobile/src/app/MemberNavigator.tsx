@@ -1,7 +1,9 @@
+import { getStateFromPath } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LiveUpdates } from '../features/live/LiveUpdates';
 import { LocationSharing } from '../features/location/LocationSharing';
 import { NotificationAlerts } from '../features/notifications/NotificationAlerts';
+import { isRedeemedLink } from '../features/sign-in/redeem-link';
 import { OutboxSender } from '../features/trip/OutboxSender';
 import { DeskFrame } from './DeskFrame';
 import { memberLinks } from './links';
@@ -9,9 +11,16 @@ import { AppStack, NavigationRoot } from './NavigationRoot';
 import { getSecondaryScreen } from './screen-loader';
 import { SectionNavigator } from './SectionNavigator';
 
+const linking: typeof memberLinks = {
+  ...memberLinks,
+  // The link that began the session is still the current URL when this navigator mounts.
+  getStateFromPath: (path, config) =>
+    isRedeemedLink(path) ? undefined : getStateFromPath(path, config),
+};
+
 export function MemberNavigator(): ReactElement {
   return (
-    <NavigationRoot linking={memberLinks}>
+    <NavigationRoot linking={linking}>
       <AppStack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <DeskFrame state={state}>{children}</DeskFrame>}
@@ -36,6 +45,10 @@ export function MemberNavigator(): ReactElement {
         <AppStack.Screen
           name="DeleteAccount"
           component={getSecondaryScreen('DeleteAccountScreen')}
+        />
+        <AppStack.Screen
+          name="SignInLink"
+          component={getSecondaryScreen('AlreadySignedInScreen')}
         />
       </AppStack.Navigator>
       <LiveUpdates />

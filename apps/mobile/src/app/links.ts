@@ -48,6 +48,7 @@ export const memberLinks: LinkingOptions<AppRoutes> = {
       Privacy: 'privacy',
       About: 'about',
       DeleteAccount: 'delete-account',
+      SignInLink: 'sign-in/:token',
     },
   },
 };

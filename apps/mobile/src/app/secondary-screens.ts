@@ -20,6 +20,7 @@ export { ProfileScreen } from '../features/profile/ProfileScreen';
 export { ReportsScreen } from '../features/reports/ReportsScreen';
 export { AssignDriverScreen } from '../features/shipment/AssignDriverScreen';
 export { ShipmentScreen } from '../features/shipment/ShipmentScreen';
+export { AlreadySignedInScreen } from '../features/sign-in/AlreadySignedInScreen';
 export { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 export { TripScreen } from '../features/trip/TripScreen';
 export { WorkspaceScreen } from '../features/workspace/WorkspaceScreen';

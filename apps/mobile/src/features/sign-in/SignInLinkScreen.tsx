@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { beginSession, FailureBanner, useApi } from '../../api';
 import { Button } from '../../ui';
 import { Entrance } from './Entrance';
+import { redeemLink } from './redeem-link';
 
 /** Mail scanners open links, so it takes a press to use this one up. */
 export function SignInLinkScreen({ route, navigation }: ScreenOf<'SignInLink'>): ReactElement {
@@ -11,7 +12,7 @@ export function SignInLinkScreen({ route, navigation }: ScreenOf<'SignInLink'>):
   const [busy, start] = useTransition();
   const [failure, setFailure] = useState<Error | null>(null);
   const signIn = (): Promise<void> =>
-    api.call('redeemLink', { input: route.params }).then(beginSession).catch(setFailure);
+    redeemLink(api, route.params.token).then(beginSession).catch(setFailure);
 
   return (
     <Entrance title={t('signIn.linkTitle')} lead={t('signIn.linkLead')}>

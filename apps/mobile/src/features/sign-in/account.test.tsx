@@ -47,6 +47,57 @@ test('a sign-in link is used by its button, not by opening it', async () => {
   expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
 });
 
+describe('a sign-in link opened during a session', () => {
+  async function openLinkAsAdmin(api, recipient) {
+    api.as(null, 'requestCode', { input: recipient });
+    await openApp(api, api.carrier.admin, { path: `/sign-in/${api.mails[0].token}` });
+    await screen.findByText('Already signed in');
+  }
+
+  test('is not redeemed if the user stays signed in', async () => {
+    const api = fakeApi();
+    await openLinkAsAdmin(api, api.carrier.driver);
+    await press('Stay signed in');
+
+    expect(await screen.findByRole('tab', { name: 'Shipments' })).toBeOnTheScreen();
+    expect(api.callsTo('redeemLink')).toEqual([]);
+  });
+
+  test("switches to the link's account", async () => {
+    const api = fakeApi();
+    await openLinkAsAdmin(api, api.carrier.driver);
+    await press('Use the link');
+
+    expect(await screen.findByRole('tab', { name: 'Trips' })).toBeOnTheScreen();
+    expect(await tokenVault.read()).toBe(api.carrier.driver.id);
+  });
+
+  test('leads to Home if it belongs to the same account', async () => {
+    const api = fakeApi();
+    await openLinkAsAdmin(api, api.carrier.admin);
+    await press('Use the link');
+
+    expect(await screen.findByRole('tab', { name: 'Shipments' })).toBeOnTheScreen();
+  });
+
+  test('keeps the session if the link has expired', async () => {
+    const api = fakeApi();
+    await openApp(api, api.carrier.admin, { path: '/sign-in/expired' });
+    await press('Use the link');
+
+    await screen.findByText(/This link has expired/);
+    expect(await tokenVault.read()).toBe(api.carrier.admin.id);
+  });
+});
+
+test('an unreadable stored session leads to sign-in', async () => {
+  const api = fakeApi();
+  jest.spyOn(tokenVault, 'read').mockRejectedValueOnce(new Error('Decryption failed'));
+  await openApp(api, api.carrier.driver);
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
 test('Home leads an admin to a pending partner request', async () => {
   const api = fakeApi();
   const { admin } = api.carrier;
