@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { CountBadge } from './CountBadge';
+import { useFontScale } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
 import { useUnreadLabel } from './use-unread-label';
+
+const MIN_WIDTH = 136;
 
 interface ActionTileProps {
   icon: IconName;
@@ -19,8 +22,13 @@ interface ActionTileProps {
 /** A grey tile large enough for a gloved hand. Tiles share their row evenly. */
 export function ActionTile({ icon, label, badge, ...tappable }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_WIDTH * useFontScale();
   return (
-    <Tappable {...tappable} aria-label={useUnreadLabel(label, badge)} style={styles.tile}>
+    <Tappable
+      {...tappable}
+      aria-label={useUnreadLabel(label, badge)}
+      style={[styles.tile, { flexBasis }]}
+    >
       <Icon name={icon} size={26} />
       <Text variant="subtitle" align="center" style={styles.label}>
         {label}
@@ -34,13 +42,12 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '40%',
     alignSelf: 'stretch',
     minHeight: 88,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    padding: space.md,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.lg,
     borderRadius: radius.lg,
     backgroundColor: palette.fill,
   },

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { flex } from './flex';
+import { useIsCompact } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -31,15 +33,16 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { fill } = usePalette().tones[tone];
+  const isCompact = useIsCompact();
   useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       testID={testID}
-      style={[styles.banner, { backgroundColor: fill }]}
+      style={[styles.banner, !isCompact && styles.row, { backgroundColor: fill }]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={tone} />
-      <View style={styles.words}>
+      {!isCompact && <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={tone} />}
+      <View style={[styles.words, !isCompact && flex.grow]}>
         {title ? (
           <Text variant="small" weight="bold" color={tone}>
             {title}
@@ -50,8 +53,17 @@ export function Banner({
         </Text>
       </View>
       {action && (
-        <Tappable onPress={action.onPress} style={styles.action}>
-          <Text variant="small" weight="bold" color={tone} align="right" style={styles.underlined}>
+        <Tappable
+          onPress={action.onPress}
+          style={[styles.action, isCompact ? styles.actionBelow : styles.actionBeside]}
+        >
+          <Text
+            variant="small"
+            weight="bold"
+            color={tone}
+            align={isCompact ? 'left' : 'right'}
+            style={styles.underlined}
+          >
             {action.label}
           </Text>
         </Tappable>
@@ -61,21 +73,17 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    borderRadius: radius.md,
-  },
-  words: { flex: 1, paddingVertical: space.md },
+  banner: { paddingHorizontal: space.md, borderRadius: radius.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { paddingVertical: space.md },
   action: {
     minWidth: TOUCH_TARGET,
-    maxWidth: '40%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,
   },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { marginTop: -space.md, marginBottom: space.xs, paddingHorizontal: space.none },
   underlined: { textDecorationLine: 'underline' },
 });

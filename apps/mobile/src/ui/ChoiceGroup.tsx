@@ -2,6 +2,7 @@ import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceItem, type Choice } from './ChoiceItem';
 import { Field, type FieldProps } from './Field';
+import { useIsCompact } from './font-scale';
 import { createRovingFocus } from './roving-focus';
 import { space } from './tokens';
 
@@ -31,7 +32,8 @@ export function ChoiceGroup<Value extends string>({
   const noteId = useId();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const rovingFocus = createRovingFocus({ selectedIndex, selectOnFocus });
-  const tiles = variant === 'tiles';
+  const isCompact = useIsCompact();
+  const tiles = variant === 'tiles' && !isCompact;
   return (
     <Field {...field} control={tabStop} noteId={noteId}>
       <View

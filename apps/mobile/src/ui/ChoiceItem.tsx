@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { flex } from './flex';
+import { useFontScale } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
+
+const MIN_TILE_WIDTH = 100;
 
 export interface Choice<Value extends string = string> {
   value: Value;
@@ -30,6 +33,7 @@ interface ChoiceItemProps {
 export function ChoiceItem({ choice, tile, checked, ...tappable }: ChoiceItemProps): ReactElement {
   const styles = useStyles();
   const { label, description, icon, leading, disabled } = choice;
+  const tileStyle = [styles.tile, { minWidth: MIN_TILE_WIDTH * useFontScale() }];
   const align = tile ? 'center' : 'left';
   return (
     <Tappable
@@ -37,7 +41,7 @@ export function ChoiceItem({ choice, tile, checked, ...tappable }: ChoiceItemPro
       role="radio"
       aria-checked={checked}
       disabled={disabled}
-      style={[styles.item, tile ? styles.tile : styles.row, checked && styles.checked]}
+      style={[styles.item, tile ? tileStyle : styles.row, checked && styles.checked]}
     >
       {icon && (tile ? <Icon name={icon} size={24} /> : <IconTile icon={icon} />)}
       {leading}
@@ -74,7 +78,6 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    minWidth: 100,
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.xs,

@@ -9,7 +9,7 @@ import { Scroller } from './Scroller';
 import { SystemPalette } from './SystemPalette';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { radius, space, widths } from './tokens';
+import { maxFontScales, radius, space, widths } from './tokens';
 import { useIsDesk } from './use-is-desk';
 
 export interface SheetProps {
@@ -82,11 +82,15 @@ function Panel({
       <View onAccessibilityEscape={onClose} style={[styles.panel, placement]}>
         <View style={styles.header}>
           <View style={flex.grow}>
-            <Text variant="title" heading={2}>
+            <Text variant="title" heading={2} maxFontSizeMultiplier={maxFontScales.header}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="secondary">
+              <Text
+                variant="caption"
+                color="secondary"
+                maxFontSizeMultiplier={maxFontScales.header}
+              >
                 {subtitle}
               </Text>
             ) : null}
@@ -99,7 +103,7 @@ function Panel({
           <View style={[styles.part, flex.shrink]}>{children}</View>
         )}
         {footer ? (
-          <View style={styles.part}>
+          <View style={[styles.part, styles.footer]}>
             <ButtonRow>{footer}</ButtonRow>
           </View>
         ) : null}
@@ -136,4 +140,5 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: space.sm,
   },
   part: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: GUTTER },
+  footer: { paddingTop: space.sm },
 }));

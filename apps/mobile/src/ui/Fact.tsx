@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useIsCompact } from './font-scale';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -9,8 +10,11 @@ interface FactProps {
   label: string;
   /** Words or a figure. */
   value: ReactNode;
-  /** `row` sets the value right of its label, `stacked` beneath an overline, `tile` that on grey. */
-  variant?: 'row' | 'stacked' | 'tile';
+  /**
+   * `row` sets the value right of its label and `column` below it. `stacked` sets it large below an
+   * overline, and `tile` does so on grey.
+   */
+  variant?: 'row' | 'column' | 'stacked' | 'tile';
   note?: string;
   noteColor?: ColorRole;
   grow?: boolean;
@@ -26,11 +30,26 @@ export function Fact({
   ...layout
 }: FactProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const remark = note ? (
     <Text variant="badge" color={noteColor}>
       {note}
     </Text>
   ) : null;
+
+  if (variant === 'column' || (variant === 'row' && isCompact)) {
+    return (
+      <Stack {...layout} gap="none">
+        <Text variant="small" color="secondary">
+          {label}
+        </Text>
+        <Text variant="small" weight="medium" selectable>
+          {value}
+        </Text>
+        {remark}
+      </Stack>
+    );
+  }
 
   if (variant === 'row') {
     return (

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { space } from './tokens';
 
 interface FieldRowProps {
@@ -10,10 +11,11 @@ interface FieldRowProps {
 
 /** Fields of equal width, side by side where there is room. */
 export function FieldRow({ children, least = 200 }: FieldRowProps): ReactElement {
+  const flexBasis = least * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(children, (field) => (
-        <View style={[styles.cell, { flexBasis: least }]}>{field}</View>
+        <View style={[styles.cell, { flexBasis }]}>{field}</View>
       ))}
     </View>
   );

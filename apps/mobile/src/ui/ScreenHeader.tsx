@@ -6,6 +6,7 @@ import { Row } from './Row';
 import { ScreenTitle } from './ScreenTitle';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { maxFontScales } from './tokens';
 import { useIsDesk } from './use-is-desk';
 
 export interface ScreenHeaderProps {
@@ -31,12 +32,17 @@ export function ScreenHeader({
         <ScreenTitle
           variant={onBack && !isDesk ? 'title' : 'display'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.header}
         >
           {title}
         </ScreenTitle>
         {subtitle ? (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputStyles } from './input-styles';
 import { themedStyles, usePalette } from './theme';
-import { space } from './tokens';
+import { maxFontScales, space } from './tokens';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -48,6 +48,7 @@ export function SearchField({ label, width, grow, ...input }: SearchFieldProps):
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxFontScales.header}
         placeholderTextColor={usePalette().textSecondary}
         {...input}
         onFocus={() => setFocused(true)}

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
+import { useIsCompact } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -31,6 +32,7 @@ export function SwitchRow({
   ...tappable
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const note = error || hint;
   useAnnouncement(error);
   return (
@@ -41,7 +43,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} />}
+      {icon && !isCompact && <Icon name={icon} />}
       <Stack gap="xxs" grow>
         <Text weight="medium">{label}</Text>
         {note ? (

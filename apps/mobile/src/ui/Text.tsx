@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useFlexStyle } from './flex';
 import { useColor, type ColorRole } from './theme';
-import { fonts, typeScale } from './tokens';
+import { fonts, maxFontScales, typeScale } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -28,6 +28,7 @@ export function Text({
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
+      maxFontSizeMultiplier={maxScalesByVariant[variant] ?? maxFontScales.body}
       {...text}
       style={[
         variants[variant],
@@ -41,4 +42,5 @@ export function Text({
   );
 }
 
+const maxScalesByVariant: Partial<Record<keyof typeof typeScale, number>> = maxFontScales;
 const variants = StyleSheet.create(typeScale);

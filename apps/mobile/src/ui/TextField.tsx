@@ -4,6 +4,7 @@ import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './input-styles';
 import { Text } from './Text';
 import { usePalette } from './theme';
+import { maxFontScales } from './tokens';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
@@ -52,6 +53,7 @@ export function TextField({
           aria-invalid={!!error}
           aria-describedby={note ? noteId : undefined}
           accessibilityHint={note}
+          maxFontSizeMultiplier={maxFontScales.body}
           placeholderTextColor={palette.textSecondary}
           {...input}
           onFocus={(event) => {

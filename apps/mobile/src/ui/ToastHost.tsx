@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Text } from './Text';
@@ -8,7 +8,9 @@ import { radius, space, widths } from './tokens';
 import { createUseIsTopmost } from './topmost';
 import { useAnnouncement } from './use-announcement';
 
-const SHOWN_MS = 4000;
+const DURATION_MS = 4000;
+// Clears a screen's footer buttons and the tab bar below them.
+const BOTTOM_OFFSET = 140;
 
 const useToast = create<{ shown: { message: string } | null }>(() => ({ shown: null }));
 const useIsTopmost = createUseIsTopmost();
@@ -20,39 +22,41 @@ export function toast(message: string): void {
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const isTopmost = useIsTopmost();
-  const shown = useToast((state) => (isTopmost ? state.shown : null));
+  const activeToast = useToast((state) => state.shown);
+  const shown = isTopmost ? activeToast : null;
 
   useAnnouncement(shown?.message);
+  // Runs in covered hosts too, so that opening a sheet doesn't restart the timeout.
   useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(() => useToast.setState({ shown: null }), SHOWN_MS);
+    if (!activeToast) return;
+    const timer = setTimeout(() => useToast.setState({ shown: null }), DURATION_MS);
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [activeToast]);
 
   return (
-    <View role="status" style={[styles.host, { top: top + space.md }]}>
-      {shown && (
-        <View style={styles.toast}>
-          <Text variant="small" weight="medium" color="inverse">
-            {shown.message}
-          </Text>
-        </View>
-      )}
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
+      <View role="status" style={[styles.host, { marginBottom: bottom + BOTTOM_OFFSET }]}>
+        {shown && (
+          <View style={styles.toast}>
+            <Text variant="small" weight="medium" color="inverse">
+              {shown.message}
+            </Text>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  // At the top, where neither the keyboard nor a screen's main button is.
-  host: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  layer: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  host: { alignItems: 'center', marginHorizontal: space.lg },
   toast: {
     maxWidth: widths.narrow,
     paddingHorizontal: 20,

@@ -98,12 +98,14 @@ export const radius = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 
 export const widths = {
+  /** Below this effective window width, rows drop their icons. */
+  compact: 280,
   narrow: 480,
   regular: 760,
   wide: 1280,
   sidebar: 240,
   aside: 380,
-  /** From this window width on, the layout is the desk's. */
+  /** From this effective window width on, the layout is the desk's. */
   desk: 900,
 } as const;
 
@@ -112,6 +114,16 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+} as const;
+
+/** Limits on the system's text size. Large type grows less, as in both systems' own text styles. */
+export const maxFontScales = {
+  body: 2,
+  lead: 1.75,
+  title: 1.6,
+  display: 1.4,
+  /** Headers don't scroll, so they must leave room for the content. */
+  header: 1.4,
 } as const;
 
 export const typeScale = {

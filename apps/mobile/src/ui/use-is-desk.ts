@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useEffectiveWidth } from './font-scale';
 import { widths } from './tokens';
 
 export function useIsDesk(): boolean {
-  return useWindowDimensions().width >= widths.desk;
+  return useEffectiveWidth() >= widths.desk;
 }

@@ -12,6 +12,7 @@ import {
   Stack,
   Text,
   themedStyles,
+  useIsCompact,
   type IconName,
   type Tone,
 } from '../../ui';
@@ -38,6 +39,7 @@ export function NotificationCard({
 }: NotificationCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { id, type, title, body, setback, read, at } = notification;
   const { icon, tone } = LOOKS[type];
   const [shipment, ...details] = body.split('\n');
@@ -52,18 +54,18 @@ export function NotificationCard({
       testID={`notifications-card-${id}`}
     >
       <Row gap="md" align="start">
-        <IconTile icon={icon} tone={setback ? 'danger' : tone} size={36} round />
+        {!isCompact && <IconTile icon={icon} tone={setback ? 'danger' : tone} size={36} round />}
         <Stack gap="xxs" grow>
-          <Row gap="sm" align="baseline">
-            <Text weight={read ? 'semibold' : 'bold'} grow>
-              {title}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {age}
-            </Text>
-            {!read && <View style={styles.dot} />}
+          <Row gap="xs" justify="between" wrap>
+            <Text weight={read ? 'semibold' : 'bold'}>{title}</Text>
+            <Row>
+              <Text variant="caption" color="secondary">
+                {age}
+              </Text>
+              {!read && <View style={styles.dot} />}
+            </Row>
           </Row>
-          <Text variant="small" weight="medium" numberOfLines={2}>
+          <Text variant="small" weight="medium">
             {shipment}
           </Text>
           <Text variant="small" color="secondary" numberOfLines={5}>

@@ -14,7 +14,7 @@ export function IdentityCard(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={name} size={64} tone="accent" />
+        <Avatar name={name} size={48} tone="accent" />
         <Stack gap="xxs" grow>
           <Text variant="lead" weight="bold" heading={2}>
             {name}
@@ -27,8 +27,12 @@ export function IdentityCard(): ReactElement {
         <IconButton icon="edit-2" label={t('profile.edit')} onPress={() => setEditing(true)} />
       </Row>
       <Divider />
-      <Fact label={t('profile.email')} value={user.email} />
-      <Fact label={t('profile.phone')} value={user.phone ?? t('profile.noPhone')} />
+      <Fact variant="column" label={t('profile.email')} value={user.email} />
+      <Fact
+        variant="column"
+        label={t('profile.phone')}
+        value={user.phone ?? t('profile.noPhone')}
+      />
       <PersonalDetailsSheet visible={editing} onClose={() => setEditing(false)} />
     </Card>
   );

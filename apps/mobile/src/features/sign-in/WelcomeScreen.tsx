@@ -92,7 +92,7 @@ function SignedInAs({ email, onLeave }: { email: string; onLeave: () => void }):
   const { t } = useTranslation();
   const api = useApi();
   return (
-    <Stack gap="none" align="center">
+    <Stack gap="none">
       <Text variant="caption" color="secondary" align="center">
         {t('signIn.welcome.signedInAs', { email })}
       </Text>

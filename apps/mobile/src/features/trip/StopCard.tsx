@@ -1,5 +1,5 @@
 import { siteNameOf, type Shipment, type Stop } from '@wayload/core';
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
@@ -20,15 +20,16 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
   return (
     <Card variant="dark" testID="trip-stop-card">
       <Stack gap="xs">
-        <Text variant="subtitle" color="secondary">
-          {`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
+        <Text variant="overline" color="secondary">
+          {t(`common.stopKind.${stop.kind}`)}
         </Text>
+        <Text variant="subtitle">{upperFirst(formats.window(stop, now))}</Text>
         <Text variant="display" heading={2}>
           {name}
         </Text>
         {name !== stop.address && (
           <Text variant="lead" color="neutral" selectable>
-            {stop.address}
+            {stop.address.replace(', ', ',\n')}
           </Text>
         )}
       </Stack>

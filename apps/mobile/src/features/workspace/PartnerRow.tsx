@@ -2,7 +2,7 @@ import { worksIn, type Partnership } from '@wayload/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner, useApiMutation, useMember } from '../../api';
-import { Badge, Button, Icon, IconTile, ListRow, Row, Sheet, Text, toast } from '../../ui';
+import { Button, IconTile, ListRow, Sheet, Text, toast } from '../../ui';
 import { KIND_ICONS } from './kind-icons';
 
 export function PartnerRow({
@@ -27,18 +27,11 @@ export function PartnerRow({
   return (
     <>
       <ListRow
-        leading={<IconTile icon={KIND_ICONS[partner.kind]} />}
-        title={partner.name}
-        subtitle={kind}
-        trailing={
-          <Row>
-            <Badge
-              label={t(`workspace.partners.status.${status}`)}
-              tone={isActive ? 'success' : 'neutral'}
-            />
-            {mayEnd && <Icon name="chevron-right" size={18} color="secondary" />}
-          </Row>
+        leading={
+          <IconTile icon={KIND_ICONS[partner.kind]} tone={isActive ? 'success' : 'neutral'} />
         }
+        title={partner.name}
+        subtitle={`${kind} · ${t(`workspace.partners.status.${status}`)}`}
         onPress={mayEnd ? () => setOpen(true) : undefined}
       />
       <Sheet

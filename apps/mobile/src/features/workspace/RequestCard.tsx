@@ -1,6 +1,6 @@
 import type { WorkspaceKind } from '@wayload/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, IconTile, Row, Stack, Text } from '../../ui';
+import { Card, IconTile, Row, Text } from '../../ui';
 import { KIND_ICONS } from './kind-icons';
 
 interface RequestCardProps {
@@ -15,13 +15,13 @@ export function RequestCard({ from, request, children }: RequestCardProps): Reac
     <Card aria-label={from.name}>
       <Row gap="md">
         <IconTile icon={KIND_ICONS[from.kind]} tone="warning" />
-        <Stack gap="xxs" grow>
-          <Text variant="subtitle">{from.name}</Text>
-          <Text variant="small" color="secondary">
-            {request}
-          </Text>
-        </Stack>
+        <Text variant="subtitle" grow>
+          {from.name}
+        </Text>
       </Row>
+      <Text variant="small" color="secondary">
+        {request}
+      </Text>
       {children}
     </Card>
   );
