@@ -60,6 +60,7 @@ export const BOOKING_SCREENS = [
       },
     },
   },
+  { name: 'amendment closed', viewer: 'booker', route: 'Amend', shipment: 'delivered' },
   { name: 'booking sent', viewer: 'booker', route: 'Booked', shipment: 'requested' },
   {
     name: 'import',

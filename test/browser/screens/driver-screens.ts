@@ -1,5 +1,15 @@
 export const DRIVER_SCREENS = [
-  { name: 'no trips', viewer: 'newDriver', route: 'Trips' },
+  {
+    name: 'no trips',
+    viewer: 'newDriver',
+    route: 'Trips',
+    states: {
+      'notifications unavailable offline': async (app) => {
+        await app.page.context().setOffline(true);
+        await app.navigateTo('/notifications');
+      },
+    },
+  },
   { name: 'trips', viewer: 'driver', route: 'Trips' },
   { name: "driver's profile", viewer: 'driver', route: 'Profile' },
   {

@@ -47,6 +47,10 @@ export const OFFICE_SCREENS = [
     states: {
       'custom period': (app) => app.selectTab('reports.period.custom'),
       'counted shipments': (app) => app.pressRow(app.t('reports.total.loads')),
+      'fuel export': async (app) => {
+        await app.closeDialog();
+        await app.pressButton('exporting.fuelStops.title');
+      },
     },
   },
   {
@@ -81,7 +85,17 @@ export const OFFICE_SCREENS = [
   },
   { name: 'empty board', viewer: 'newAdmin', route: 'Board' },
   { name: 'no notifications', viewer: 'newAdmin', route: 'Notifications' },
-  { name: 'no places', viewer: 'newAdmin', route: 'Places' },
+  {
+    name: 'no places',
+    viewer: 'newAdmin',
+    route: 'Places',
+    states: {
+      'new place with form errors': async (app) => {
+        await app.pressButton('places.add');
+        await app.pressButton('common.save');
+      },
+    },
+  },
   { name: 'no vehicles', viewer: 'newAdmin', route: 'Fleet' },
   { name: 'empty reports', viewer: 'newAdmin', route: 'Reports' },
   {

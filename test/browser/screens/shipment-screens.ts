@@ -20,6 +20,11 @@ export const SHIPMENT_SCREENS = [
         await app.closeDialog();
         await app.pressButton('booking.new');
       },
+      'no search results': async (app) => {
+        await app.closeDialog();
+        await app.page.getByRole('searchbox').fill('Timbuktu');
+        await app.page.getByText(app.t('home.noMatches.title')).waitFor();
+      },
     },
   },
   { name: 'no shipments', viewer: 'newAdmin', route: 'Shipments' },

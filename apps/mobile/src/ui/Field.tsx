@@ -67,8 +67,9 @@ export function Field({
   const frame = useRef<View>(null);
   const reveal = useReveal();
   const note = noteOf(field);
+  const problem = field.error ?? field.warning;
 
-  useAnnouncement(field.error ?? field.warning);
+  useAnnouncement(problem && `${field.label}: ${problem}`);
   useKeepVisible(frame, isFocused);
   useImperativeHandle(
     ref,

@@ -20,6 +20,7 @@ interface ListRowProps {
   onPress?: () => void;
   destructive?: boolean;
   disabled?: boolean;
+  id?: string;
   testID?: string;
 }
 
@@ -34,6 +35,7 @@ export function ListRow({
   onPress,
   destructive,
   disabled,
+  id,
   testID,
 }: ListRowProps): ReactElement {
   const color = destructive ? 'danger' : 'primary';
@@ -62,11 +64,17 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Tappable onPress={onPress} disabled={disabled} testID={testID} style={styles.content}>
+        <Tappable
+          onPress={onPress}
+          disabled={disabled}
+          id={id}
+          testID={testID}
+          style={styles.content}
+        >
           {content}
         </Tappable>
       ) : (
-        <View testID={testID} style={styles.content}>
+        <View id={id} testID={testID} style={styles.content}>
           {content}
         </View>
       )}

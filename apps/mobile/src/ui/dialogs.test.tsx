@@ -2,12 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { createTranslations } from '@wayload/core';
 import { I18nextProvider } from 'react-i18next';
-import { Keyboard, Modal, Platform, ScrollView, Text, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, Platform, ScrollView, Text, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm, ConfirmHost } from './ConfirmHost';
 import { DateTimeField } from './DateTimeField';
+import { ScreenTitle } from './ScreenTitle';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
+import { toast, ToastHost } from './ToastHost';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -128,5 +130,35 @@ test('the focused field scrolls into view when the keyboard shrinks its scroller
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
     y: fieldTop + fieldHeight + margin - viewportHeight,
+  });
+});
+
+describe('VoiceOver and TalkBack', () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  const getAnnouncements = () => announce.mock.calls.map(([message]) => message);
+  beforeEach(() => announce.mockClear());
+
+  test("read a field's error", () => {
+    render(<TextField label="Weight" value="" error="Required" onChangeText={jest.fn()} />, {
+      wrapper,
+    });
+
+    expect(getAnnouncements()).toEqual(['Weight: Required']);
+  });
+
+  test('read a toast', () => {
+    render(<ToastHost />, { wrapper });
+
+    act(() => toast('Saved'));
+
+    expect(getAnnouncements()).toEqual(['Saved']);
+  });
+
+  test("read a screen's title only when it changes", () => {
+    render(<ScreenTitle>Parties</ScreenTitle>, { wrapper });
+
+    screen.rerender(<ScreenTitle>Stops</ScreenTitle>);
+
+    expect(getAnnouncements()).toEqual(['Stops']);
   });
 });

@@ -1,6 +1,6 @@
 import { foldText, placeSearchTextOf, type Place, type TypedBooking } from '@wayload/core';
 import { clamp } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
@@ -36,6 +36,7 @@ export function PlaceAutocomplete({
   const [highlight, setHighlight] = useState({ query, index: minIndex });
   const highlightedIndex = highlight.query === query ? highlight.index : minIndex;
   const highlightedPlace = isDesk ? suggestions[highlightedIndex] : undefined;
+  const idPrefix = useId();
 
   // Without scrolling, the suggestions can open behind the footer or the keyboard. This repeats
   // for each `query`, since a keystroke cancels a scroll in progress.
@@ -60,12 +61,14 @@ export function PlaceAutocomplete({
         {...fieldProps}
         {...(highlightedPlace && { onSubmitEditing: () => onPick(highlightedPlace) })}
         onKeyPress={moveHighlight}
+        aria-activedescendant={highlightedPlace && idPrefix + highlightedPlace.id}
       />
       {hasSuggestions && (
         <ListGroup>
           {suggestions.map((place) => (
             <PlaceRow
               key={place.id}
+              id={idPrefix + place.id}
               place={place}
               note={place === highlightedPlace ? t('booking.pressEnter') : undefined}
               onPress={onPick}

@@ -7,12 +7,14 @@ interface PlaceRowProps {
   onPress: (place: Place) => void;
   /** Highlights the row and is shown at its end. */
   note?: string;
+  id?: string;
 }
 
-export function PlaceRow({ place, onPress, note }: PlaceRowProps): ReactElement {
+export function PlaceRow({ place, onPress, note, id }: PlaceRowProps): ReactElement {
   const name = place.siteName ?? place.town;
   return (
     <ListRow
+      id={id}
       leading={<IconTile icon="map-pin" tone={note ? 'info' : 'neutral'} />}
       title={name ?? place.address}
       subtitle={name ? place.address : undefined}
