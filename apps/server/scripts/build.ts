@@ -9,6 +9,8 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  // Node keeps the source map in memory, and stack traces need only its positions.
+  sourcesContent: false,
   // Core is TypeScript source, which Node cannot load, so it alone goes into the bundle.
   external: Object.keys(dependencies).filter((name) => name !== '@wayload/core'),
 });

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, Refusal } from '@wayload/core';
 import DataLoader from 'dataloader';
-import { keyBy } from 'es-toolkit';
+import { keyBy, memoize, throttle } from 'es-toolkit';
 import { announce } from '../platform/announce';
 import type { Context, UserContext, Viewer } from '../platform/context';
 import type { Database } from '../platform/database';
@@ -9,6 +9,7 @@ import { hashOf } from './hash-of';
 import { accountChanged } from './users';
 
 export const IDLE_LIMIT_MS = 60 * DAY_MS;
+const MIN_LOOKUP_INTERVAL_MS = 2;
 
 interface Session extends Viewer {
   tokenHash: string;
@@ -53,7 +54,7 @@ export async function endAllSessions(db: Database, userId: string): Promise<void
 }
 
 export async function authenticate({ db, now }: Context, token: string): Promise<Viewer> {
-  const session = token && (await sessionsIn(db).load(hashOf(token)));
+  const session = token && (await getSessionLoader(db).load(hashOf(token)));
   if (!session) throw new Refusal('unauthenticated');
 
   const { tokenHash, lastUsedAt, ...viewer } = session;
@@ -65,29 +66,25 @@ export async function authenticate({ db, now }: Context, token: string): Promise
   return viewer;
 }
 
-const loaders = new WeakMap<Database, DataLoader<string, Session | undefined>>();
-
-/** Requests that arrive together share one query. Nothing is cached, so a session ends at once. */
-function sessionsIn(db: Database): DataLoader<string, Session | undefined> {
-  const loader =
-    loaders.get(db) ??
+/** Concurrent requests share one query. Nothing is cached, so a session ends at once. */
+const getSessionLoader = memoize(
+  (db: Database) =>
     new DataLoader((hashes: readonly string[]) => findSessions(db, hashes), {
       cache: false,
-      batchScheduleFn: setImmediate,
-    });
-  loaders.set(db, loader);
-  return loader;
-}
+      batchScheduleFn: throttle((dispatch) => setImmediate(dispatch), MIN_LOOKUP_INTERVAL_MS),
+    }),
+);
 
 async function findSessions(
   db: Database,
   hashes: readonly string[],
 ): Promise<(Session | undefined)[]> {
+  // The subquery hides the array's length, so that PostgreSQL reuses one generic plan.
   const sessions = await db.rows<Session>(
     `select token_hash as "tokenHash", last_used_at as "lastUsedAt",
             id, role, workspace_id as "workspaceId", language
      from sessions join users on users.id = user_id
-     where token_hash = any($1)`,
+     where token_hash = any(array(select unnest($1::text[])))`,
     [hashes],
   );
   const byHash = keyBy(sessions, (session) => session.tokenHash);

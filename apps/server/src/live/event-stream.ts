@@ -1,9 +1,12 @@
 import type { ServerResponse } from 'node:http';
 import type { ChangeEvent } from '@wayload/core';
+import { throttle } from 'es-toolkit';
 import type { Subscriber } from '../platform/switchboard';
 
 /** What may wait for a reader, beyond what the network has already taken. */
 const MAX_BACKLOG_BYTES = 256 * 1024;
+/** A large fleet sends hundreds of positions a second, and each write is a system call. */
+const POSITION_FLUSH_INTERVAL_MS = 100;
 
 const frameOf = (json: string): string => `data: ${json}\n\n`;
 const HEARTBEAT = ':\n\n';
@@ -17,11 +20,9 @@ export function eventStream(
   let unsent = '';
   let openChecks = 0;
 
-  /** Events that arrive together go out in one write. */
-  function send(frame: string): void {
-    if (!unsent) setImmediate(flush);
-    unsent += frame;
-  }
+  // Deferred, so that events that arrive together share one write.
+  const scheduleFlush = (): void => void setImmediate(flush);
+  const scheduleThrottledFlush = throttle(scheduleFlush, POSITION_FLUSH_INTERVAL_MS);
 
   function flush(): void {
     if (!unsent || openChecks > 0 || response.writableEnded) return;
@@ -47,11 +48,13 @@ export function eventStream(
 
   return {
     hear({ topic }, json) {
-      send(frameOf(json));
+      unsent += frameOf(json);
+      if (topic === 'position' || topic === 'positions') scheduleThrottledFlush();
+      else scheduleFlush();
       if (topic === 'account') void checkReader();
     },
     heartbeat() {
-      send(HEARTBEAT);
+      unsent += HEARTBEAT;
       void checkReader();
     },
     end,

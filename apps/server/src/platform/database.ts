@@ -75,11 +75,16 @@ async function runTransaction<Result>(
 ): Promise<Result> {
   const finalStatements: Parameters<Transaction['runAtCommit']>[] = [];
   let isOpen = true;
+  let firstError: unknown;
   const db: Transaction = {
-    ...readingWith(async (sql, values) => {
+    ...readingWith(async <Row extends object>(sql: string, values?: unknown[]) => {
       // Work that outlives a failed transaction must not write outside it.
       invariant(isOpen, 'The transaction has ended');
-      return runStatement(client, sql, values);
+      return runStatement<Row>(client, sql, values).catch((error: unknown) => {
+        // Later statements fail only with "transaction is aborted", which would hide the cause.
+        firstError ??= error;
+        throw firstError;
+      });
     }),
     transaction: (nested) => nested(db),
     runAtCommit(sql, values) {

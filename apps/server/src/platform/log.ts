@@ -1,9 +1,9 @@
 import { destination, pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
-/** Lines are written off the request's path: a synchronous log costs a third of the throughput. */
+/** Lines are buffered for up to 100 ms: a synchronous log costs a third of the throughput. */
 export function createLog(
   level: LevelWithSilent,
-  stream: DestinationStream = destination({ sync: false }),
+  stream: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
 ): Logger {
   return pino({ level, base: { pid: process.pid }, serializers: { err: serializeError } }, stream);
 }

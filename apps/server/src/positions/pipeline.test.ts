@@ -229,3 +229,18 @@ describe('at once', () => {
     expect([await busy.trailMinutes(), await idle.trailMinutes()]).toEqual([[1], [2]]);
   });
 });
+
+test('a report that PostgreSQL rejects does not fail the others in its batch', async () => {
+  const [failingTrip, otherTrip] = await Promise.all([roadTrip(server), roadTrip(server)]);
+  const context = { ...server.options, db: server.db, now: server.now() };
+  const reportSpeed = ({ id: shipmentId, ping }, speedKmh) =>
+    recordPings(context, { shipmentId, driver: null, pings: [ping([0, 1, { speedKmh }])] });
+
+  const results = await Promise.allSettled([
+    reportSpeed(failingTrip, 'not a number'),
+    reportSpeed(otherTrip, 80),
+  ]);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect(await otherTrip.trailMinutes()).toEqual([1]);
+});

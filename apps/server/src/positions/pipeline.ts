@@ -16,7 +16,7 @@ import {
 import { announce, type Announcement } from '../platform/announce';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
-import type { Database } from '../platform/database';
+import type { Database, Transaction } from '../platform/database';
 import { saveEstimates, type LockTracks } from './tracks';
 
 /** One sender's pings for one trip, on the server's clock. */
@@ -50,12 +50,10 @@ export async function runPipeline(
     ]);
     const results = filterAndEstimate(validReports, tracks, context.now);
     const estimates = results.flatMap(({ estimate }) => estimate ?? []);
-    await Promise.all([
-      storePings(db, results),
-      deleteRetractedPings(db, results),
-      saveEstimates(db, tracks, estimates),
-      notifyOfSlips({ ...context, db }, estimates),
-    ]);
+    storePings(db, results);
+    deleteRetractedPings(db, results);
+    saveEstimates(db, tracks, estimates);
+    await notifyOfSlips({ ...context, db }, estimates);
     return results;
   });
 
@@ -69,7 +67,7 @@ export async function runPipeline(
 /** Read after the locks, so that no report outlives the deletion of its driver's account. */
 async function withoutErased(db: Database, reports: readonly PingReport[]): Promise<PingReport[]> {
   const erased = await db.rows<{ id: string }>(
-    'select id from users where id = any($1) and deleted_at is not null',
+    'select id from users where id = any(array(select unnest($1::uuid[]))) and deleted_at is not null',
     [reports.map(({ driver }) => driver?.id)],
   );
   return reports.filter(({ driver }) => !erased.some(({ id }) => id === driver?.id));
@@ -102,23 +100,21 @@ const STORE_PINGS = `
        json_to_recordset(kept) as ping (at timestamptz, lat float8, lng float8, "speedKmh" float8)
   on conflict do nothing`;
 
-async function storePings(db: Database, outcomes: Outcome[]): Promise<void> {
+function storePings(db: Transaction, outcomes: Outcome[]): void {
   const rows = outcomes.map(({ report, kept }) => ({
     id: report.shipmentId,
     driver: report.driver?.id,
     kept,
   }));
-  await db.rows(STORE_PINGS, [JSON.stringify(rows)]);
+  db.runAtCommit(STORE_PINGS, [JSON.stringify(rows)]);
 }
 
 const DELETE_PING = 'delete from pings where shipment_id = $1 and at = $2';
 
-async function deleteRetractedPings(db: Database, outcomes: Outcome[]): Promise<void> {
-  await Promise.all(
-    outcomes.flatMap(({ report, retracted }) =>
-      retracted ? [db.rows(DELETE_PING, [report.shipmentId, retracted.at])] : [],
-    ),
-  );
+function deleteRetractedPings(db: Transaction, outcomes: Outcome[]): void {
+  for (const { report, retracted } of outcomes) {
+    if (retracted) db.runAtCommit(DELETE_PING, [report.shipmentId, retracted.at]);
+  }
 }
 
 /** A position is the driver's doing, so the driver isn't told of the slip that it shows. */

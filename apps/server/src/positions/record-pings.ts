@@ -1,16 +1,17 @@
-import type { PingReceipt } from '@wayload/core';
+import { Refusal, type PingReceipt } from '@wayload/core';
 import DataLoader from 'dataloader';
-import { memoize, Semaphore } from 'es-toolkit';
+import { invariant, memoize, Semaphore } from 'es-toolkit';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { runPipeline, type PingReport } from './pipeline';
 import { lockIdleTracks, lockTracks } from './tracks';
 
-interface Arrival {
+interface QueuedReport {
   context: Context;
   report: PingReport;
 }
 
+const BATCH_WINDOW_MS = 5;
 const SHARED_TRANSACTIONS = 2;
 const MAX_REPORTS_PER_TRANSACTION = 100;
 
@@ -25,27 +26,35 @@ export async function recordPings(
   // A shared transaction waits for no lock, so one busy trip can neither stall nor deadlock the
   // rest. A report that it passes over waits alone.
   return (
-    (await intakeOf(context.db).load({ context, report })) ??
+    (await getReportLoader(context.db).load({ context, report })) ??
     (await runPipeline(context, [report], lockTracks)).get(report)
   );
 }
 
-/** Reports that arrive while the transactions are busy share the next, so load makes them cheaper. */
-const intakeOf = memoize((_db: Database) => {
-  const turns = new Semaphore(SHARED_TRANSACTIONS);
+/** A batch grows during its window and while it waits for a transaction, so load enlarges it. */
+const getReportLoader = memoize((_db: Database) => {
+  const transactionSlots = new Semaphore(SHARED_TRANSACTIONS);
   return new DataLoader(
-    (arrivals: readonly Arrival[]) => recordTogether(arrivals).finally(() => turns.release()),
+    (batch: readonly QueuedReport[]) =>
+      recordBatch(batch).finally(() => transactionSlots.release()),
     {
       cache: false,
       maxBatchSize: MAX_REPORTS_PER_TRANSACTION,
-      batchScheduleFn: (dispatch) => void turns.acquire().then(() => setImmediate(dispatch)),
+      batchScheduleFn: (dispatch) =>
+        setTimeout(() => void transactionSlots.acquire().then(dispatch), BATCH_WINDOW_MS),
     },
   );
 });
 
-async function recordTogether(arrivals: readonly Arrival[]): Promise<(PingReceipt | undefined)[]> {
-  const reports = arrivals.map(({ report }) => report);
-  const newest = arrivals.at(-1);
-  const receipts = newest && (await runPipeline(newest.context, reports, lockIdleTracks));
+/** Yields no receipts if the transaction fails, so that one bad report does not fail the others. */
+async function recordBatch(batch: readonly QueuedReport[]): Promise<(PingReceipt | undefined)[]> {
+  const reports = batch.map(({ report }) => report);
+  const context = batch.at(-1)?.context;
+  invariant(context, 'The batch is empty');
+  const receipts = await runPipeline(context, reports, lockIdleTracks).catch((error: unknown) => {
+    if (error instanceof Refusal && error.code === 'unavailable') throw error;
+    context.log.warn({ err: error }, 'position batch failed');
+    return undefined;
+  });
   return reports.map((report) => receipts?.get(report));
 }

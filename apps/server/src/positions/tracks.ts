@@ -1,12 +1,15 @@
 import { positionEventOf, type Estimate, type Track } from '@wayload/core';
-import type { Database } from '../platform/database';
+import type { Database, Transaction } from '../platform/database';
+
+// The subquery hides the array's length, so that PostgreSQL reuses one generic plan.
+const IS_IN_BATCH = 'shipment_id = any(array(select unnest($1::uuid[])))';
 
 const LOCK = `
   select shipment_id as "shipmentId", trip, forecast, doubted,
          case when position_at is not null
            then json_build_object('lat', lat, 'lng', lng, 'at', iso(position_at))
          end as latest
-  from tracks where shipment_id = any($1) order by shipment_id for no key update`;
+  from tracks where ${IS_IN_BATCH} order by shipment_id for no key update`;
 
 const LOCK_IDLE = `${LOCK} skip locked`;
 
@@ -18,7 +21,7 @@ const SAVE = `
     id uuid, lat float8, lng float8, at timestamptz, doubted jsonb,
     eta timestamptz, "stopEtas" jsonb, forecast jsonb
   )
-  where shipment_id = any($1) and shipment_id = e.id`;
+  where ${IS_IN_BATCH} and shipment_id = e.id`;
 
 export type LockTracks = (db: Database, shipmentIds: string[]) => Promise<Track[]>;
 
@@ -28,11 +31,7 @@ export const lockTracks: LockTracks = (db, shipmentIds) => db.rows(LOCK, [shipme
 export const lockIdleTracks: LockTracks = (db, shipmentIds) => db.rows(LOCK_IDLE, [shipmentIds]);
 
 /** Saves each track's last estimate. A forecast is large and seldom new, so it goes only if it is. */
-export async function saveEstimates(
-  db: Database,
-  locked: Track[],
-  estimates: Estimate[],
-): Promise<void> {
+export function saveEstimates(db: Transaction, locked: Track[], estimates: Estimate[]): void {
   const stored = new Set(locked.map(({ forecast }) => forecast));
   const last = new Map(estimates.map((estimate) => [estimate.track.shipmentId, estimate]));
   const rows = [...last.values()].map((estimate) => {
@@ -47,5 +46,5 @@ export async function saveEstimates(
       forecast: stored.has(forecast) ? null : forecast,
     };
   });
-  await db.rows(SAVE, [[...last.keys()], JSON.stringify(rows)]);
+  db.runAtCommit(SAVE, [[...last.keys()], JSON.stringify(rows)]);
 }

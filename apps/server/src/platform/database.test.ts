@@ -1,0 +1,35 @@
+import { testServer } from '@wayload/test/server/test-server';
+import { beforeEach, expect, test } from 'vitest';
+
+const { db } = await testServer();
+await db.rows('create table numbers (value integer primary key)');
+beforeEach(() => db.rows('delete from numbers'));
+
+const INSERT_NUMBER = 'insert into numbers values ($1)';
+const listNumbers = () => db.rows('select value from numbers order by value');
+
+test('a statement that runs at commit is committed with its transaction', async () => {
+  await db.transaction(async (transaction) => transaction.runAtCommit(INSERT_NUMBER, [1]));
+
+  expect(await listNumbers()).toEqual([{ value: 1 }]);
+});
+
+test('a statement that fails at commit rolls its transaction back', async () => {
+  const result = db.transaction(async (transaction) => {
+    await transaction.rows(INSERT_NUMBER, [1]);
+    transaction.runAtCommit(INSERT_NUMBER, [1]);
+    transaction.runAtCommit(INSERT_NUMBER, [2]);
+  });
+
+  await expect(result).rejects.toMatchObject({ constraint: 'numbers_pkey' });
+  expect(await listNumbers()).toEqual([]);
+});
+
+test('a statement that follows a failed one rejects with the original error', async () => {
+  const result = db.transaction(async (transaction) => {
+    await Promise.allSettled([transaction.rows('select 1 / 0')]);
+    await transaction.rows(INSERT_NUMBER, [1]);
+  });
+
+  await expect(result).rejects.toMatchObject({ code: '22012' });
+});
