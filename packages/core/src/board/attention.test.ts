@@ -117,6 +117,16 @@ describe('rows', () => {
     ]);
   });
 
+  test('list a breakdown on a running trip first', () => {
+    const brokenDown = { ...running, id: 'broken', openIssues: ['delay', 'vehicle_breakdown'] };
+    expect(buildBoardRows([requested, brokenDown], dispatcher, NOON)[0].id).toBe('broken');
+  });
+
+  test('list a breakdown on a delivered load after requests', () => {
+    const repaired = { ...delivered, id: 'repaired', openIssues: ['vehicle_breakdown'] };
+    expect(buildBoardRows([repaired, requested], dispatcher, NOON)[1].id).toBe('repaired');
+  });
+
   test('with the same concern are sorted by pickup', () => {
     const sooner = { ...requested, ref: 'SH-27-00150', pickupFrom: toInstant('13:00') };
     expect(buildBoardRows([requested, sooner], dispatcher, NOON)[0].ref).toBe(sooner.ref);

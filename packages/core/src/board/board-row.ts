@@ -27,7 +27,9 @@ export function buildBoardRows(
   return sortBy(rows, [getPriority, 'pickupFrom', 'ref']);
 }
 
-function getPriority({ concerns: [first] }: BoardRow): number {
+/** Lower values sort first. A breakdown on a running trip precedes every `ConcernKind`. */
+function getPriority({ status, openIssues, concerns: [first] }: BoardRow): number {
+  if (status === 'in_transit' && openIssues.includes('vehicle_breakdown')) return -1;
   return first ? CONCERN_KINDS.indexOf(first.kind) : CONCERN_KINDS.length;
 }
 

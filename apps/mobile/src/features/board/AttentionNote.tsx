@@ -7,21 +7,32 @@ import { useFormats } from '../../device/locale';
 import { Text } from '../../ui';
 import { dotted } from '../home/summary-words';
 import { formatConcern, formatScheduleNote } from './row-labels';
+import { UnreadNote } from './UnreadNote';
 import type { ListedRow } from './use-frozen-order';
 
+interface AttentionNoteProps {
+  row: ListedRow;
+  now: string;
+  /** Gives the second line to the unread count. */
+  hasUnread: boolean;
+}
+
 /** Shows the concerns of `row` in at most two lines, with critical ones first and in red. */
-export function AttentionNote({ row, now }: { row: ListedRow; now: string }): ReactElement {
+export function AttentionNote({ row, now, hasUnread }: AttentionNoteProps): ReactElement {
   const { t } = useTranslation();
   const context = { viewer: useMember(), formats: useFormats(), now, t };
   const isCritical = ({ kind }: Concern): boolean =>
     kind === 'late' || kind === 'issue' || (kind === 'needs_driver' && row.status === 'in_transit');
 
   const hasCriticalConcern = row.concerns.some(isCritical);
-  const [headline, ...otherLabels] = sortBy(row.concerns, [(concern) => !isCritical(concern)]).map(
-    (concern) => formatConcern(concern, row, context),
+  const labels = sortBy(row.concerns, [(concern) => !isCritical(concern)]).map((concern) =>
+    formatConcern(concern, row, context),
   );
-  const detail = otherLabels.length > 0 ? dotted(...otherLabels) : formatScheduleNote(row, context);
-  const numberOfLines = headline && detail ? 1 : 2;
+  const headline = hasUnread ? dotted(...labels) : labels[0];
+  const hasSeveralConcerns = labels.length > 1;
+  const detail = hasSeveralConcerns ? dotted(...labels.slice(1)) : formatScheduleNote(row, context);
+  const hasRoomForDetail = !(headline && hasUnread);
+  const numberOfLines = hasUnread || (headline && detail) ? 1 : 2;
 
   return (
     <>
@@ -35,15 +46,16 @@ export function AttentionNote({ row, now }: { row: ListedRow; now: string }): Re
           {headline}
         </Text>
       ) : null}
-      {detail ? (
+      {detail && hasRoomForDetail ? (
         <Text
           variant="caption"
-          color={otherLabels.length > 0 ? 'warning' : 'secondary'}
+          color={hasSeveralConcerns ? 'warning' : 'secondary'}
           numberOfLines={numberOfLines}
         >
           {detail}
         </Text>
       ) : null}
+      {hasUnread && <UnreadNote shipmentId={row.id} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export const BoardCard = memo(function BoardCard({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const formats = useFormats();
-  const { row } = actionProps;
+  const { row, hasUnread } = actionProps;
 
   return (
     <Card grow padding="none" gap="none" style={styles.card} testID={`board-row-${row.id}`}>
@@ -37,7 +37,7 @@ export const BoardCard = memo(function BoardCard({
       <Divider />
       <Row grow style={styles.footer}>
         <Stack grow gap="none">
-          <AttentionNote row={row} now={now} />
+          <AttentionNote row={row} now={now} hasUnread={hasUnread} />
         </Stack>
         <RowAction {...actionProps} />
       </Row>

@@ -8,6 +8,7 @@ import { BoardTableRow, TABLE_ROW_HEIGHT, useBoardColumns } from './BoardTableRo
 import type { RowActionProps } from './RowAction';
 import type { BoardFilter } from './use-board-filter';
 import { useFrozenOrder, type ListedRow } from './use-frozen-order';
+import { useUnreadRows } from './use-unread-rows';
 
 export interface Selection {
   id: string;
@@ -35,6 +36,7 @@ export function BoardList(props: BoardListProps): ReactElement {
     filter.filteredRows,
     rows,
   );
+  const { unreadIds, onViewableItemsChanged } = useUnreadRows(listedRows);
 
   const listRef = useRef<FlatList<ListedRow>>(null);
   const scrollToRow = useEffectEvent((id: string) => {
@@ -46,7 +48,7 @@ export function BoardList(props: BoardListProps): ReactElement {
   }, [selection]);
 
   function renderRow({ item: row, index }: { item: ListedRow; index: number }): ReactElement {
-    const rowProps = { row, index, now, onAcceptFailed };
+    const rowProps = { row, index, now, hasUnread: unreadIds.includes(row.id), onAcceptFailed };
     return (
       <View style={{ height }}>
         {isDesk ? (
@@ -66,6 +68,7 @@ export function BoardList(props: BoardListProps): ReactElement {
       getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
       initialNumToRender={isDesk ? 12 : 5}
       windowSize={5}
+      onViewableItemsChanged={onViewableItemsChanged}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         <EmptyState

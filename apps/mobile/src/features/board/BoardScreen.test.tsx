@@ -78,3 +78,23 @@ test('a position event marks a row as late without a refetch', async () => {
   expect(await screen.findByText('40 min late')).toBeOnTheScreen();
   expect(api.callsTo('getBoard')).toHaveLength(1);
 });
+
+test('a row counts its unread messages', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'in_transit');
+  api.as(api.carrier.driver, 'sendMessage', { params: { id }, input: { text: 'Gate is closed' } });
+  await openBoard(api, api.carrier.dispatcher);
+
+  expect(await screen.findByText('1 new message')).toBeOnTheScreen();
+});
+
+test('Open on a row with an issue shows the Issues tab', async () => {
+  const api = fakeApi();
+  const { id, ref } = shipmentIn(api, 'in_transit');
+  const input = { shipmentId: id, category: 'vehicle_breakdown', description: 'Gearbox' };
+  api.as(api.carrier.driver, 'reportIssue', { input });
+  await openBoard(api, api.carrier.dispatcher);
+
+  await pressButton(`Open ${ref}`);
+  expect(await screen.findByRole('tab', { name: /Issues/ })).toBeSelected();
+});

@@ -45,7 +45,7 @@ export const BoardTableRow = memo(function BoardTableRow({
   const { navigate } = useNavigation();
   const formats = useFormats();
   const isBesideMap = useIsWide();
-  const { row } = actionProps;
+  const { row, hasUnread } = actionProps;
 
   return (
     <TableRow
@@ -65,7 +65,7 @@ export const BoardTableRow = memo(function BoardTableRow({
           </>
         ),
         status: <RowStatus row={row} />,
-        attention: <AttentionNote row={row} now={now} />,
+        attention: <AttentionNote row={row} now={now} hasUnread={hasUnread} />,
         action: <RowAction {...actionProps} />,
       }}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { phoneLinkOf, type BoardAction, type BoardRow } from '@wayload/core';
+import { hasConcern, phoneLinkOf, type BoardAction, type BoardRow } from '@wayload/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +19,11 @@ export interface RowActionProps {
   row: BoardRow;
   /** The row's index in the list. */
   index: number;
+  hasUnread: boolean;
   onAcceptFailed: (failure: FailedAccept) => void;
 }
 
-export function RowAction({ row, index, onAcceptFailed }: RowActionProps): ReactElement {
+export function RowAction({ row, index, hasUnread, onAcceptFailed }: RowActionProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { appLauncher } = useDevice();
@@ -50,13 +51,13 @@ export function RowAction({ row, index, onAcceptFailed }: RowActionProps): React
     accept: acceptShipment,
     call: callDriver,
     assign: () => navigate('AssignDriver', { id }),
-    open: () => navigate('Shipment', { id }),
+    open: () => navigate('Shipment', { id, tab: getInitialTab(row, hasUnread) }),
   };
   const label = t(`board.action.${action}`);
 
   return (
     <View
-      style={action === 'accept' && !isStable && styles.pressGuard}
+      style={[styles.container, action === 'accept' && !isStable && styles.pressGuard]}
       testID={`board-action-${id}`}
     >
       <Button
@@ -71,6 +72,11 @@ export function RowAction({ row, index, onAcceptFailed }: RowActionProps): React
   );
 }
 
+function getInitialTab(row: BoardRow, hasUnread: boolean): 'issues' | 'messages' | undefined {
+  if (hasConcern(row, 'issue')) return 'issues';
+  return hasUnread ? 'messages' : undefined;
+}
+
 /** True once `key` has been unchanged for `PRESS_GUARD_MS`. */
 function useIsStable(key: string): boolean {
   const [stableKey, setStableKey] = useState<string>();
@@ -81,4 +87,7 @@ function useIsStable(key: string): boolean {
   return stableKey === key;
 }
 
-const styles = StyleSheet.create({ pressGuard: { pointerEvents: 'box-only' } });
+const styles = StyleSheet.create({
+  container: { minWidth: 112 },
+  pressGuard: { pointerEvents: 'box-only' },
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, OfflineBanner } from '../../api';
 import { Button, EmptyState, Screen, SearchField, useIsDesk } from '../../ui';
 import { useIsWide } from '../home/use-is-wide';
+import { useSectionBack } from '../sections/use-section-back';
 import { TrackerSheet } from './TrackerSheet';
 import { useFleet } from './use-fleet';
 import { VehicleCards } from './VehicleCards';
@@ -14,6 +15,7 @@ import { VehicleTable } from './VehicleTable';
 
 export function FleetScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBack = useSectionBack();
   const { navigate } = useNavigation();
   const isDesk = useIsDesk();
   const fleet = useFleet();
@@ -47,6 +49,7 @@ export function FleetScreen(): ReactElement {
       width="wide"
       scroll={false}
       title={t('common.section.fleet')}
+      onBack={goBack}
       subtitle={t('fleet.purpose')}
       actions={isDesk && add}
       footer={!isDesk && add}

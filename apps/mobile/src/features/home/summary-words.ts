@@ -11,6 +11,11 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return compact(parts).join(' · ');
 }
 
+/** Replaces the spaces in `text` with no-break spaces. */
+export function preventWrap(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function routeOf({ origin, destination }: Digest): string {
   return `${origin.town} → ${destination.town}`;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, OfflineBanner } from '../../api';
 import { Button, Screen, SearchField, useIsDesk } from '../../ui';
+import { useSectionBack } from '../sections/use-section-back';
 import { NoPlaces } from './NoPlaces';
 import { PlaceList } from './PlaceList';
 import { PlaceSheet } from './PlaceSheet';
@@ -10,6 +11,7 @@ import { usePlaceSearch } from './use-place-search';
 
 export function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBack = useSectionBack();
   const isDesk = useIsDesk();
   const [typed, setTyped] = useState('');
   const [editing, setEditing] = useState<{ place?: Place }>();
@@ -21,6 +23,7 @@ export function PlacesScreen(): ReactElement {
       width="wide"
       scroll={false}
       title={t('common.section.places')}
+      onBack={goBack}
       subtitle={t('places.purpose')}
       actions={isDesk && add}
       footer={!isDesk && add}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, OfflineBanner, useApiQuery } from '../../api';
 import { useFormats } from '../../device/locale';
 import { PillTabs, Screen } from '../../ui';
+import { useSectionBack } from '../sections/use-section-back';
 import { CountedShipments } from './CountedShipments';
 import type { OpenedFigure } from './opened-figure';
 import { PeriodFields } from './PeriodFields';
@@ -15,6 +16,7 @@ const TABS: PeriodTab[] = [...PERIOD_PRESETS.map(({ name }) => name), 'custom'];
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBack = useSectionBack();
   const formats = useFormats();
   const isFocused = useIsFocused();
   const { tab, period, chooseTab, chooseDays } = usePeriod();
@@ -24,6 +26,7 @@ export function ReportsScreen(): ReactElement {
   return (
     <Screen
       title={t('common.section.reports')}
+      onBack={goBack}
       subtitle={`${formats.day(period.from)} – ${formats.day(period.to)}`}
       width="wide"
       scrollKey={tab}

@@ -1,14 +1,14 @@
 import { nameOn, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Text, useIsDesk } from '../../ui';
+import { Row, Text } from '../../ui';
 import { FollowButton } from '../notifications/FollowButton';
 
 export function Byline({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row justify="between" grow={useIsDesk()}>
-      <Text variant="small" color="secondary" numberOfLines={2}>
+    <Row justify="between" wrap>
+      <Text variant="small" color="secondary">
         {t('shipment.bookedBy', { name: nameOn(shipment, shipment.createdBy, t) })}
       </Text>
       <FollowButton shipment={shipment} />

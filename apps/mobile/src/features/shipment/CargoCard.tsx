@@ -18,32 +18,32 @@ export function CargoCard({ cargo }: { cargo: CargoLine[] }): ReactElement {
   return (
     <TitledCard title={t('shipment.cargo')}>
       {cargo.map((line, index) => (
-        <Goods key={index} line={line} />
+        <CargoRow key={index} line={line} />
       ))}
       {cargo.length > 1 && (
         <>
           <Divider />
-          <Goods line={total} />
+          <CargoRow line={total} />
         </>
       )}
     </TitledCard>
   );
 }
 
-function Goods({ line }: { line: CargoLine }): ReactElement {
+function CargoRow({ line }: { line: CargoLine }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
-    <Row align="start" gap="lg">
-      <Stack gap="xxs" grow>
-        <Text weight="medium" selectable>
+    <Stack gap="xxs">
+      <Row justify="between" align="start" gap="lg">
+        <Text weight="medium" grow selectable>
           {line.description}
         </Text>
-        <Text variant="caption" color="secondary">
-          {quantityOf(line, t, formats)}
-        </Text>
-      </Stack>
-      <Text weight="semibold">{formats.kg(line.weightKg)}</Text>
-    </Row>
+        <Text weight="semibold">{formats.kg(line.weightKg)}</Text>
+      </Row>
+      <Text variant="caption" color="secondary">
+        {quantityOf(line, t, formats)}
+      </Text>
+    </Stack>
   );
 }

@@ -2,7 +2,7 @@ import { nameOn, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconTile, Row, Stack, Text } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { dotted, preventWrap } from '../home/summary-words';
 import { CallButton } from './CallButton';
 import { TitledCard } from './TitledCard';
 
@@ -21,7 +21,7 @@ export function CrewCard({ shipment }: { shipment: Shipment }): ReactElement {
             {name ?? t('shipment.noDriver')}
           </Text>
           <Text variant="small" color="secondary" selectable>
-            {dotted(vehiclePlate, phone ?? carrierName)}
+            {dotted(vehiclePlate, phone ? preventWrap(phone) : carrierName)}
           </Text>
         </Stack>
         {name && phone ? <CallButton name={name} phone={phone} /> : null}

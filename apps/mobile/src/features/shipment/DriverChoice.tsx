@@ -3,7 +3,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Avatar, ChoiceGroup, SearchField, Text, type FieldHandle } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { dotted, preventWrap } from '../home/summary-words';
 
 const SEARCH_FROM = 7;
 const MAX_SHOWN = 30;
@@ -35,8 +35,8 @@ export function DriverChoice({ drivers, advice, ...field }: DriverChoiceProps): 
       value: id,
       label: id === member.id ? t('shipment.assign.myself', { name }) : name,
       description: dotted(
-        plate ? t('fleet.assign.lastVehicle', { plate }) : (phone ?? email),
-        isBusy && t('fleet.assign.busy'),
+        t(isBusy ? 'fleet.assign.busy' : 'fleet.assign.noOverlap'),
+        plate ? t('fleet.assign.lastVehicle', { plate: preventWrap(plate) }) : (phone ?? email),
       ),
       leading: <Avatar name={name} />,
     };

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { Fact } from '../../ui';
+import { Divider, Fact, useIsDesk } from '../../ui';
 import { ConsignmentNoteButton } from '../consignment-note/ConsignmentNoteButton';
+import { Byline } from './Byline';
 import { CrewCard } from './CrewCard';
 import { PartiesCard } from './PartiesCard';
 import { TitledCard } from './TitledCard';
@@ -14,9 +15,11 @@ export function Particulars({ shipment }: { shipment: Shipment }): ReactElement 
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
+  const isDesk = useIsDesk();
   return (
     <>
-      <CrewCard shipment={shipment} />
+      {/* On a phone, `Overview` shows an assigned driver above the stops. */}
+      {(isDesk || shipment.driverId === null) && <CrewCard shipment={shipment} />}
       <ConsignmentNoteButton shipment={shipment} />
       <PartiesCard shipment={shipment} />
       <TitledCard title={t('shipment.booking.title')}>
@@ -36,6 +39,8 @@ export function Particulars({ shipment }: { shipment: Shipment }): ReactElement 
           label={t('shipment.booking.updated')}
           value={formats.moment(shipment.updatedAt, now)}
         />
+        <Divider />
+        <Byline shipment={shipment} />
       </TitledCard>
     </>
   );

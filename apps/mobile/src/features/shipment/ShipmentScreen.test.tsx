@@ -233,3 +233,15 @@ describe('proof', () => {
     );
   });
 });
+
+test('the overview links to an unresolved breakdown', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'in_transit');
+  const input = { shipmentId: id, category: 'vehicle_breakdown', description: 'Gearbox' };
+  api.as(api.carrier.driver, 'reportIssue', { input });
+  await openApp(api, api.carrier.dispatcher, { path: `/shipments/${id}` });
+
+  await screen.findByText('Breakdown reported');
+  await press('View');
+  expect(await screen.findByText('Gearbox')).toBeOnTheScreen();
+});

@@ -3,11 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
-import { Columns, PillTabs, Screen, Spinner, StatusBadge, useIsDesk } from '../../ui';
+import { Columns, PillTabs, Row, Screen, Spinner, StatusBadge, useIsDesk } from '../../ui';
 import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
 import { useUnreadMessages } from '../messages/use-thread';
-import { Byline } from './Byline';
 import { MessagesTab } from './MessagesTab';
 import { Overview } from './Overview';
 import { Particulars } from './Particulars';
@@ -63,7 +62,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
         <>
           <OfflineBanner />
           {shipment && (
-            <Subheader
+            <ShipmentTabs
               shipment={shipment}
               tab={tab}
               onTab={(next) => navigation.setParams({ tab: next })}
@@ -86,7 +85,6 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
           ) : (
             <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
               {isCramped && badge}
-              {!isDesk && tab === 'overview' && <Byline shipment={loaded} />}
               <Content shipment={loaded} />
             </Columns>
           )
@@ -96,13 +94,13 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
   );
 }
 
-interface SubheaderProps {
+interface ShipmentTabsProps {
   shipment: Shipment;
   tab: TabKey;
   onTab: (tab: TabKey) => void;
 }
 
-function Subheader({ shipment, tab, onTab }: SubheaderProps): ReactElement {
+function ShipmentTabs({ shipment, tab, onTab }: ShipmentTabsProps): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const counts: Partial<Record<TabKey, number>> = {
@@ -115,9 +113,7 @@ function Subheader({ shipment, tab, onTab }: SubheaderProps): ReactElement {
     count: counts[key] || undefined,
   }));
 
-  return (
-    <Columns aside={isDesk && <Byline shipment={shipment} />}>
-      <PillTabs label={shipment.ref} tabs={tabs} value={tab} onChange={onTab} />
-    </Columns>
-  );
+  const tabBar = <PillTabs label={shipment.ref} tabs={tabs} value={tab} onChange={onTab} />;
+  // Inside a row, the tab bar keeps its natural width.
+  return isDesk ? <Row>{tabBar}</Row> : tabBar;
 }

@@ -12,3 +12,13 @@ export function unansweredAmendments({ status, timeline, amendments }: Shipment)
 export function lastAssignmentOf({ timeline }: Shipment): TimelineEntry | undefined {
   return timeline.filter(({ type }) => type === 'assigned').at(-1);
 }
+
+/** True without a driver, or with an unresolved breakdown reported since the last assignment. */
+export function isHandoverNeeded(shipment: Shipment): boolean {
+  const assignment = lastAssignmentOf(shipment);
+  if (!shipment.driverId || !assignment) return true;
+  return shipment.issues.some(
+    ({ category, status, at }) =>
+      category === 'vehicle_breakdown' && status !== 'resolved' && at >= assignment.at,
+  );
+}

@@ -57,6 +57,7 @@ export function useCrewForm(
     [
       ({ id }) => id !== previous?.driverId,
       ({ role }) => role !== 'driver',
+      ({ id }) => advice.overlapping.some(({ driverId }) => driverId === id),
       ({ name }) => foldText(name),
     ],
   );

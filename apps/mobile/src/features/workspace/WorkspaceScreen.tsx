@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, OfflineBanner, refresh, useApiList, useMember } from '../../api';
 import { Button, PillTabs, Screen, useIsDesk } from '../../ui';
+import { useSectionBack } from '../sections/use-section-back';
 import { CompanyCard } from './CompanyCard';
 import { InvitationsToMove } from './InvitationsToMove';
 import { InviteColleagueSheet } from './InviteColleagueSheet';
@@ -17,6 +18,7 @@ import { PartnerRequestCard } from './PartnerRequestCard';
 
 export function WorkspaceScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBack = useSectionBack();
   const viewer = useMember();
   const isDesk = useIsDesk();
   const client = useQueryClient();
@@ -39,6 +41,7 @@ export function WorkspaceScreen(): ReactElement {
   return (
     <Screen
       title={t('common.section.workspace')}
+      onBack={goBack}
       actions={isDesk && invite}
       footer={!isDesk && invite}
       pinned={<OfflineBanner />}
