@@ -10,24 +10,32 @@ const minutesBetween = (from: string, to: string): string =>
 
 const LOADS = `
   select id, serial, pickup_day + 1 - date_part('isodow', pickup_day)::int as key, weight_kg as amount,
-         case owner_workspace_id when $2 then carrier_workspace_id else owner_workspace_id end as partner_id
+         partner_id
   from ${VISIBLE_SHIPMENTS} s
   where status = 'delivered' and pickup_day between $3 and $4 and ${carriedOut('s.id')}`;
 
+// A stop that was finished without "Arrived" has both at one instant, so its wait is unknown.
 const VISITS = `
-  select loads.id, serial, partner_id, kind, site_name, address, town, window_from, window_to, arrived_at, done_at
+  select loads.id, serial, partner_id, kind = 'pickup' as is_pickup,
+         ${minutesBetween('window_to', 'arrived_at')} as late_minutes,
+         case when arrived_at < done_at
+           then ${minutesBetween('greatest(arrived_at, window_from)', 'done_at')}
+         end as wait_minutes,
+         site_name, address, town
   from loads join stops on shipment_id = loads.id`;
 
-const latenessAt = (kind: 'pickup' | 'delivery'): string => `
-  select id, serial, partner_id as key, max(${minutesBetween('window_to', 'arrived_at')}) as amount
-  from visits where kind = '${kind}' group by serial, id, partner_id`;
+const LATENESS = `
+  select id, serial, partner_id,
+         max(late_minutes) filter (where is_pickup) as pickup_minutes,
+         max(late_minutes) filter (where not is_pickup) as delivery_minutes
+  from visits group by serial, id, partner_id`;
 
-// A stop that was finished without "Arrived" has both at one instant, so its wait is unknown.
+/** Spellings of an address that differ only in case count as one place. */
+export const PLACE_KEY = `lower(address || ', ' || coalesce(town, '')) collate "C"`;
+
 const WAITING = `
-  select id, serial, lower(address || ', ' || coalesce(town, '')) collate "C" as key,
-         ${minutesBetween('greatest(arrived_at, window_from)', 'done_at')} as amount,
-         site_name, address, town
-  from visits where arrived_at < done_at`;
+  select id, serial, ${PLACE_KEY} as key, wait_minutes as amount, site_name, address, town
+  from visits where wait_minutes is not null`;
 
 const ISSUES = `
   select loads.id, loads.serial, category as key, 1 as amount, status
@@ -62,8 +70,9 @@ const FUEL = `
 export const WITH_FIGURES = `
   with loads as (${LOADS}),
   visits as (${VISITS}),
-  pickups as (${latenessAt('pickup')}),
-  deliveries as (${latenessAt('delivery')}),
+  lateness as (${LATENESS}),
+  pickups as (select id, serial, partner_id as key, pickup_minutes as amount from lateness),
+  deliveries as (select id, serial, partner_id as key, delivery_minutes as amount from lateness),
   waiting as (${WAITING}),
   issues as (${ISSUES}),
   fuel as (${FUEL})`;

@@ -1,6 +1,6 @@
 import { found, MAX_REPORT_ROWS, type Period, type Report } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
-import { WITH_FIGURES } from './figure-sql';
+import { PLACE_KEY, WITH_FIGURES } from './figure-sql';
 import { queryPeriod } from './period-query';
 
 const TOTAL_AMOUNT = 'round(coalesce(sum(amount), 0)::numeric, 3)';
@@ -18,11 +18,16 @@ const PARTNERS = `
          pickup.on_time as "pickupsOnTime", delivery.on_time as "deliveriesOnTime"
   from ${onTimeOf('pickups')} pickup join ${onTimeOf('deliveries')} delivery using (key)`;
 
+// Grouping by spelling first computes the key once per spelling instead of once per stop.
 const PLACES = `
-  select key, coalesce(min(site_name), min(address)) as name, min(town) as town, count(*) as stops,
-         sum(amount) as "totalMinutes", round(avg(amount)::numeric) as "averageMinutes",
-         max(amount) as "longestMinutes"
-  from waiting group by key`;
+  select ${PLACE_KEY} as key, coalesce(min(site_name), min(address)) as name, min(town) as town,
+         sum(stops) as stops, sum(minutes) as "totalMinutes",
+         round(sum(minutes)::numeric / sum(stops)) as "averageMinutes", max(longest) as "longestMinutes"
+  from (
+    select site_name, address, town, count(*) as stops, sum(amount) as minutes, max(amount) as longest
+    from waiting group by site_name, address, town
+  ) spelling
+  group by key`;
 
 // Chosen by the time lost in all, so that single bad days don't crowd out the regular places.
 const COSTLIEST_PLACES = `(select * from places order by "totalMinutes" desc, key limit ${MAX_REPORT_ROWS}) place`;
