@@ -27,3 +27,6 @@ create index on notifications (user_id, serial);
 create index on notifications (user_id) where not read;
 create index on notifications (user_id, at) where awaits_mail and not read;
 create index on notifications using brin (at);
+
+-- Otherwise the planner treats the two as independent, expects one row, and sorts a whole inbox.
+create statistics notifications_reader (dependencies) on user_id, workspace_id from notifications;

@@ -9,16 +9,16 @@ import {
 import { announce } from '../platform/announce';
 import type { MemberContext } from '../platform/context';
 import { pageBounds, toPage, type Numbered } from '../platform/paging';
-import { READABLE, READABLE_FACTS, readableBy } from './notification-sql';
+import { READABLE, readableBy, selectReadableFacts } from './notification-sql';
 
 export async function listNotifications(
   { db, viewer }: MemberContext,
   query: PageQuery,
 ): Promise<Page<Notification>> {
-  const rows = await db.rows<Numbered<NotificationFacts>>(
-    `${READABLE_FACTS} and n.serial < $4 order by n.serial desc limit $5`,
-    [...readableBy(viewer), ...pageBounds(query)],
-  );
+  const rows = await db.rows<Numbered<NotificationFacts>>(selectReadableFacts('serial < $4'), [
+    ...readableBy(viewer),
+    ...pageBounds(query),
+  ]);
   const { items, nextCursor } = toPage<NotificationFacts>(rows, query);
   return { items: items.map((facts) => notificationFor(viewer, facts)), nextCursor };
 }

@@ -2,7 +2,7 @@ import { notificationFor, translatorFor, type NotificationFacts, type Reader } f
 import { compact } from 'es-toolkit';
 import { enqueue, type Job } from '../platform/jobs';
 import type { Mail } from '../platform/mail';
-import { READABLE_FACTS, readableBy } from './notification-sql';
+import { readableBy, selectReadableFacts } from './notification-sql';
 
 const MAX_LISTED = 20;
 
@@ -51,8 +51,8 @@ export const mailUnread: Job<UnreadBatch> = {
     if (!recipient?.workspaceId) return;
 
     const unread = await db.rows<NotificationFacts>(
-      `${READABLE_FACTS} and n.id = any($4) and not n.read order by n.serial desc`,
-      [...readableBy(recipient), notificationIds],
+      selectReadableFacts('id = any($4) and not read'),
+      [...readableBy(recipient), notificationIds, notificationIds.length],
     );
     if (unread.length > 0) await mailer.send(mailAbout(unread, recipient, publicUrl));
   },

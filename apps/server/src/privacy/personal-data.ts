@@ -6,6 +6,9 @@ import type { Reply } from '../platform/call';
 import type { UserContext } from '../platform/context';
 import { HOLDINGS, type Holding } from './holdings';
 
+/** Each chunk costs a socket write, so rows are batched. */
+const MIN_CHUNK_LENGTH = 32_000;
+
 /** One JSON document, written a page of rows at a time and as fast as the caller takes it. */
 export function personalDataReply(context: UserContext): Reply {
   return async (response) => {
@@ -25,20 +28,24 @@ async function* documentOf(context: UserContext): AsyncIterable<string> {
 
   yield `{\n  "exportedAt": "${now}",\n  "account": ${JSON.stringify({ ...user, ...since })}`;
   for (const [name, holding] of Object.entries(HOLDINGS)) {
-    yield* listOf(name, rowsOf(context, holding));
+    yield* serializeList(name, rowsOf(context, holding));
   }
-  yield* listOf('positions', positionsOf(context));
+  yield* serializeList('positions', positionsOf(context));
   yield '\n}\n';
 }
 
-async function* listOf(name: string, rows: AsyncIterable<object>): AsyncIterable<string> {
+async function* serializeList(name: string, rows: AsyncIterable<object>): AsyncIterable<string> {
+  let chunk = `,\n  "${name}": [`;
   let separator = '';
-  yield `,\n  "${name}": [`;
   for await (const row of rows) {
-    yield `${separator}\n    ${JSON.stringify(row)}`;
+    chunk += `${separator}\n    ${JSON.stringify(row)}`;
     separator = ',';
+    if (chunk.length >= MIN_CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
   }
-  yield separator ? '\n  ]' : ']';
+  yield chunk + (separator ? '\n  ]' : ']');
 }
 
 async function* rowsOf(

@@ -37,7 +37,7 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
   const t = translatorFor(reader.language);
   const { notice, digest, ref, reason } = facts;
   const story = storyOf(notice, digest, reader.id);
-  const replace = blanksOf(facts, reader.language);
+  const replace = getPlaceholderValues(facts, reader.language);
 
   return {
     ...pick(facts, ['id', 'shipmentId', 'read', 'at']),
@@ -64,11 +64,14 @@ function quoteFor(
   return `${formatMemberName(message.senderName, t)}: ${textOfMessage(message, t)}`;
 }
 
-function blanksOf(facts: NotificationFacts, language: Language): Record<string, unknown> {
+function getPlaceholderValues(
+  facts: NotificationFacts,
+  language: Language,
+): Record<string, unknown> {
   const t = translatorFor(language);
   const { notice, digest } = facts;
   // The reader's zone isn't known here, so times are the stop's, and say so.
-  const local = (time: string): string => t('format.time.local', { time });
+  const labelAsLocal = (time: string): string => t('format.time.local', { time });
 
   switch (notice.type) {
     case 'message':
@@ -77,15 +80,20 @@ function blanksOf(facts: NotificationFacts, language: Language): Record<string, 
       return { category: t(`issues.category.${notice.category}`) };
     case 'eta_slip': {
       const { moment, duration } = formatsFor(language, digest.destination.timeZone);
-      return { eta: local(moment(notice.eta)), slip: duration(notice.slipMinutes) };
+      return { eta: labelAsLocal(moment(notice.eta)), slip: duration(notice.slipMinutes) };
     }
     default:
+      // Getters, because most texts use neither value and each costs a further translation.
       return {
         owner: facts.ownerName,
         carrier: facts.carrierName,
-        driver: formatMemberName(facts.driverName, t),
+        get driver() {
+          return formatMemberName(facts.driverName, t);
+        },
         plate: notice.vehiclePlate,
-        pickup: local(formatsFor(language, digest.origin.timeZone).window(digest.origin)),
+        get pickup() {
+          return labelAsLocal(formatsFor(language, digest.origin.timeZone).window(digest.origin));
+        },
         terms: notice.amendedTerms?.map((term) => t(`notifications.term.${term}`)).join(', '),
       };
   }
