@@ -44,13 +44,21 @@ export function queryKeyOf<Name extends EndpointName>(
   return [endpoints[name].topic, name, request ?? {}];
 }
 
-/** Marks a topic stale: its lists, and its single records unless the change names another one. */
-export async function refresh(client: QueryClient, { topic, id }: ChangeEvent): Promise<void> {
+/**
+ * Marks a topic stale: its lists, and its single records unless the change names another one.
+ * If several changes were merged into one, `changedIds` holds the `id` of each.
+ */
+export async function refresh(
+  client: QueryClient,
+  { topic, id }: ChangeEvent,
+  changedIds = [id],
+): Promise<void> {
   const affected = client.getQueryCache().findAll({
     queryKey: [topic],
     predicate: ({ queryKey }) =>
       !id || ((queryKey[2] as { params?: { id?: string } }).params?.id ?? id) === id,
   });
+  for (const query of affected) query.meta?.onChange?.(changedIds);
   const [long, short] = partition(affected, (query) => query.isActive() && isLongList(query));
 
   await Promise.all([

@@ -20,6 +20,8 @@ declare module '@tanstack/react-query' {
       offline?: 'first' | 'never';
       /** Only an endless list has this. */
       readPage?: PageReader;
+      /** Called before a change invalidates the query. An undefined id means any record. */
+      onChange?: (ids: (string | undefined)[]) => void;
     };
   }
 }

@@ -71,3 +71,11 @@ export const BOARD_QUERY = `
     'truncated', coalesce(max(row_index) > ${LIMIT}, false)
   )::text as board
   from (${BOARD_SHIPMENTS}) s, lateral (${ENTRY}) entry`;
+
+/** Selects the part of the `Board` whose shipment ids are in `$3`, serialised as JSON. */
+export const PARTIAL_BOARD_QUERY = `
+  select json_build_object('entries', coalesce(json_agg(entry), '[]'), 'truncated', false)::text as board
+  from (select distinct unnest($3::uuid[]) as id) requested,
+  lateral (select * from ${VISIBLE_SHIPMENTS} s where id = requested.id offset 0) s,
+  lateral (${ENTRY}) entry
+  where s.status = any('{${OPEN_STATUSES.join()}}') or cardinality(entry."openIssues") > 0`;

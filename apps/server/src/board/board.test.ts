@@ -3,7 +3,7 @@ import { copyShipment } from '@wayload/test/copy-shipment';
 import { aBooking, aContainer, aDelivery, aPickup, dayAt } from '@wayload/test/freight';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
-import { sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { visibleTo } from '../shipments/visibility';
 import { BOARD_QUERY } from './board-sql';
@@ -109,6 +109,26 @@ test('an issue keeps a delivered shipment on both boards until it is resolved', 
 
   await ok(carrier.dispatcher.post(`/issues/${id}/resolve`, {}));
   expect(await fetchEntry(shipper.booker, delivered)).toBeUndefined();
+});
+
+test('ids selects only those of the given shipments that are on the board', async () => {
+  const [trip, closed, closedWithIssue] = await Promise.all(
+    ['in_transit', 'delivered', 'delivered'].map((status) => shipment(status)),
+  );
+  await ok(shipper.booker.post('/issues', { shipmentId: closedWithIssue.id, category: 'damage' }));
+  const path = `/board?ids=${[trip.id, trip.id, closed.id, closedWithIssue.id].join()}`;
+
+  const { entries } = await ok(shipper.booker.get(path));
+
+  expect(sortBy(entries, ['status'])).toEqual([
+    await fetchEntry(shipper.booker, closedWithIssue),
+    await fetchEntry(shipper.booker, trip),
+  ]);
+});
+
+test("ids does not select another company's shipment", async () => {
+  const { id } = await shipment('requested');
+  expect((await ok(outsider.admin.get(`/board?ids=${id}`))).entries).toEqual([]);
 });
 
 test('a status over the limit is truncated, independently of other statuses', async () => {

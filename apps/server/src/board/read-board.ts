@@ -1,15 +1,14 @@
 import type { MemberContext } from '../platform/context';
 import { visibleTo } from '../shipments/visibility';
-import { BOARD_QUERY } from './board-sql';
+import { BOARD_QUERY, PARTIAL_BOARD_QUERY } from './board-sql';
 
 /** Returns the viewer's `Board` as a JSON string, which the route sends without parsing. */
-export async function readBoardJson({ db, viewer }: MemberContext): Promise<string> {
-  const [, { board }] = await db.transaction((tx) =>
-    Promise.all([
-      // JIT compilation of this query takes longer than its execution.
-      tx.rows('set local jit = off'),
-      tx.one<{ board: string }>(BOARD_QUERY, visibleTo(viewer)),
-    ]),
-  );
+export async function readBoardJson(
+  { db, viewer }: MemberContext,
+  { ids }: { ids?: string[] },
+): Promise<string> {
+  const { board } = ids
+    ? await db.one<{ board: string }>(PARTIAL_BOARD_QUERY, [...visibleTo(viewer), ids])
+    : await db.one<{ board: string }>(BOARD_QUERY, visibleTo(viewer));
   return board;
 }

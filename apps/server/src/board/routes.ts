@@ -8,8 +8,8 @@ const gzipAsync = promisify(gzip);
 
 export const boardRoutes: Routes<typeof boardEndpoints> = {
   async getBoard(call) {
-    const json = await readBoardJson(call);
-    // The JSON takes about 1 KB per entry, and clients refetch it after every shipment change.
+    const json = await readBoardJson(call, call.input);
+    // The JSON takes about 1 KB per entry.
     const compressed = call.request.acceptsEncodings('gzip') ? await gzipAsync(json) : null;
 
     return (response) => {

@@ -7,6 +7,9 @@ import { shipmentSchema } from '../shipments/shipment';
 /** Maximum entries per open status. Closed shipments with an unresolved issue form one more group. */
 export const BOARD_LIMIT_PER_STATUS = 1500;
 
+/** Maximum `ids` per request, which keeps the URL under 2 KB. */
+export const MAX_BOARD_IDS = 50;
+
 /** The subset of a shipment from which its concerns and its row are computed. */
 export const boardEntrySchema = shipmentSchema
   .pick({

@@ -38,9 +38,10 @@ function toBoardEntry(shipment, viewer, users) {
 }
 
 export const handlersFor = ({ shipments, users }) => ({
-  getBoard: ({ viewer }) => ({
+  getBoard: ({ viewer, input: { ids } }) => ({
     entries: shipments
       .filter((shipment) => hasRight('see', viewer, shipment))
+      .filter(({ id }) => !ids || ids.includes(id))
       .map((shipment) => toBoardEntry(shipment, viewer, users))
       .filter(({ status, openIssues }) => OPEN_STATUSES.includes(status) || openIssues.length > 0),
     truncated: false,

@@ -1,8 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { applyPositionEvent, buildBoardRows, type Board, type BoardRow } from '@wayload/core';
-import { useMemo } from 'react';
-import { isWithheld, useApiQuery, useMember } from '../../api';
+import { useEffect, useMemo } from 'react';
+import { isWithheld, queryKeyOf, useApi, useMember } from '../../api';
 import { useNow } from '../../device/use-now';
+import { createBoardLoader } from './board-loader';
 import { useBatchedPositions } from './use-batched-positions';
 import { useIsScreenVisible } from './use-is-screen-visible';
 
@@ -18,11 +19,20 @@ export function useBoard(): LiveBoard {
   const now = useNow();
   const isVisible = useIsScreenVisible();
   const positions = useBatchedPositions(isVisible);
-  const query = useApiQuery(
-    'getBoard',
-    {},
-    { subscribed: isVisible, staleTime: 0, meta: { offline: 'never' } },
-  );
+  const api = useApi();
+  const { loadBoard, recordChanges } = useMemo(() => createBoardLoader(api), [api]);
+  const query = useQuery({
+    queryKey: queryKeyOf('getBoard'),
+    queryFn: loadBoard,
+    subscribed: isVisible,
+    staleTime: 0,
+    meta: { offline: 'never', onChange: recordChanges },
+  });
+
+  // A hidden board misses position events, so any entry may be outdated.
+  useEffect(() => {
+    if (!isVisible) recordChanges([undefined]);
+  }, [isVisible, recordChanges]);
 
   const entries = isWithheld(query.error) ? undefined : query.data?.entries;
   const rows = useMemo(() => {

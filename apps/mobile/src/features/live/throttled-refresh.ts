@@ -15,27 +15,27 @@ export function createThrottledRefresh(
 ): (change: ChangeEvent) => void {
   const pendingIdsByTopic = new Map<Topic, Set<ChangeEvent['id']>>();
 
-  async function runRefresh({ topic, id }: ChangeEvent): Promise<void> {
+  async function runRefresh(topic: Topic, ids: ChangeEvent['id'][]): Promise<void> {
+    if (signal.aborted) return;
+
     // A first fetch isn't restarted, and may have been answered before the change.
     const firstFetchCount = client.isFetching({
       queryKey: [topic],
       predicate: ({ state }) => !state.data,
     });
-    const pendingIds = new Set(firstFetchCount > 0 ? [id] : []);
+    const pendingIds = new Set(firstFetchCount > 0 ? ids : []);
+    const id = ids.length === 1 ? ids[0] : undefined;
 
     pendingIdsByTopic.set(topic, pendingIds);
-    await Promise.allSettled([refresh(client, { topic, id }), delay(MIN_INTERVAL_MS)]);
+    await Promise.allSettled([refresh(client, { topic, id }, ids), delay(MIN_INTERVAL_MS)]);
     pendingIdsByTopic.delete(topic);
 
-    if (pendingIds.size > 0)
-      requestRefresh({ topic, id: pendingIds.size === 1 ? [...pendingIds][0] : undefined });
+    if (pendingIds.size > 0) void runRefresh(topic, [...pendingIds]);
   }
 
-  function requestRefresh(change: ChangeEvent): void {
-    const pendingIds = pendingIdsByTopic.get(change.topic);
-    if (pendingIds) pendingIds.add(change.id);
-    else if (!signal.aborted) void runRefresh(change);
-  }
-
-  return requestRefresh;
+  return ({ topic, id }) => {
+    const pendingIds = pendingIdsByTopic.get(topic);
+    if (pendingIds) pendingIds.add(id);
+    else void runRefresh(topic, [id]);
+  };
 }
