@@ -1,4 +1,3 @@
-create extension if not exists pg_trgm;
 create extension if not exists btree_gin;
 
 -- Spells an instant inside JSON as JavaScript's toISOString does.

@@ -35,30 +35,46 @@ create table shipments (
   check (status not in ('requested', 'accepted', 'rejected') or driver_id is null)
 );
 
-create index on shipments (owner_workspace_id, status, serial);
-create index on shipments (hired_carrier_id, status, serial);
+-- Lists and counts read these without visiting the table.
+create index on shipments (owner_workspace_id, status, serial) include (id, pickup_day);
+create index on shipments (hired_carrier_id, status, serial) include (id, pickup_day);
 create index on shipments (driver_id, status, serial) where driver_id is not null;
 
+-- For the partner filter.
+create index on shipments (owner_workspace_id, carrier_workspace_id, status, serial) include (id, pickup_day);
+create index on shipments (hired_carrier_id, owner_workspace_id, status, serial) include (id, pickup_day);
+
 -- The WHERE leaves out no row. It keeps queries without a date from choosing these by a tie.
-create index on shipments (owner_workspace_id, status, pickup_day) include (serial, id)
+create index on shipments (owner_workspace_id, status, pickup_day desc) include (serial, id)
   where pickup_day is not null;
-create index on shipments (hired_carrier_id, status, pickup_day) include (serial, id)
+create index on shipments (hired_carrier_id, status, pickup_day desc) include (serial, id)
   where pickup_day is not null;
 
--- For rare terms and partners. Every search reads the whole pending list, so it is kept short.
+-- One key per character: the up to five characters that start there. A longer search term is looked
+-- up by its five-character substrings, and a shorter one as a key prefix, which pg_trgm cannot do.
+create function extract_search_keys(search_text text) returns tsvector
+language plpgsql immutable parallel safe cost 10000 as $$
+begin
+  return array_to_tsvector(array(
+    select substr(word, generate_series(1, length(word)), 5) from string_to_table(search_text, ' ') word
+  ));
+end $$;
+
+-- Covers only closed shipments, so that the many writes to an open one do not maintain it.
+-- Every search reads the whole pending list, so it is kept short.
 create index shipments_search on shipments using gin (
-  (array[owner_workspace_id, carrier_workspace_id]), status, search_text gin_trgm_ops
-) with (gin_pending_list_limit = 256);
+  owner_workspace_id, hired_carrier_id, driver_id, extract_search_keys(search_text)
+) with (gin_pending_list_limit = 256) where status in ('rejected', 'delivered', 'cancelled');
 
 -- The visibility rule: a shipment appears once for each audience that may see it. The branches
 -- have no WHERE, which lets PostgreSQL merge their index scans in order and stop at the LIMIT.
 -- A migration that adds a column to shipments must create this view again.
-create view visible_shipments (audience, audience_workspace_id) as
-  select owner_workspace_id, owner_workspace_id, * from shipments
+create view visible_shipments (audience, audience_workspace_id, partner_id) as
+  select owner_workspace_id, owner_workspace_id, carrier_workspace_id, * from shipments
   union all
-  select hired_carrier_id, hired_carrier_id, * from shipments
+  select hired_carrier_id, hired_carrier_id, owner_workspace_id, * from shipments
   union all
-  select driver_id, carrier_workspace_id, * from shipments;
+  select driver_id, carrier_workspace_id, owner_workspace_id, * from shipments;
 
 create table stops (
   id uuid primary key,

@@ -44,8 +44,12 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   return pool.on('error', noop).on('connect', (client) => client.on('error', noop));
 }
 
+// PostgreSQL's defaults assume spinning disks, so it would scan small tables once per result row.
+// JIT compilation outlasts every query here, and reports and search bitmaps need the memory.
+const SESSION_OPTIONS = '-c random_page_cost=1.1 -c jit=off -c work_mem=32MB';
+
 export function openDatabase(config: pg.PoolConfig): Database & { close(): Promise<void> } {
-  const pool = createPool({ ...config, types, pipeline: true });
+  const pool = createPool({ options: SESSION_OPTIONS, ...config, types, pipeline: true });
 
   async function withClient<Result>(
     use: (client: pg.PoolClient) => Promise<Result>,

@@ -1,114 +1,119 @@
 import {
-  addDays,
+  OPEN_STATUSES,
   searchTermsOf,
   SHIPMENT_STATUSES,
-  worksIn,
   type Member,
   type PageQuery,
   type ShipmentFilter,
 } from '@wayload/core';
+import { compact, difference, intersection } from 'es-toolkit';
+import type { MemberContext } from '../platform/context';
 import { pageBounds } from '../platform/paging';
 import { VISIBLE_SHIPMENTS, visibleTo } from '../shipments/visibility';
+import { buildIndexQuery } from './index-query';
 
-export const EACH_STATUS = 'unnest($5::text[]) wanted';
+type ListQuery = ShipmentFilter & PageQuery;
 
-const NEWEST_FIRST = `
-  select * from ${VISIBLE_SHIPMENTS} s where status = wanted and serial < $3 order by serial desc`;
-
-// Hidden in a subquery, so that the planner keeps to the index's order however small the company.
-const RECENT_ROWS = '(select $4::bigint + 1000)';
-
-/** The values of `$1` to `$9` in the SQL below. */
-export function filterValues(viewer: Member, filter: ShipmentFilter, page: PageQuery): unknown[] {
-  const { status = SHIPMENT_STATUSES, from, to, partnerId } = filter;
-  return [
-    ...visibleTo(viewer),
-    ...pageBounds(page),
-    status,
-    patternsOf(filter),
-    from,
-    to,
-    partnerId,
-  ];
+interface SqlFragment {
+  sql: string;
+  values: unknown[];
 }
 
-/** One page of the visible shipments that pass a filter, and one row more. */
-export function newestMatching(viewer: Member, filter: ShipmentFilter): string {
-  return `(
-    select s.* from ${EACH_STATUS}, lateral ${matchingInStatus(viewer, filter, 'newest')} s
-    order by serial desc limit $4)`;
+const CLOSED_STATUSES = difference(SHIPMENT_STATUSES, OPEN_STATUSES);
+const SAMPLE_SIZE = 100;
+
+/** Builds a subquery of the `id` and `serial` of the newest `limit + 1` matches. `$4` is that count. */
+export async function buildPageSql(context: MemberContext, query: ListQuery): Promise<SqlFragment> {
+  const { sql, values } = await buildPerStatusSql(
+    context,
+    query,
+    (matches) => `${matches} order by serial desc limit $4`,
+  );
+  return { sql: `(select id, serial from ${sql} matches order by serial desc limit $4)`, values };
 }
 
 /**
- * Up to `$4` matches in the `wanted` status. Common matches are soonest found by reading the newest
- * rows, and rare ones through an index. The planner cannot know which it has for one company, so
- * this does the first, and the second only if that leaves both room and rows.
+ * Builds a subquery that evaluates `selectFrom(matches)` once per status and adds a `status` column.
+ * `matches` selects the `id` and `serial` of the visible shipments in that status that pass `query`.
  */
-export function matchingInStatus(
-  viewer: Member,
-  filter: ShipmentFilter,
-  which: 'newest' | 'any',
-): string {
-  const recent = `
-    select * from (${NEWEST_FIRST} limit ${RECENT_ROWS}) s
-    where ${conditionsOf(filter)} order by serial desc`;
-  if (!isNarrowed(filter)) return `(${recent} limit $4)`;
+export async function buildPerStatusSql(
+  context: MemberContext,
+  query: ListQuery,
+  selectFrom: (matches: string) => string,
+): Promise<SqlFragment> {
+  const { sql: conditions, values } = buildConditions(context.viewer, query);
+  const terms = searchTermsOf(query.q ?? '');
+  const textCondition = terms.length > 0 ? buildTextCondition(values, terms) : 'true';
+  const select = `
+    select id, serial, status, pickup_day, partner_id
+    from ${VISIBLE_SHIPMENTS} s where ${textCondition}`;
 
-  // "offset 0" keeps the planner from trading the index for the order.
-  const older = `
-    select s.* from (${NEWEST_FIRST} offset ${RECENT_ROWS} limit 1) horizon,
-    lateral (
-      select id from (
-        select id, serial from ${indexedFor(viewer, filter)} s
-        where status = wanted and ${conditionsOf(filter)} offset 0
-      ) indexed
-      where serial <= horizon.serial ${which === 'newest' ? 'order by serial desc' : ''} limit $4
-    ) found,
-    lateral (select * from ${VISIBLE_SHIPMENTS} s where id = found.id limit 1) s`;
-  return `((${recent}) union all (${older}) limit $4)`;
+  // Materialised, so that one scan of shipments_search serves all closed statuses. The subquery
+  // around the tsquery lets all searches share one cached plan.
+  const candidates =
+    terms.length > 0 && (await isRareSearch(context, query, terms))
+      ? `materialized (
+          ${select} and status = any('{${OPEN_STATUSES.join()}}')
+          union all
+          ${select} and status = any('{${CLOSED_STATUSES.join()}}')
+            and extract_search_keys(search_text) @@ (select ${bindValue(values, buildIndexQuery(terms))}::tsquery))`
+      : `not materialized (${select})`;
+
+  const sql = `(
+    with candidates as ${candidates}
+    select listed_status as status, s.* from unnest($5::text[]) listed_status,
+    lateral (${selectFrom(`select id, serial from candidates where ${conditions}`)}) s)`;
+  return { sql, values };
 }
 
-const PARTNER =
-  'case owner_workspace_id when $2 then carrier_workspace_id else owner_workspace_id end';
-
-/** A part that is left out still names its parameter, since PostgreSQL must learn its type. */
-function conditionsOf({ q, from, to, partnerId }: ShipmentFilter): string {
-  return [
-    q ? 'search_text like all($6::text[])' : 'cardinality($6::text[]) = 0',
-    from ? 'pickup_day >= $7' : '$7::date is null',
-    to ? 'pickup_day <= $8' : '$8::date is null',
-    partnerId ? `${PARTNER} = $9` : '$9::uuid is null',
-  ].join(' and ');
+/**
+ * A common term fills a page sooner from the newest rows, and a rare one from the search index.
+ * PostgreSQL has no statistics of terms per company, so this samples: a search is rare if some
+ * closed status has no match in its newest `SAMPLE_SIZE` rows. The result affects only the speed.
+ */
+async function isRareSearch(
+  { db, viewer }: MemberContext,
+  query: ListQuery,
+  terms: string[],
+): Promise<boolean> {
+  const status = intersection(CLOSED_STATUSES, query.status ?? SHIPMENT_STATUSES);
+  const { sql: conditions, values } = buildConditions(viewer, {
+    ...query,
+    status,
+    limit: SAMPLE_SIZE,
+  });
+  const statusWithoutMatch = await db.row(
+    `select from unnest($5::text[]) listed_status where exists (
+       select from (
+         select search_text from ${VISIBLE_SHIPMENTS} s where ${conditions} order by serial desc limit $4
+       ) sample
+       having count(*) = $4 and not bool_or(${buildTextCondition(values, terms)})
+     ) limit 1`,
+    values,
+  );
+  return statusWithoutMatch !== undefined;
 }
 
-/** Worded so that only `shipments_search` can serve it. Dates and drivers have plain indexes. */
-function indexedFor(viewer: Member, filter: ShipmentFilter): string {
-  const terms = patternsOf(filter).filter(hasTrigram).slice(0, 3);
-  const suitsIndex = (terms.length > 0 || filter.partnerId) && !isWithinMonth(filter);
-  if (!suitsIndex || !worksIn('office', viewer)) return VISIBLE_SHIPMENTS;
-
-  return `(
-    select * from shipments
-    where array[owner_workspace_id, carrier_workspace_id] @> (select array_remove(array[$2, $9], null))
-    ${terms.map((_, index) => `and search_text like (select $6[${index + 1}])`).join(' ')})`;
+/** Builds every condition but the search, for the rows in `listed_status`, an element of `$5`. */
+function buildConditions(viewer: Member, query: ListQuery): SqlFragment {
+  const { status = SHIPMENT_STATUSES, from, to, partnerId } = query;
+  const values: unknown[] = [...visibleTo(viewer), ...pageBounds(query), status];
+  const conditions = compact([
+    'status = listed_status and serial < $3',
+    from && `pickup_day >= ${bindValue(values, from)}`,
+    to && `pickup_day <= ${bindValue(values, to)}`,
+    partnerId && `partner_id = ${bindValue(values, partnerId)}`,
+  ]);
+  return { sql: conditions.join(' and '), values };
 }
 
-function isWithinMonth({ from, to }: ShipmentFilter): boolean {
-  return from !== undefined && to !== undefined && to <= addDays(from, 31);
+/** Appends `value` to `values` and returns its placeholder. */
+function bindValue(values: unknown[], value: unknown): string {
+  return `$${values.push(value)}`;
 }
 
-function isNarrowed({ q, from, to, partnerId }: ShipmentFilter): boolean {
-  return [q, from, to, partnerId].some(Boolean);
-}
-
-/** Those that the index can serve come first. */
-function patternsOf({ q }: ShipmentFilter): string[] {
-  return searchTermsOf(q ?? '')
-    .map((term) => `%${term}%`)
-    .sort((one, other) => Number(hasTrigram(other)) - Number(hasTrigram(one)));
-}
-
-/** Asked for a pattern without one, PostgreSQL would read the whole index. */
-function hasTrigram(pattern: string): boolean {
-  return /[a-z\d]{3}/.test(pattern);
+/** `searchTermsOf` has removed LIKE's wildcards and its escape character. */
+function buildTextCondition(values: unknown[], terms: string[]): string {
+  const patterns = terms.map((term) => `%${term}%`);
+  return `search_text like all(${bindValue(values, patterns)})`;
 }

@@ -2,18 +2,20 @@ import type { PageQuery, ShipmentFilter } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
 import type { SpeltPage } from '../platform/paging';
 import { SHIPMENT_JOINS, SUMMARY_COLUMNS } from '../shipments/shipment-sql';
-import { filterValues, newestMatching } from './filter-sql';
+import { buildPageSql } from './filter-sql';
 
-/** A page of `ShipmentSummary`. */
-export function listShipments(
-  { db, viewer }: MemberContext,
+/** Returns a page of `ShipmentSummary`, serialised by PostgreSQL. */
+export async function listShipments(
+  context: MemberContext,
   query: ShipmentFilter & PageQuery,
 ): Promise<SpeltPage> {
-  // "offset 0" has each row look up its own names, whatever number of rows the planner expects.
-  const sql = `
-    select coalesce(json_agg(summary order by place) filter (where place < $4), '[]')::text as items,
-           case when count(*) = $4 then (min(serial) filter (where place < $4))::text end as "nextCursor"
-    from (select *, row_number() over (order by serial desc) as place from ${newestMatching(viewer, query)} s) page,
-    lateral (select ${SUMMARY_COLUMNS} from (select page.*) s ${SHIPMENT_JOINS} offset 0) summary`;
-  return db.one(sql, filterValues(viewer, query, query));
+  const page = await buildPageSql(context, query);
+  // "offset 0" keeps the joins as lookups by key, whatever number of rows the planner expects.
+  return context.db.one(
+    `select coalesce(json_agg(summary order by row_index) filter (where row_index < $4), '[]')::text as items,
+            case when count(*) = $4 then min(serial) filter (where row_index < $4) end::text as "nextCursor"
+     from (select *, row_number() over (order by serial desc) as row_index from ${page.sql} s) page,
+     lateral (select ${SUMMARY_COLUMNS} from shipments s ${SHIPMENT_JOINS} where s.id = page.id offset 0) summary`,
+    page.values,
+  );
 }
