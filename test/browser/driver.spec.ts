@@ -2,14 +2,14 @@ import { ROTTERDAM } from '../freight';
 import { ok } from '../world';
 import { expect, PHONE, test } from './fixtures';
 import { driveToDelivery, startTripEarly, tap } from './steps/driving';
-import { goOffline, goOnline } from './steps/offline';
+import { disconnectNetwork, reconnectNetwork } from './steps/offline';
 
 async function loseSignal(page, driver) {
   await page.waitForFunction(
     (key) => localStorage.getItem(key)?.includes('listTrips'),
     `wayload.cache.${driver.id}`,
   );
-  await goOffline(page);
+  await disconnectNetwork(page);
 }
 
 test('acceptance check 8: Navigation handoff', async ({ world, open }) => {
@@ -52,7 +52,7 @@ test('acceptance check 9: Offline fuel stop', async ({ world, open }) => {
   await expect(pending).toBeVisible();
   expect(await fuelStops()).toEqual([]);
 
-  await goOnline(page);
+  await reconnectNetwork(page);
   await expect(page.getByText('pending sync')).toHaveCount(0);
   expect(await fuelStops()).toMatchObject([{ litres: 300 }]);
 });
@@ -76,7 +76,7 @@ test('a whole trip in flight mode outlasts a restart, and a second tab sees it t
   await expect(page.getByText('Delivered')).toBeVisible();
 
   const backOnlineAt = new Date().toISOString();
-  await goOnline(page);
+  await reconnectNetwork(page);
   await expect(page.getByText('pending sync')).toHaveCount(0);
   const events = (await ok(carrier.dispatcher.get(`/shipments/${trip.id}`))).timeline.slice(3);
   expect(events.map(({ type }) => type).join(' ')).toBe(

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { webApp } from '@wayload/server/platform/web-app';
 import express from 'express';
 import { expect, PHONE, test } from './fixtures';
-import { goOffline, goOnline, readyForOffline } from './steps/offline';
+import { disconnectNetwork, reconnectNetwork, waitForServiceWorker } from './steps/offline';
 
 const DIST = join(import.meta.dirname, '../../apps/mobile/dist');
 const SCRIPTS = '/_expo/static/js/web/';
@@ -19,7 +19,7 @@ test('an offline cold start shows the cached list and an opened shipment', async
   const before = await open(shipper.booker, '/', PHONE);
   await before.getByText(ref).click();
   await before.waitForFunction((text) => JSON.stringify(localStorage).includes(text), notes);
-  await goOffline(before);
+  await disconnectNetwork(before);
   await before.close();
 
   const page = await before.context().newPage();
@@ -32,13 +32,13 @@ test('an offline cold start shows the cached list and an opened shipment', async
   await expect(page.getByText(notes)).toBeVisible();
   await expect(banner).toBeVisible();
 
-  await goOnline(page);
+  await reconnectNetwork(page);
   await expect(banner).toBeHidden();
 });
 
 test('an offline start can switch to a language that was never shown', async ({ open }) => {
   const page = await open(undefined, '/', PHONE);
-  await goOffline(page);
+  await disconnectNetwork(page);
   await page.reload();
 
   await page.getByRole('radio', { name: 'Polski' }).click();
@@ -66,7 +66,7 @@ test('a new release leaves an open tab its typing and its chunks until it reload
   const site = await serveCopyOfBuild(test.info().outputPath('site'));
   const page = await open(undefined, site.url, PHONE);
   await page.getByRole('textbox').fill('bram@maas');
-  await readyForOffline(page);
+  await waitForServiceWorker(page);
 
   const oldChunk = site.publishRelease();
   await page.evaluate(async () => {
@@ -76,7 +76,7 @@ test('a new release leaves an open tab its typing and its chunks until it reload
     );
     await Promise.all([(await serviceWorker.ready).update(), takenOver]);
   });
-  await goOffline(page);
+  await disconnectNetwork(page);
 
   await expect(page.getByRole('textbox')).toHaveValue('bram@maas');
   expect(await page.evaluate(async (path) => (await fetch(path)).status, oldChunk)).toBe(200);

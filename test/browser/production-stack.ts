@@ -1,50 +1,25 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { openDatabase } from '@wayload/server/platform/database';
 import { createDatabase } from '../databases';
+import { SERVER_BUNDLE, startServerProcess } from '../server-process';
 
-const SERVER = join(import.meta.dirname, '../../apps/server/dist/main.js');
-
-/** The built server and browser app, over HTTPS, on a database and an SMTP mailbox of their own. */
-export async function startProductionStack(settings = {}) {
+/** Starts the production build over HTTPS, with its own database and SMTP mailbox. */
+export async function startProductionStack() {
   const [database, mailbox] = await Promise.all([createDatabase(), openMailbox()]);
-  const server = spawn(process.execPath, ['--enable-source-maps', SERVER], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      SMTP_URL: mailbox.smtpUrl,
-      MAIL_FROM: 'Wayload <no-reply@wayload.example>',
-      PUBLIC_URL: 'https://wayload.example',
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      ...settings,
-    },
-  });
-
-  const port = await new Promise((listening, failed) => {
-    server.once('exit', () =>
-      failed(new Error('The server stopped. Has `npm run build` been run?')),
-    );
-    createInterface(server.stdout).on('line', (line) => {
-      const entry = JSON.parse(line);
-      if (entry.msg === 'listening') listening(entry.port);
-      if (entry.err) console.error(entry);
-    });
+  const server = await startServerProcess(['--enable-source-maps', SERVER_BUNDLE], {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailbox.smtpUrl,
+    TLS_CERT_FILE: process.env.TLS_CERT_FILE,
+    TLS_KEY_FILE: process.env.TLS_KEY_FILE,
   });
   const db = openDatabase({ connectionString: database.url, max: 2 });
 
   return {
-    url: `https://127.0.0.1:${port}`,
+    url: `https://127.0.0.1:${server.port}`,
     db,
     mailsTo: (address: string) => mailbox.mails.filter((mail) => mail.to === address),
     async stop() {
-      server.kill();
-      await Promise.all([once(server, 'exit'), db.close()]);
+      await Promise.all([server.stop(), db.close()]);
       await Promise.all([mailbox.close(), database.drop()]);
     },
   };

@@ -1,14 +1,14 @@
-/** Resolves once the service worker holds the whole app and controls the page. */
-export async function readyForOffline(page) {
+/** Resolves once the service worker has precached the app and controls `page`. */
+export async function waitForServiceWorker(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
-/** Cuts the network of the page's browser, which can then still reload or open any address. */
-export async function goOffline(page) {
-  await readyForOffline(page);
+/** Sets the browser context of `page` offline. The service worker still serves every route. */
+export async function disconnectNetwork(page) {
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
 }
 
-export async function goOnline(page) {
+export async function reconnectNetwork(page) {
   await page.context().setOffline(false);
 }

@@ -1,12 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { openDatabase } from '@wayload/server/platform/database';
 import pg from 'pg';
 import { expect, inject, onTestFinished } from 'vitest';
 import { createDatabase } from '../../databases';
+import { startServerProcess } from '../../server-process';
 import { worldOn } from '../../world';
 
 const SERVER_ENTRY = join(import.meta.dirname, '../../../apps/server/src/main.ts');
@@ -69,37 +67,23 @@ export async function createDeployment(template = inject('templateDatabase')) {
 }
 
 async function spawnServer(settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', SERVER_ENTRY], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      MAIL_FROM: 'Wayload <no-reply@wayload.example>',
-      PUBLIC_URL: 'https://wayload.example',
-      PORT: '0',
-      TRUST_PROXY: 'loopback',
-      ...settings,
-    },
-  });
-  const exited = once(child, 'exit');
-  const logMessages = new Set();
-
-  async function kill() {
-    child.kill('SIGKILL');
-    await exited;
+  let logText = '';
+  function recordLog(chunk) {
+    logText += chunk;
+    if (chunk.includes('"msg":"crashed"')) console.error(String(chunk));
   }
+
+  const { port, stop } = await startServerProcess(
+    ['--import', 'tsx', SERVER_ENTRY],
+    { TRUST_PROXY: 'loopback', ...settings },
+    recordLog,
+  );
+  const kill = () => stop('SIGKILL');
   onTestFinished(kill);
 
-  const port = await new Promise((resolve, reject) => {
-    child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
-    createInterface(child.stdout).on('line', (line) => {
-      const entry = JSON.parse(line);
-      logMessages.add(entry.msg);
-      if (entry.msg === 'listening') resolve(entry.port);
-      if (entry.msg === 'crashed') console.error(entry);
-    });
-  });
   return {
     url: `http://127.0.0.1:${port}`,
     kill,
-    waitForLog: (message) => expect.poll(() => logMessages).toContain(message),
+    waitForLog: (message) => expect.poll(() => logText).toContain(`"msg":"${message}"`),
   };
 }
