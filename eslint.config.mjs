@@ -1,3 +1,4 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -9,17 +10,22 @@ import ts from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 const APP = './apps/mobile/src';
 
-/** Imports run one way: dev, test and bench → apps → core, and app → features → the rest. */
+/**
+ * Imports run one way: bench and test → dev → apps → core.
+ * Within the app: app → features → outbox → api → ui and device.
+ */
 const LAYERS = [
   { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
+  { target: './dev', from: ['./test', './bench'] },
   { target: './packages', from: './apps' },
   { target: './apps/mobile', from: './apps/server' },
   { target: './apps/server', from: './apps/mobile' },
   { target: `${APP}/features`, from: `${APP}/app` },
-  {
-    target: [`${APP}/ui`, `${APP}/api`, `${APP}/outbox`, `${APP}/device`],
-    from: [`${APP}/app`, `${APP}/features`],
-  },
+  { target: `${APP}/outbox`, from: APP, except: ['./outbox', './api', './device', './ui'] },
+  { target: `${APP}/crash-reports`, from: APP, except: ['./crash-reports', './api'] },
+  { target: `${APP}/api`, from: APP, except: ['./api', './device', './ui'] },
+  { target: `${APP}/device`, from: APP, except: ['./device'] },
+  { target: `${APP}/ui`, from: APP, except: ['./ui'] },
   { target: './apps/server/src/platform', from: './apps/server/src', except: ['./platform'] },
 ];
 
@@ -65,7 +71,10 @@ export default defineConfig(
     files: ['packages/core/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: builtinModules, patterns: ['node:*', 'react*', 'expo', 'expo-*'] },
+      ],
     },
   },
   {

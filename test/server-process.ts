@@ -3,10 +3,13 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
+import { pick } from 'es-toolkit';
 
 export const SERVER_BUNDLE = join(import.meta.dirname, '../apps/server/dist/main.js');
 
 const DEFAULT_SETTINGS = {
+  // pg reads these when DATABASE_URL has no user or password.
+  ...pick(process.env, ['USER', 'HOME', 'PGUSER', 'PGPASSWORD']),
   MAIL_FROM: 'Wayload <no-reply@wayload.example>',
   PUBLIC_URL: 'https://wayload.example',
   HOST: '127.0.0.1',

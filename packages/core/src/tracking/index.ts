@@ -7,5 +7,4 @@ export * from './route-stop';
 export * from './silence';
 export * from './standing';
 export * from './trail';
-export { planTrip, type TripPlan } from './trip-plan';
 export * from './windows';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../values/instant';
 import type { Ping } from './ping';
 
-export const SILENT_AFTER_MS = 30 * MINUTE_MS;
+const SILENT_AFTER_MS = 30 * MINUTE_MS;
 
 export function isSilent(position: Pick<Ping, 'at'> | null, now: string): boolean {
   return !position || Date.parse(now) - Date.parse(position.at) > SILENT_AFTER_MS;

@@ -1,2 +1,2 @@
 export { FreightMap, type FreightMapProps } from './FreightMap';
-export type { MapStop, MapTruck, TruckTone } from './map-content';
+export type { MapTruck, TruckTone } from './map-content';
