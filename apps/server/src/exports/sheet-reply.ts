@@ -1,4 +1,4 @@
-import { Readable, type Writable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { SHEET_MEDIA_TYPES, type Language, type SheetFormat } from '@wayload/core';
 import { writeXlsxStream } from 'hucre/xlsx';
@@ -28,33 +28,11 @@ export interface Spreadsheet<Row> {
 export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
   return async (response) => {
     response.attachment(`${sheet.name}.${format}`).type(SHEET_MEDIA_TYPES[format]);
-    const throttled = { ...sheet, rows: applyBackpressure(sheet.rows, response) };
-    const file = format === 'xlsx' ? writeWorkbook(throttled) : writeCsv(throttled);
+    const file = format === 'xlsx' ? writeWorkbook(sheet) : writeCsv(sheet);
     await pipeline(Readable.from(file), response).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
   };
-}
-
-/** hucre deflates through Node's `CompressionStream`, which buffers 16,384 chunks of any size. */
-async function* applyBackpressure<Row>(
-  rows: Spreadsheet<Row>['rows'],
-  output: Writable,
-): AsyncIterable<Row> {
-  for await (const row of rows) {
-    yield row;
-    while (output.writableNeedDrain) await waitForDrainOrClose(output);
-  }
-}
-
-function waitForDrainOrClose(output: Writable): Promise<void> {
-  return new Promise((resolve) => {
-    function handleEvent(): void {
-      output.off('drain', handleEvent).off('close', handleEvent);
-      resolve();
-    }
-    output.on('drain', handleEvent).on('close', handleEvent);
-  });
 }
 
 // "@" keeps a cell text even after someone edits it.
