@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { createUploadForm } from './upload-form';
 
 export interface PickedDocument {
   name: string;
@@ -20,9 +21,7 @@ export const deviceDocumentPicker: DocumentPicker = {
     if (!document) return null;
 
     const { uri, name, size } = document;
-    const form = new FormData();
-    // React Native reads a part from its URI, which the DOM's types don't know.
-    form.append('file', { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+    const form = createUploadForm({ uri, name, type: 'application/octet-stream' });
     return { name, size, form };
   },
 };

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { createUploadForm } from './upload-form';
 
 /** Lasting storage for unsent photos. They go by name, since iOS moves an app's folder on updates. */
 export interface PhotoStore {
@@ -27,12 +28,7 @@ export const devicePhotoStore: PhotoStore = {
 
   async formOf(name) {
     const uri = await uriOf(name);
-    if (!uri) return null;
-
-    const form = new FormData();
-    // React Native reads a part from its URI, which the DOM's types don't know.
-    form.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
-    return form;
+    return uri ? createUploadForm({ uri, name: 'photo.jpg', type: 'image/jpeg' }) : null;
   },
 
   async erase(name) {

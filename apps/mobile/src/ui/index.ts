@@ -16,6 +16,7 @@ export { Counter } from './Counter';
 export { DateField } from './DateField';
 export { DateTimeField } from './DateTimeField';
 export { Divider } from './Divider';
+export { EmailField } from './EmailField';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Fact } from './Fact';

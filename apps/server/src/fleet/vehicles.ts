@@ -2,16 +2,15 @@ import { randomBytes } from 'node:crypto';
 import {
   fleetEndpoints,
   found,
-  invalidField,
   pathTo,
   type FleetVehicle,
   type Page,
   type PageQuery,
   type VehicleTerms,
 } from '@wayload/core';
-import pg from 'pg';
 import { hashOf } from '../accounts/hash-of';
 import { announce } from '../platform/announce';
+import { mapConstraintViolation } from '../platform/constraint-violation';
 import type { MemberContext } from '../platform/context';
 import { pageBounds, toPage, type Numbered } from '../platform/paging';
 import { dutiesIn } from './duty-sql';
@@ -107,13 +106,7 @@ function changeFleet(
     const [vehicle] = await Promise.all([
       db.row<FleetVehicle>(`${statement} returning ${VEHICLE_COLUMNS}`, [workspaceId, ...values]),
       announce(db, { audiences: [workspaceId], event: { topic: 'fleet' } }),
-    ]).catch(explainDuplicate);
+    ]).catch(mapConstraintViolation('one_vehicle_per_plate', 'plate', { key: 'fleet.duplicate' }));
     return found(vehicle);
   });
-}
-
-function explainDuplicate(error: unknown): never {
-  const isDuplicate =
-    error instanceof pg.DatabaseError && error.constraint === 'one_vehicle_per_plate';
-  throw isDuplicate ? invalidField('plate', { key: 'fleet.duplicate' }) : error;
 }

@@ -1,14 +1,6 @@
-import {
-  foldText,
-  found,
-  invalidField,
-  type Page,
-  type PageQuery,
-  type Place,
-  type Site,
-} from '@wayload/core';
-import pg from 'pg';
+import { foldText, found, type Page, type PageQuery, type Place, type Site } from '@wayload/core';
 import { announce } from '../platform/announce';
+import { mapConstraintViolation } from '../platform/constraint-violation';
 import type { MemberContext } from '../platform/context';
 import { pageBounds, toPage, type Numbered } from '../platform/paging';
 import { asPlaceRows, PLACE_COLUMNS, SITE_COLUMNS } from './place-sql';
@@ -78,12 +70,6 @@ async function changePlace(
   const [place] = await Promise.all([
     db.row<Place>(`${statement} returning ${PLACE_COLUMNS}`, [viewer.workspaceId, ...values]),
     announce(db, { audiences: [viewer.workspaceId], event: { topic: 'places' } }),
-  ]).catch(explainDuplicate);
+  ]).catch(mapConstraintViolation('one_place_per_site', 'address', { key: 'places.duplicate' }));
   return found(place);
-}
-
-function explainDuplicate(error: unknown): never {
-  const isDuplicate =
-    error instanceof pg.DatabaseError && error.constraint === 'one_place_per_site';
-  throw isDuplicate ? invalidField('address', { key: 'places.duplicate' }) : error;
 }

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { clamp, maxBy } from 'es-toolkit';
 import type { Coordinates } from '../values/geo';
 
 /** A run of points drawn as one straight line, and the point that this wrongs most. */
@@ -38,7 +38,7 @@ function stretchOf(points: readonly Coordinates[], from: number, to: number): St
   const [start, end] = [points[from], points[to]];
   if (!start || !end) return stretch;
 
-  const deviationOf = squaredDistanceToLine(start, end);
+  const deviationOf = createDeviationFunction(start, end);
   points.slice(from + 1, to).forEach((point, offset) => {
     const deviation = deviationOf(point);
     if (deviation <= stretch.deviation) return;
@@ -48,8 +48,11 @@ function stretchOf(points: readonly Coordinates[], from: number, to: number): St
   return stretch;
 }
 
-/** On a flat map, in degrees of latitude: close enough to rank points. */
-function squaredDistanceToLine(start: Coordinates, end: Coordinates) {
+/**
+ * Returns a function that computes a point's squared distance to the segment from `start` to `end`.
+ * It uses a flat projection in degrees of latitude, which is accurate enough to rank points.
+ */
+function createDeviationFunction(start: Coordinates, end: Coordinates) {
   const lngScale = Math.cos((start.lat * Math.PI) / 180);
   const lineX = (end.lng - start.lng) * lngScale;
   const lineY = end.lat - start.lat;
@@ -58,7 +61,7 @@ function squaredDistanceToLine(start: Coordinates, end: Coordinates) {
   return ({ lat, lng }: Coordinates): number => {
     const x = (lng - start.lng) * lngScale;
     const y = lat - start.lat;
-    const along = Math.min(1, Math.max(0, (x * lineX + y * lineY) / squaredLength));
-    return (x - along * lineX) ** 2 + (y - along * lineY) ** 2;
+    const fraction = clamp((x * lineX + y * lineY) / squaredLength, 0, 1);
+    return (x - fraction * lineX) ** 2 + (y - fraction * lineY) ** 2;
   };
 }

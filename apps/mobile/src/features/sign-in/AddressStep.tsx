@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useSchemaForm, useSession } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, FormTextField, Stack, useIsDesk } from '../../ui';
-import { EMAIL_INPUT } from '../../ui/email-input';
+import { Banner, Button, EmailField, Stack, useIsDesk } from '../../ui';
 import { Entrance } from './Entrance';
 import { LanguageSwitch } from './LanguageSwitch';
 
@@ -32,12 +31,9 @@ export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElemen
     <Entrance title={t('signIn.title')} lead={t('signIn.lead')} foot={<VisitorChoices />}>
       {deleted && <Banner tone="success" message={t('privacy.deletion.done')} />}
       {expired && <Banner message={t('signIn.expired')} />}
-      <FormTextField
-        {...EMAIL_INPUT}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
         autoComplete="email"
         autoFocus={isDesk}
         enterKeyHint="send"

@@ -4,8 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useMember, useSchemaForm } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { FormTextField, toast } from '../../ui';
-import { EMAIL_INPUT } from '../../ui/email-input';
+import { EmailField, toast } from '../../ui';
 import { SaveSheet } from '../../ui/SaveSheet';
 import { RoleChoice } from './RoleChoice';
 
@@ -34,14 +33,7 @@ export function InviteColleagueSheet(sheet: {
       title={t('workspace.members.invite')}
       submitLabel={t('workspace.invitation.send')}
     >
-      <FormTextField
-        {...EMAIL_INPUT}
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
-        autoComplete="off"
-      />
+      <EmailField control={form.control} name="email" autoComplete="off" />
       <Controller
         control={form.control}
         name="role"

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useMember, useSchemaForm } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { FormTextField, Sheet, Text, toast } from '../../ui';
-import { EMAIL_INPUT } from '../../ui/email-input';
+import { EmailField, Sheet, Text, toast } from '../../ui';
 import { SaveSheet } from '../../ui/SaveSheet';
 
 export function InvitePartnerSheet(sheet: { visible: boolean; onClose: () => void }): ReactElement {
@@ -33,12 +32,9 @@ export function InvitePartnerSheet(sheet: { visible: boolean; onClose: () => voi
   return (
     <SaveSheet {...sheet} {...sending} title={title} submitLabel={t('workspace.invitation.send')}>
       <Text color="secondary">{t('workspace.partners.howToInvite')}</Text>
-      <FormTextField
-        {...EMAIL_INPUT}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
         autoComplete="off"
         enterKeyHint="send"
         onSubmitEditing={sending.submit}

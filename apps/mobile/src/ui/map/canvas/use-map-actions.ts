@@ -1,4 +1,5 @@
 import type { Coordinates } from '@wayload/core';
+import { minBy } from 'es-toolkit';
 import type { LngLat, MapLibreMap, Point } from 'maplibre-gl';
 import { useEffect } from 'react';
 import type { MapActions } from '../map-content';
@@ -7,14 +8,12 @@ import { drawnTrucks } from './drawn';
 /** Widens even the smallest truck marker to a 44-point target. */
 const REACH = 15;
 
-function truckNear(map: MapLibreMap, { x, y }: Point): string | undefined {
-  const within = drawnTrucks(map, [
+function findNearestTruckId(map: MapLibreMap, { x, y }: Point): string | undefined {
+  const nearbyTrucks = drawnTrucks(map, [
     [x - REACH, y - REACH],
     [x + REACH, y + REACH],
   ]);
-  const distance = (truck: { x: number; y: number }): number =>
-    Math.hypot(truck.x - x, truck.y - y);
-  return within.sort((a, b) => distance(a) - distance(b))[0]?.id;
+  return minBy(nearbyTrucks, (truck) => Math.hypot(truck.x - x, truck.y - y))?.id;
 }
 
 /** Four decimals are about ten metres, which is finer than anyone can point on this map. */
@@ -30,11 +29,12 @@ export function useMapActions(
   useEffect(() => {
     if (!map || !onTruckPress) return;
     const click = map.on('click', ({ point }) => {
-      const truckId = truckNear(map, point);
+      const truckId = findNearestTruckId(map, point);
       if (truckId) onTruckPress(truckId);
     });
     const hover = map.on('mousemove', ({ point }) => {
-      map.getCanvas().style.cursor = !map.isMoving() && truckNear(map, point) ? 'pointer' : '';
+      map.getCanvas().style.cursor =
+        !map.isMoving() && findNearestTruckId(map, point) ? 'pointer' : '';
     });
     return () => {
       click.unsubscribe();
