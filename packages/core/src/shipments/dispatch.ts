@@ -78,7 +78,7 @@ export function assign(
 /** Returns the trailer of the latest assignment, unless its vehicle has since been released. */
 export function getTrailerPlate({ vehiclePlate, timeline }: Shipment): string | undefined {
   if (!vehiclePlate) return undefined;
-  return timeline.findLast(({ type }) => type === 'assigned')?.trailerPlate;
+  return timeline.filter(({ type }) => type === 'assigned').at(-1)?.trailerPlate;
 }
 
 /** For a driver who leaves the company. A running trip keeps its truck and awaits a handover. */
