@@ -52,8 +52,9 @@ create index on shipments (hired_carrier_id, status, pickup_day desc) include (s
 
 -- One key per character: the up to five characters that start there. A longer search term is looked
 -- up by its five-character substrings, and a shorter one as a key prefix, which pg_trgm cannot do.
+-- Not marked parallel safe, because starting workers takes longer than the index lookup.
 create function extract_search_keys(search_text text) returns tsvector
-language plpgsql immutable parallel safe cost 10000 as $$
+language plpgsql immutable cost 10000 as $$
 begin
   return array_to_tsvector(array(
     select substr(word, generate_series(1, length(word)), 5) from string_to_table(search_text, ' ') word
