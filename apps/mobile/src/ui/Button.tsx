@@ -84,7 +84,7 @@ const useStyles = themedStyles((palette) => ({
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg, gap: 6 },
   regular: { minHeight: 48, paddingHorizontal: 18 },
-  large: { minHeight: 68, paddingHorizontal: space.xl },
+  large: { minHeight: 68, paddingHorizontal: space.lg },
   primary: { backgroundColor: palette.accent },
   outline: { borderWidth: 2, borderColor: palette.text },
   soft: { backgroundColor: palette.fill },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { flex } from './flex';
-import { useFontScale } from './font-scale';
+import { useFontScale, useIsCompact } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
@@ -33,6 +33,7 @@ interface ChoiceItemProps {
 export function ChoiceItem({ choice, tile, checked, ...tappable }: ChoiceItemProps): ReactElement {
   const styles = useStyles();
   const { label, description, icon, leading, disabled } = choice;
+  const isCompact = useIsCompact();
   const tileStyle = [styles.tile, { minWidth: MIN_TILE_WIDTH * useFontScale() }];
   const align = tile ? 'center' : 'left';
   return (
@@ -43,7 +44,7 @@ export function ChoiceItem({ choice, tile, checked, ...tappable }: ChoiceItemPro
       disabled={disabled}
       style={[styles.item, tile ? tileStyle : styles.row, checked && styles.checked]}
     >
-      {icon && (tile ? <Icon name={icon} size={24} /> : <IconTile icon={icon} />)}
+      {icon && !isCompact && (tile ? <Icon name={icon} size={24} /> : <IconTile icon={icon} />)}
       {leading}
       <View style={tile ? styles.tileWords : flex.grow}>
         <Text variant={tile ? 'label' : 'body'} weight="semibold" align={align}>
@@ -78,7 +79,6 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.xs,
     paddingVertical: 18,

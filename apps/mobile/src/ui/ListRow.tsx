@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -38,10 +39,11 @@ export function ListRow({
   id,
   testID,
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const color = destructive ? 'danger' : 'primary';
   const content = (
     <>
-      {icon ? <Icon name={icon} color={color} /> : leading}
+      {!isCompact && (icon ? <Icon name={icon} color={color} /> : leading)}
       <Stack gap="xxs" grow>
         <Text weight="medium" color={color}>
           {title}

@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
@@ -12,10 +13,16 @@ import { themedStyles } from './theme';
 import { space } from './tokens';
 import { useUnreadLabel } from './use-unread-label';
 
+// The average width that a tab needs at the standard text size, in any of the languages.
+const MIN_TAB_WIDTH = 64;
+const MAX_LABEL_SCALE = 1.3;
+
 export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const maxFontScale = clamp(width / items.length / MIN_TAB_WIDTH, 1, MAX_LABEL_SCALE);
   const rovingFocus = createRovingFocus({
     selectedIndex: items.findIndex((item) => item.selected),
   });
@@ -27,7 +34,12 @@ export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactEl
     >
       <View {...rovingFocus.groupProps} role="tablist" style={styles.tabs}>
         {items.map((item, index) => (
-          <Tab key={item.key} item={item} tabIndex={rovingFocus.getTabIndex(index)} />
+          <Tab
+            key={item.key}
+            item={item}
+            maxFontScale={maxFontScale}
+            tabIndex={rovingFocus.getTabIndex(index)}
+          />
         ))}
       </View>
     </View>
@@ -36,10 +48,11 @@ export function TabBar({ items }: { items: readonly NavigationItem[] }): ReactEl
 
 interface TabProps {
   item: NavigationItem;
+  maxFontScale: number;
   tabIndex: ViewProps['tabIndex'];
 }
 
-function Tab({ item, tabIndex }: TabProps): ReactElement {
+function Tab({ item, maxFontScale, tabIndex }: TabProps): ReactElement {
   const styles = useStyles();
   const { label, icon, badge, selected, onPress } = item;
   const color = selected ? 'accent' : 'secondary';
@@ -58,7 +71,7 @@ function Tab({ item, tabIndex }: TabProps): ReactElement {
         weight={selected ? 'bold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

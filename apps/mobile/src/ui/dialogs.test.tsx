@@ -111,6 +111,29 @@ test('a tap outside a sheet closes only the keyboard while that is open', () => 
   expect(onClose).not.toHaveBeenCalled();
 });
 
+describe('a toast', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  const Page = ({ isSheetOpen }) => (
+    <>
+      <ToastHost />
+      <Sheet visible={isSheetOpen} title="Vehicle" onClose={jest.fn()} />
+    </>
+  );
+
+  test('disappears after four seconds even if a sheet opens meanwhile', () => {
+    render(<Page isSheetOpen={false} />, { wrapper });
+    act(() => toast('Saved'));
+    act(() => jest.advanceTimersByTime(3000));
+    screen.rerender(<Page isSheetOpen />);
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+});
+
 test('the focused field scrolls into view when the keyboard shrinks its scroller', () => {
   const [fieldTop, fieldHeight, viewportHeight, margin] = [500, 120, 300, 12];
   View.prototype.measureLayout.mockImplementationOnce((_content, onSuccess) =>

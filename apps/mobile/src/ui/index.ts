@@ -55,7 +55,7 @@ export type { TableColumn } from './TableCell';
 export { TableHeader } from './TableHeader';
 export { TableRow } from './TableRow';
 export { Tappable } from './Tappable';
-export { Text } from './Text';
+export { Text, type TextProps } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export * from './theme';
 export { toast, ToastHost } from './ToastHost';

@@ -54,7 +54,6 @@ export function FuelStopScreen({ route, navigation }: ScreenOf<'FuelStop'>): Rea
         control={form.control}
         name="litres"
         label={t('fuel.litres')}
-        unit={t('fuel.litreSymbol')}
         inputMode="decimal"
         autoFocus
         style={[styles.gloved, styles.amount]}

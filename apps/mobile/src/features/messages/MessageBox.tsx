@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { TextField, TOUCH_TARGET, useIsDesk } from '../../ui';
+import { TextField, TOUCH_TARGET, useIsCompact, useIsDesk } from '../../ui';
 
 interface MessageBoxProps {
   value: string;
@@ -15,6 +15,7 @@ export function MessageBox({ onFocusChange, onSend, ...input }: MessageBoxProps)
   const { t } = useTranslation();
   const inBrowser = Platform.OS === 'web';
   const atComputer = useIsDesk() && inBrowser;
+  const isCompact = useIsCompact();
   const [textHeight, setTextHeight] = useState(0);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -28,7 +29,7 @@ export function MessageBox({ onFocusChange, onSend, ...input }: MessageBoxProps)
     <TextField
       {...input}
       label={t('messages.one')}
-      placeholder={t('messages.placeholder')}
+      placeholder={t(isCompact ? 'messages.one' : 'messages.placeholder')}
       hideLabel
       multiline
       grow

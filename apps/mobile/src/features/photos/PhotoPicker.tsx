@@ -74,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    padding: space.xs,
+    padding: space.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: palette.textSecondary,

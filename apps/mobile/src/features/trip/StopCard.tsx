@@ -8,6 +8,9 @@ import { Card, Divider, Fact, Row, Stack, Text } from '../../ui';
 import { CallButton } from '../shipment/CallButton';
 import { loadOf } from '../shipment/cargo-words';
 
+// About two lines. A longer name is set smaller, to keep the buttons below it on the screen.
+const MAX_DISPLAY_NAME_LENGTH = 32;
+
 /** What a driver needs to find a stop and get through its gate. */
 export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
           {t(`common.stopKind.${stop.kind}`)}
         </Text>
         <Text variant="subtitle">{upperFirst(formats.window(stop, now))}</Text>
-        <Text variant="display" heading={2}>
+        <Text variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'} heading={2}>
           {name}
         </Text>
         {name !== stop.address && (

@@ -1,13 +1,12 @@
 import { isCarriedOut, isDrivenBy, siteNameOf, type Shipment, type Stop } from '@wayload/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
-import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, useUnsent } from '../../outbox';
 import { Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
 import { StopProof } from '../proof/StopProof';
 import { StopTimes } from '../shipment/StopTimes';
+import { StopWindow } from './StopWindow';
 
 interface StopListProps {
   trip: Shipment;
@@ -41,8 +40,6 @@ function StopLine({
   stop: Stop;
   isChoosable?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
   const now = useNow();
 
   const name = siteNameOf(stop);
@@ -59,10 +56,7 @@ function StopLine({
             </Text>
           )}
           {stop.status !== 'done' && (
-            <Text
-              variant="small"
-              weight="medium"
-            >{`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}</Text>
+            <StopWindow stop={stop} now={now} variant="small" weight="medium" />
           )}
           <StopTimes stop={stop} now={now} />
         </Stack>

@@ -35,6 +35,7 @@ import { routeOf } from '../home/summary-words';
 import { UnreadBadge } from '../messages/UnreadBadge';
 import { loadOf } from '../shipment/cargo-words';
 import { StartTripButton } from './StartTripButton';
+import { StopWindow } from './StopWindow';
 
 interface TripCardProps {
   trip: Shipment;
@@ -118,9 +119,11 @@ function WayAhead({ trip, now }: Pick<TripCardProps, 'trip' | 'now'>): ReactElem
           <StopMarker kind={stop.kind} number={stop.seq} />
           <Stack gap="none" grow>
             <Text variant="subtitle">{siteNameOf(stop)}</Text>
-            <Text color={stop.status === 'pending' && stop.windowTo < now ? 'danger' : 'secondary'}>
-              {`${t(`common.stopKind.${stop.kind}`)} · ${formats.window(stop, now)}`}
-            </Text>
+            <StopWindow
+              stop={stop}
+              now={now}
+              color={stop.status === 'pending' && stop.windowTo < now ? 'danger' : 'secondary'}
+            />
           </Stack>
         </Row>
       ))}

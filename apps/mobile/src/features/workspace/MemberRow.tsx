@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
-import { Avatar, ListRow, useIsCompact, useIsDesk } from '../../ui';
+import { Avatar, ListRow, useIsDesk } from '../../ui';
 
 interface MemberRowProps {
   member: Colleague;
@@ -14,16 +14,15 @@ export function MemberRow({ member, onManage }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const viewer = useMember();
   const isDesk = useIsDesk();
-  const isCompact = useIsCompact();
   const name = nameOrAddressOf(member);
   const role = t(`common.role.${member.role}`);
-  const withPhone = (text: string): string => compact([text, member.phone]).join(' · ');
+  const contacts = compact([member.email, member.phone]);
 
   return (
     <ListRow
-      leading={!isCompact && <Avatar name={name} />}
+      leading={<Avatar name={name} />}
       title={member.id === viewer.id ? t('workspace.members.you', { name }) : name}
-      subtitle={isDesk ? withPhone(member.email) : `${withPhone(role)}\n${member.email}`}
+      subtitle={isDesk ? contacts.join(' · ') : [role, ...contacts].join('\n')}
       value={isDesk ? role : undefined}
       onPress={worksIn('admin', viewer) ? onManage : undefined}
     />
