@@ -73,7 +73,7 @@ export function Fact({
       {...layout}
       gap="xxs"
       padding={isTile ? 'md' : 'none'}
-      style={[styles.stacked, isTile && styles.tile]}
+      style={[styles.stacked, isTile && styles.tile, isTile && isCompact && styles.fullWidth]}
     >
       <Text variant="overline" color="secondary">
         {label}
@@ -92,5 +92,6 @@ const useStyles = themedStyles((palette) => ({
   label: { maxWidth: '50%' },
   value: { maxWidth: '100%' },
   stacked: { alignSelf: 'stretch' },
+  fullWidth: { minWidth: '100%' },
   tile: { borderRadius: radius.md, backgroundColor: palette.fill },
 }));

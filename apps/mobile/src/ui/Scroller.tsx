@@ -23,7 +23,7 @@ import { space } from './tokens';
 /** Keeps a card's heading visible above its first field. */
 const REVEAL_MARGIN = 3 * space.xxl;
 
-type Reveal = (target: View | null) => void;
+type Reveal = (target: View | null, options?: { animated: boolean }) => void;
 
 const RevealContext = createContext<Reveal>(() => undefined);
 
@@ -65,10 +65,10 @@ export function Scroller({
   const focusedField = useRef<View>(null);
   const scrollOffset = useRef(0);
 
-  const reveal = useCallback<Reveal>((target) => {
+  const reveal = useCallback<Reveal>((target, options) => {
     if (!content.current) return;
     target?.measureLayout(content.current, (_left, top) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN) }),
+      scroller.current?.scrollTo({ y: Math.max(0, top - REVEAL_MARGIN), ...options }),
     );
   }, []);
 

@@ -21,7 +21,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Fact } from './Fact';
 export { Field, type FieldHandle } from './Field';
-export { useIsCompact } from './font-scale';
+export { useEffectiveWidth, useFontScale, useIsCompact } from './font-scale';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

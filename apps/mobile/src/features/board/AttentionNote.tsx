@@ -6,8 +6,8 @@ import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Text } from '../../ui';
 import { dotted } from '../home/summary-words';
+import { UnreadNote } from '../messages/UnreadNote';
 import { formatConcern, formatScheduleNote } from './row-labels';
-import { UnreadNote } from './UnreadNote';
 import type { ListedRow } from './use-frozen-order';
 
 interface AttentionNoteProps {

@@ -4,15 +4,31 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
-import { Card, Divider, Row, space, Stack, Tappable, Text } from '../../ui';
+import {
+  Card,
+  Divider,
+  Row,
+  space,
+  Stack,
+  Tappable,
+  Text,
+  useFontScale,
+  useIsCompact,
+} from '../../ui';
 import { AttentionNote } from './AttentionNote';
 import { RouteLine } from './RouteLine';
 import { formatCaption } from './row-labels';
 import { RowAction, type RowActionProps } from './RowAction';
 import { RowStatus } from './RowStatus';
 
-/** Includes the bottom margin. */
-export const CARD_HEIGHT = 145;
+/** The summed line heights at a font scale of 1, and everything else, with the bottom margin. */
+const REGULAR_HEIGHTS = { text: 84, spacing: 61 };
+const COMPACT_HEIGHTS = { text: 120, spacing: 96 };
+
+export function useCardHeight(): number {
+  const { text, spacing } = useIsCompact() ? COMPACT_HEIGHTS : REGULAR_HEIGHTS;
+  return text * useFontScale() + spacing;
+}
 
 export const BoardCard = memo(function BoardCard({
   now,
@@ -21,7 +37,10 @@ export const BoardCard = memo(function BoardCard({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const formats = useFormats();
+  const isCompact = useIsCompact();
   const { row, hasUnread } = actionProps;
+  const status = <RowStatus row={row} />;
+  const note = <AttentionNote row={row} now={now} hasUnread={hasUnread} />;
 
   return (
     <Card grow padding="none" gap="none" style={styles.card} testID={`board-row-${row.id}`}>
@@ -31,13 +50,14 @@ export const BoardCard = memo(function BoardCard({
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {formatCaption(row, t, formats)}
           </Text>
-          <RowStatus row={row} />
+          {!isCompact && status}
         </Row>
+        {isCompact && note}
       </Tappable>
       <Divider />
       <Row grow style={styles.footer}>
         <Stack grow gap="none">
-          <AttentionNote row={row} now={now} hasUnread={hasUnread} />
+          {isCompact ? status : note}
         </Stack>
         <RowAction {...actionProps} />
       </Row>

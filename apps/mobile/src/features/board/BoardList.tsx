@@ -1,9 +1,18 @@
 import type { BoardRow } from '@wayload/core';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
-import { Button, EmptyState, radius, space, Table, themedStyles, useIsDesk } from '../../ui';
-import { BoardCard, CARD_HEIGHT } from './BoardCard';
+import { FlatList, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  radius,
+  space,
+  Table,
+  themedStyles,
+  useFontScale,
+  useIsDesk,
+} from '../../ui';
+import { BoardCard, useCardHeight } from './BoardCard';
 import { BoardTableRow, TABLE_ROW_HEIGHT, useBoardColumns } from './BoardTableRow';
 import type { RowActionProps } from './RowAction';
 import type { BoardFilter } from './use-board-filter';
@@ -30,8 +39,9 @@ export function BoardList(props: BoardListProps): ReactElement {
   const styles = useStyles();
   const isDesk = useIsDesk();
   const columns = useBoardColumns();
-  const { fontScale } = useWindowDimensions();
-  const height = (isDesk ? TABLE_ROW_HEIGHT : CARD_HEIGHT) * Math.max(1, fontScale);
+  const cardHeight = useCardHeight();
+  const fontScale = useFontScale();
+  const height = isDesk ? TABLE_ROW_HEIGHT * fontScale : cardHeight;
   const { listedRows, isOutOfOrder, sortRows, handlers } = useFrozenOrder(
     filter.filteredRows,
     rows,

@@ -44,5 +44,5 @@ export function BoardPanes({ visiblePanes, ...listProps }: BoardPanesProps): Rea
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: space.lg },
   list: { flexGrow: 1, flexShrink: 1, flexBasis: 680 },
-  map: { flexGrow: 2, flexShrink: 1, flexBasis: 296 },
+  map: { flexGrow: 1, flexShrink: 1, flexBasis: 296 },
 });

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
-import { TableRow, Text, type TableColumn } from '../../ui';
+import { TableRow, Text, useEffectiveWidth, type TableColumn } from '../../ui';
 import { useIsWide } from '../home/use-is-wide';
 import { AttentionNote } from './AttentionNote';
 import { RouteLine } from './RouteLine';
@@ -13,16 +13,20 @@ import { RowStatus } from './RowStatus';
 
 export const TABLE_ROW_HEIGHT = 61;
 
+/** In narrower windows, the route and the concerns need the status column's width. */
+const MIN_WIDTH_WITH_STATUS = 1020;
+
 const COLUMNS = [
-  { key: 'shipment', flex: 1 },
+  { key: 'shipment', flex: 4 },
   { key: 'status', width: 132 },
-  { key: 'attention', flex: 1 },
+  { key: 'attention', flex: 3 },
   { key: 'action', width: 148, align: 'end', interactive: true },
 ] as const;
 
 export function useBoardColumns(): TableColumn<(typeof COLUMNS)[number]['key']>[] {
   const { t } = useTranslation();
-  return COLUMNS.map((column) => ({
+  const hasStatus = useEffectiveWidth() >= MIN_WIDTH_WITH_STATUS;
+  return COLUMNS.filter(({ key }) => hasStatus || key !== 'status').map((column) => ({
     ...column,
     label: column.key === 'action' ? '' : t(`board.column.${column.key}`),
   }));

@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, confirm, IconButton, useIsDesk } from '../../ui';
+import { useIsWide } from '../home/use-is-wide';
 
 export function DiscardButton({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const label = t('booking.draft.discard');
 
-  async function ask(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const question = { title: t('booking.draft.question'), message: t('booking.draft.loss') };
     if (await confirm({ ...question, confirmLabel: label, destructive: true })) onDiscard();
   }
 
   return useIsDesk() ? (
     <>
-      <Badge icon="check" label={t('booking.draft.kept')} />
-      <Button variant="link" icon="trash-2" label={label} onPress={() => void ask()} />
+      {isWide && <Badge icon="check" label={t('booking.draft.kept')} />}
+      <Button variant="link" icon="trash-2" label={label} onPress={() => void confirmDiscard()} />
     </>
   ) : (
-    <IconButton icon="trash-2" label={label} onPress={() => void ask()} />
+    <IconButton icon="trash-2" label={label} onPress={() => void confirmDiscard()} />
   );
 }

@@ -38,14 +38,14 @@ export function PlaceAutocomplete({
   const highlightedPlace = isDesk ? suggestions[highlightedIndex] : undefined;
   const idPrefix = useId();
 
-  // Without scrolling, the suggestions can open behind the footer or the keyboard. This repeats
-  // for each `query`, since a keystroke cancels a scroll in progress.
+  // Without scrolling, the suggestions can open behind the footer or the keyboard. The scroll
+  // is not animated, since a keystroke cancels a scroll in progress.
   const container = useRef<View>(null);
   const reveal = useReveal();
   const hasSuggestions = suggestions.length > 0;
   useEffect(() => {
-    if (hasSuggestions) reveal(container.current);
-  }, [hasSuggestions, query, reveal]);
+    if (suggestions.length > 0) reveal(container.current, { animated: false });
+  }, [suggestions.length, reveal]);
 
   function moveHighlight(event: TextInputKeyPressEvent): void {
     const offset = ARROW_KEY_OFFSETS[event.nativeEvent.key];

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
-import { Columns, space, Stack, useIsDesk } from '../../ui';
+import { Columns, space, Stack } from '../../ui';
+import { useIsWide } from '../home/use-is-wide';
 import { CargoStep } from './cargo/CargoStep';
 import { ContainerStep } from './cargo/ContainerStep';
 import { PartiesStep } from './parties/PartiesStep';
@@ -16,7 +17,7 @@ interface StepContentProps {
 }
 
 export function StepContent({ step, fixedCarrier, aboveReview }: StepContentProps): ReactElement {
-  const isDesk = useIsDesk();
+  const isWide = useIsWide();
   if (step === 'review') {
     return (
       <Columns aside={<RoutePreview />}>
@@ -27,12 +28,12 @@ export function StepContent({ step, fixedCarrier, aboveReview }: StepContentProp
   }
 
   const summary = (
-    <Stack style={styles.inView}>
+    <Stack style={styles.sticky}>
       <BookingSummary fixedCarrier={fixedCarrier} />
     </Stack>
   );
   return (
-    <Columns aside={isDesk && summary}>
+    <Columns aside={isWide && summary}>
       {step === 'container' && <ContainerStep />}
       {step === 'parties' && <PartiesStep fixedCarrier={fixedCarrier} />}
       {step === 'stops' && <StopsStep />}
@@ -42,5 +43,5 @@ export function StepContent({ step, fixedCarrier, aboveReview }: StepContentProp
 }
 
 const styles = StyleSheet.create({
-  inView: Platform.select<ViewStyle>({ web: { position: 'sticky', top: space.xs }, default: {} }),
+  sticky: Platform.select<ViewStyle>({ web: { position: 'sticky', top: space.xs }, default: {} }),
 });

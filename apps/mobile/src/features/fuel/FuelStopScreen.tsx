@@ -39,7 +39,7 @@ export function FuelStopScreen({ route, navigation }: ScreenOf<'FuelStop'>): Rea
         navigation.goBack();
       }}
       footnote={
-        <Row align="stretch">
+        <Row wrap align="stretch">
           <Fact variant="tile" label={t('fuel.time')} value={formats.time(now)} grow />
           <Fact
             variant="tile"

@@ -6,6 +6,7 @@ import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Card, Divider, Icon, Row, Stack, StatusBadge, Text } from '../../ui';
 import { UnreadBadge } from '../messages/UnreadBadge';
+import { CardHeading } from './CardHeading';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
 import { WhenLine, type SummaryProps } from './WhenLine';
@@ -29,12 +30,11 @@ export const ShipmentCard = memo(function ShipmentCard({
       testID={`home-shipment-${id}`}
     >
       <Stack gap="xs">
-        <Row justify="between" align="start">
+        <CardHeading badge={<StatusBadge status={shownStatusOf(shipment)} />}>
           <RouteTitle shipment={shipment} variant="subtitle" />
-          <StatusBadge status={shownStatusOf(shipment)} />
-        </Row>
+        </CardHeading>
         <Text variant="caption" color="secondary" numberOfLines={2}>
-          {dotted(ref, partnerOn(shipment, member, t), load, extraStopsOf(digest, t))}
+          {dotted(ref, load, extraStopsOf(digest, t), partnerOn(shipment, member, t))}
         </Text>
         {hasUnread && <UnreadBadge shipmentId={id} />}
       </Stack>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
-import { UnreadBadge } from '../messages/UnreadBadge';
+import { UnreadNote } from '../messages/UnreadNote';
 import { RouteTitle } from './RouteTitle';
 import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
 import { useIsWide } from './use-is-wide';
@@ -57,7 +57,7 @@ export const ShipmentRow = memo(function ShipmentRow({
             <Captioned caption={dotted(ref, customerRef, extraStopsOf(digest, t))}>
               <RouteTitle shipment={shipment} variant="small" />
             </Captioned>
-            {hasUnread && <UnreadBadge shipmentId={id} />}
+            {hasUnread && <UnreadNote shipmentId={id} />}
           </>
         ),
         status: <StatusBadge status={shownStatusOf(shipment)} />,

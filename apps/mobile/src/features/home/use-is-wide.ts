@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-import { widths } from '../../ui';
+import { useEffectiveWidth, widths } from '../../ui';
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= widths.wide;
+  return useEffectiveWidth() >= widths.wide;
 }

@@ -88,7 +88,7 @@ export function ColumnsSheet({
           <SelectField
             key={key}
             label={dotted(t('importing.columns.letter', { letter }), heading)}
-            hint={sample}
+            hint={sample && t('importing.columns.sample', { sample })}
             options={options}
             value={field ?? 'none'}
             onChange={(chosen) => assign(key, chosen === 'none' ? null : chosen)}

@@ -2,7 +2,8 @@ import { totalWeightKg, type PreviewLoad } from '@wayload/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
-import { Card, Row, Text } from '../../ui';
+import { Card, Text } from '../../ui';
+import { CardHeading } from '../home/CardHeading';
 import { dotted } from '../home/summary-words';
 import { routeInWords, rowsInWords, windowInWords } from './load-words';
 import { LoadBadge } from './LoadBadge';
@@ -21,12 +22,11 @@ export const LoadCard = memo(function LoadCard({ load, now, onOpen }: LoadItemPr
 
   return (
     <Card gap="xs" onPress={booking && (() => onOpen(load))}>
-      <Row align="start">
-        <Text variant="subtitle" numberOfLines={3} grow>
+      <CardHeading badge={<LoadBadge load={load} />}>
+        <Text variant="subtitle" numberOfLines={3}>
           {routeInWords(load, t)}
         </Text>
-        <LoadBadge load={load} />
-      </Row>
+      </CardHeading>
       <Text variant="caption" color="secondary" numberOfLines={2}>
         {dotted(rowsInWords(load, t), load.bookedAs?.ref, load.customerRef)}
       </Text>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { Banner, PillTabs, space, Stack, TableHeader, useIsDesk } from '../../ui';
+import { Banner, PillTabs, space, Stack, TableHeader } from '../../ui';
+import { useIsWide } from '../home/use-is-wide';
 import { LOAD_STATES, stateOf, type LoadState } from './load-state';
 import { LoadCard } from './LoadCard';
 import { LoadSheet } from './LoadSheet';
@@ -23,7 +24,7 @@ export function LoadList({ loads, children }: LoadListProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
-  const isDesk = useIsDesk();
+  const isWide = useIsWide();
   const columns = useLoadColumns();
   const [chosenTab, setTab] = useState<Tab>('all');
   const [opened, setOpened] = useState<PreviewLoad>();
@@ -41,12 +42,12 @@ export function LoadList({ loads, children }: LoadListProps): ReactElement {
 
   const renderLoad = useCallback<ListRenderItem<PreviewLoad>>(
     ({ item }) =>
-      isDesk ? (
+      isWide ? (
         <LoadTableRow load={item} now={now} columns={columns} onOpen={setOpened} />
       ) : (
         <LoadCard load={item} now={now} onOpen={setOpened} />
       ),
-    [isDesk, now, columns],
+    [isWide, now, columns],
   );
 
   return (
@@ -70,12 +71,12 @@ export function LoadList({ loads, children }: LoadListProps): ReactElement {
               value={tab}
               onChange={setTab}
             />
-            {isDesk && <TableHeader columns={columns} />}
+            {isWide && <TableHeader columns={columns} />}
           </Stack>
         }
-        initialNumToRender={isDesk ? 14 : 6}
+        initialNumToRender={isWide ? 14 : 6}
         windowSize={7}
-        contentContainerStyle={!isDesk && styles.cards}
+        contentContainerStyle={!isWide && styles.cards}
       />
       <LoadSheet load={opened} onClose={() => setOpened(undefined)} />
     </>

@@ -2,7 +2,7 @@ import { SHEET_FORMATS } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner, useDownload } from '../../api';
-import { Button, Row, Section } from '../../ui';
+import { Button, ButtonRow, Section } from '../../ui';
 
 export function TemplateSection(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function TemplateSection(): ReactElement {
 
   return (
     <Section title={t('importing.template.title')} description={t('importing.template.hint')}>
-      <Row wrap>
+      <ButtonRow fill>
         {SHEET_FORMATS.map((format) => (
           <Button
             key={format}
@@ -26,7 +26,7 @@ export function TemplateSection(): ReactElement {
             }
           />
         ))}
-      </Row>
+      </ButtonRow>
       <FailureBanner error={downloads.xlsx.error ?? downloads.csv.error} />
     </Section>
   );

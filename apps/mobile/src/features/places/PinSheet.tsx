@@ -19,7 +19,7 @@ export function PinSheet({ current, onPick, onClose }: PinSheetProps): ReactElem
       visible
       scroll={false}
       width="regular"
-      title={t('places.pin.pick')}
+      title={t('places.pin.title')}
       subtitle={pin ? writePosition(pin) : t('places.pin.how')}
       onClose={onClose}
       footer={

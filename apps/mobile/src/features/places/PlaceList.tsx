@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Badge, Card, Divider, space, Table, TableRow, Text, useIsDesk } from '../../ui';
 import { dotted } from '../home/summary-words';
+import { useIsWide } from '../home/use-is-wide';
 import { PlaceRow } from './PlaceRow';
 
 interface PlaceListProps {
@@ -14,18 +15,20 @@ interface PlaceListProps {
 
 export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
-  const list = { data: places, onEndReached, keyboardShouldPersistTaps: 'handled' } as const;
-  const offer = t('places.suggestion.badge');
-  const columns = [
+  const isWide = useIsWide();
+  const listProps = { data: places, onEndReached, keyboardShouldPersistTaps: 'handled' } as const;
+  const suggestionLabel = t('places.suggestion.badge');
+  const allColumns = [
     { key: 'site', label: t('places.siteName'), flex: 2 },
     { key: 'address', label: t('shipment.term.address'), flex: 3 },
     { key: 'town', label: t('places.town'), flex: 1.3 },
     { key: 'contact', label: t('shipment.term.contact'), flex: 2 },
     { key: 'position', label: t('shipment.term.position'), width: 170 },
   ] as const;
+  const columns = allColumns.filter(({ key }) => isWide || (key !== 'town' && key !== 'contact'));
 
-  function positionOf(place: Place): ReactElement | string {
-    if (place.suggestedPosition) return <Badge tone="info" label={offer} />;
+  function renderPosition(place: Place): ReactElement | string {
+    if (place.suggestedPosition) return <Badge tone="info" label={suggestionLabel} />;
     return place.approximate ? (
       <Badge tone="warning" label={t('places.pin.badge')} />
     ) : (
@@ -33,7 +36,7 @@ export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): Rea
     );
   }
 
-  const cellsOf = (place: Place) => ({
+  const renderCells = (place: Place) => ({
     site: (
       <Text variant="small" weight="semibold" numberOfLines={2}>
         {place.siteName ?? '–'}
@@ -42,28 +45,28 @@ export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): Rea
     address: place.address,
     town: place.town,
     contact: dotted(place.contactName, place.contactPhone),
-    position: positionOf(place),
+    position: renderPosition(place),
   });
 
   return useIsDesk() ? (
     <Table columns={columns}>
       <FlatList
-        {...list}
+        {...listProps}
         renderItem={({ item }) => (
-          <TableRow columns={columns} cells={cellsOf(item)} onPress={() => onOpen(item)} />
+          <TableRow columns={columns} cells={renderCells(item)} onPress={() => onOpen(item)} />
         )}
       />
     </Table>
   ) : (
     <Card padding="none" style={styles.card}>
       <FlatList
-        {...list}
+        {...listProps}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <PlaceRow
             place={item}
             onPress={onOpen}
-            note={item.suggestedPosition ? offer : undefined}
+            note={item.suggestedPosition ? suggestionLabel : undefined}
           />
         )}
       />

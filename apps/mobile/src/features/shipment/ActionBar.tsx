@@ -7,20 +7,29 @@ import {
   ListRow,
   Row,
   Sheet,
+  useEffectiveWidth,
   useIsDesk,
+  widths,
   type ButtonProps,
 } from '../../ui';
 
-const BUTTONS_ON_A_PHONE = 2;
+const TWO_BUTTON_WIDTH = 360;
 
-/** The first action, the main one, stands last. A phone keeps all but two in a sheet. */
+/** Returns how many buttons fit on one line at the effective window `width`, in every language. */
+function getMaxButtonCount(width: number): number {
+  if (width >= widths.wide) return Infinity;
+  if (width >= widths.regular) return 3;
+  return width >= TWO_BUTTON_WIDTH ? 2 : 1;
+}
+
+/** Shows `actions` from right to left, and moves those that do not fit into a sheet. */
 export function ActionBar({ actions }: { actions: ButtonProps[] }): ReactElement {
   const isDesk = useIsDesk();
-  const shown = actions.slice(0, isDesk ? undefined : BUTTONS_ON_A_PHONE).reverse();
+  const visibleActions = actions.slice(0, getMaxButtonCount(useEffectiveWidth())).reverse();
   return (
     <Row wrap={isDesk} justify="end">
-      <MoreActions actions={actions.slice(shown.length)} />
-      {shown.map(({ icon, ...action }) => (
+      <MoreActions actions={actions.slice(visibleActions.length)} />
+      {visibleActions.map(({ icon, ...action }) => (
         <Button
           key={action.label}
           size="small"

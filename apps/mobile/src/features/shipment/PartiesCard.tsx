@@ -1,7 +1,7 @@
 import type { Party, Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Row, Stack, Text, type IconName } from '../../ui';
+import { Chip, Stack, Text, type IconName } from '../../ui';
 import { dotted } from '../home/summary-words';
 import { TitledCard } from './TitledCard';
 
@@ -30,15 +30,13 @@ interface PartyChipProps extends Partial<Party> {
 function PartyChip({ label, icon, name, address, contact }: PartyChipProps): ReactElement {
   const details = dotted(address, contact);
   return (
-    <Stack gap="xs">
-      <Row justify="between" wrap>
-        <Text variant="small" color="secondary">
-          {label}
-        </Text>
-        <Chip icon={icon} label={name} />
-      </Row>
+    <Stack gap="xs" align="start">
+      <Text variant="small" color="secondary">
+        {label}
+      </Text>
+      <Chip icon={icon} label={name} />
       {details ? (
-        <Text variant="caption" color="secondary" align="right" selectable>
+        <Text variant="caption" color="secondary" selectable>
           {details}
         </Text>
       ) : null}

@@ -1,9 +1,17 @@
 import { shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
-import { Columns, PillTabs, Row, Screen, Spinner, StatusBadge, useIsDesk } from '../../ui';
+import {
+  Columns,
+  PillTabs,
+  Row,
+  Screen,
+  Spinner,
+  StatusBadge,
+  useEffectiveWidth,
+  useIsDesk,
+} from '../../ui';
 import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
 import { useUnreadMessages } from '../messages/use-thread';
@@ -41,7 +49,7 @@ function ToTrip({
 function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const isCramped = useWindowDimensions().width < REF_AND_BADGE_WIDTH;
+  const isNarrow = useEffectiveWidth() < REF_AND_BADGE_WIDTH;
   const query = useApiQuery('getShipment', { params: { id: params.id } });
   const shipment = isWithheld(query.error) ? undefined : query.data;
   const summary = shipment && summaryOf(shipment);
@@ -54,7 +62,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
       title={shipment?.ref ?? t('home.column.shipment')}
       subtitle={summary && routeOf(summary.digest)}
       onBack={navigation.goBack}
-      actions={!isCramped && badge}
+      actions={!isNarrow && badge}
       width="wide"
       scroll={!isChatting}
       scrollKey={tab}
@@ -84,7 +92,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
             <Content shipment={loaded} />
           ) : (
             <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
-              {isCramped && badge}
+              {isNarrow && badge}
               <Content shipment={loaded} />
             </Columns>
           )

@@ -15,6 +15,7 @@ import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Card, Fact, radius, Row, Stack, Text } from '../../ui';
 import { ArrivalFact } from './ArrivalFact';
+import { DistanceTile } from './DistanceTile';
 import { TripMap } from './TripMap';
 
 interface TripProps {
@@ -60,7 +61,7 @@ function Progress({
           {compact([stop.siteName, townOf(stop)]).join(', ')}
         </Text>
       </Stack>
-      <Row>
+      <Row wrap>
         <ArrivalFact
           variant="tile"
           grow
@@ -93,7 +94,7 @@ function RouteFacts({ shipment: { stops, status }, now }: TripProps): ReactEleme
   const isCompleted =
     status === 'delivered' && stops.every(({ outcome }) => outcome !== 'not_carried_out');
   return (
-    <Row>
+    <Row wrap>
       {isCompleted && lastStop?.arrivedAt ? (
         <ArrivalFact variant="tile" grow label={t('tracking.arrived')} stop={lastStop} now={now} />
       ) : (
@@ -104,20 +105,6 @@ function RouteFacts({ shipment: { stops, status }, now }: TripProps): ReactEleme
         km={routeKm(stops)}
       />
     </Row>
-  );
-}
-
-/** The figure comes from straight lines, so it claims no more than two digits. */
-function DistanceTile({ label, km }: { label: string; km: number }): ReactElement {
-  const { t } = useTranslation();
-  const distance = useFormats().km(Math.max(1, Math.round(Number(km.toPrecision(2)))));
-  return (
-    <Fact
-      variant="tile"
-      grow
-      label={label}
-      value={t(km < 1 ? 'tracking.under' : 'tracking.about', { distance })}
-    />
   );
 }
 

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useFormats, useLanguage } from '../../../device/locale';
 import { Card, Fact, Row } from '../../../ui';
 import { FreightMap } from '../../../ui/map';
+import { DistanceTile } from '../../tracking/DistanceTile';
 import { TypedSoFar } from '../LiveBooking';
 
 /** A wrong position is hard to see in figures, and plain on a map. */
@@ -25,9 +26,7 @@ export function RoutePreview(): ReactNode {
   );
   if (route.length < 2) return null;
 
-  const distance = formats.km(
-    sumBy(route, (stop, index) => roadKm(route[index - 1] ?? stop, stop)),
-  );
+  const distanceKm = sumBy(route, (stop, index) => roadKm(route[index - 1] ?? stop, stop));
   return (
     <Card padding="none" gap="none">
       <FreightMap
@@ -36,13 +35,8 @@ export function RoutePreview(): ReactNode {
         onward={route}
         style={styles.map}
       />
-      <Row padding="lg" align="stretch">
-        <Fact
-          variant="tile"
-          grow
-          label={t('booking.distance')}
-          value={t('booking.about', { distance })}
-        />
+      <Row wrap padding="lg" align="stretch">
+        <DistanceTile label={t('booking.distance')} km={distanceKm} />
         <Fact
           variant="tile"
           grow

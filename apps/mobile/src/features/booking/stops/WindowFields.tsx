@@ -19,7 +19,7 @@ export function WindowFields({ index }: { index: number }): ReactElement {
     useWatch({ control, name: `stops.${index}.position` }),
     useLanguage(),
   );
-  const zone = 'value' in position && timeZoneAt(position.value).replaceAll('_', ' ');
+  const zone = 'value' in position && formatTimeZone(timeZoneAt(position.value));
 
   const committedStart = useRef(from.field.value);
 
@@ -68,4 +68,9 @@ export function WindowFields({ index }: { index: number }): ReactElement {
       </Row>
     </Stack>
   );
+}
+
+/** Returns the city of an IANA `timeZone`: "Isle of Man" for "Europe/Isle_of_Man". */
+function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../ui';
-import { useUnreadMessages } from '../messages/use-thread';
+import { useUnreadMessages } from './use-thread';
 
-/** A single-line `UnreadBadge`, for rows of a fixed height. */
+/** A single-line `UnreadBadge`, for table rows and cards of a fixed height. */
 export function UnreadNote({ shipmentId }: { shipmentId: string }): ReactNode {
   const { t } = useTranslation();
   const count = useUnreadMessages(shipmentId).length;
