@@ -4,8 +4,13 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { pick } from 'es-toolkit';
+import packageJson from '../package.json' with { type: 'json' };
 
-export const SERVER_BUNDLE = join(import.meta.dirname, '../apps/server/dist/main.js');
+/** The Node flags of `npm start`, and the server bundle. */
+export const PRODUCTION_ARGUMENTS = [
+  ...packageJson.scripts.start.split(' ').filter((argument) => argument.startsWith('--')),
+  join(import.meta.dirname, '../apps/server/dist/main.js'),
+];
 
 const DEFAULT_SETTINGS = {
   // pg reads these when DATABASE_URL has no user or password.

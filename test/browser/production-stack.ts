@@ -1,12 +1,12 @@
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { openDatabase } from '@wayload/server/platform/database';
 import { createDatabase } from '../databases';
-import { SERVER_BUNDLE, startServerProcess } from '../server-process';
+import { PRODUCTION_ARGUMENTS, startServerProcess } from '../server-process';
 
 /** Starts the production build over HTTPS, with its own database and SMTP mailbox. */
 export async function startProductionStack() {
   const [database, mailbox] = await Promise.all([createDatabase(), openMailbox()]);
-  const server = await startServerProcess(['--enable-source-maps', SERVER_BUNDLE], {
+  const server = await startServerProcess(PRODUCTION_ARGUMENTS, {
     DATABASE_URL: database.url,
     SMTP_URL: mailbox.smtpUrl,
     TLS_CERT_FILE: process.env.TLS_CERT_FILE,

@@ -67,9 +67,9 @@ export function createApiRouter(
         viewer = await admitRequest(endpoint, context, request);
         requireRole(endpoint.access, viewer);
         const call = {
+          viewer,
           ...context,
           ...(await readRequest(endpoint, request, response)),
-          viewer,
           language: viewer?.language ?? languageAskedFor(request),
           clockLagMs: clockLagMs(request.get(DEVICE_TIME_HEADER), context.now),
           request,

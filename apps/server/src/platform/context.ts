@@ -38,5 +38,6 @@ export interface MemberContext extends Context {
 }
 
 export function contextOf(services: Services): Context {
-  return { ...services, now: services.clock().toISOString() };
+  // With the spread first, V8 would create a new hidden class for every context.
+  return { now: services.clock().toISOString(), ...services };
 }

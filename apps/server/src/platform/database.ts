@@ -81,6 +81,11 @@ async function runTransaction<Result>(
   let isOpen = true;
   let firstError: unknown;
   const db: Transaction = {
+    transaction: (nested) => nested(db),
+    runAtCommit(sql, values) {
+      invariant(isOpen, 'The transaction has ended');
+      finalStatements.push([sql, values]);
+    },
     ...readingWith(async <Row extends object>(sql: string, values?: unknown[]) => {
       // Work that outlives a failed transaction must not write outside it.
       invariant(isOpen, 'The transaction has ended');
@@ -90,11 +95,6 @@ async function runTransaction<Result>(
         throw firstError;
       });
     }),
-    transaction: (nested) => nested(db),
-    runAtCommit(sql, values) {
-      invariant(isOpen, 'The transaction has ended');
-      finalStatements.push([sql, values]);
-    },
   };
 
   try {

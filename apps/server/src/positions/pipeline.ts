@@ -89,7 +89,7 @@ function filterAndEstimate(
     const isNews = filtered.kept.length > 0 || filtered.doubted !== track.doubted;
     const estimate = isNews ? estimateAtPings(track, filtered) : null;
     if (estimate) tracks.set(shipmentId, estimate.track);
-    return { ...filtered, report, estimate };
+    return { report, estimate, ...filtered };
   });
 }
 

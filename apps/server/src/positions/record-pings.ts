@@ -1,6 +1,6 @@
 import { Refusal, type PingReceipt } from '@wayload/core';
 import DataLoader from 'dataloader';
-import { invariant, memoize, Semaphore } from 'es-toolkit';
+import { delay, invariant, memoize, Semaphore } from 'es-toolkit';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
 import { runPipeline, type PingReport } from './pipeline';
@@ -11,8 +11,9 @@ interface QueuedReport {
   report: PingReport;
 }
 
-const BATCH_WINDOW_MS = 5;
-const SHARED_TRANSACTIONS = 2;
+const TRANSACTION_SLOT_COUNT = 3;
+/** Caps the rate of transactions, so that a steady load is written in fewer, larger batches. */
+const MIN_SLOT_DURATION_MS = 15;
 const MAX_REPORTS_PER_TRANSACTION = 100;
 
 /**
@@ -31,19 +32,21 @@ export async function recordPings(
   );
 }
 
-/** A batch grows during its window and while it waits for a transaction, so load enlarges it. */
+/** Reports that arrive while every slot is taken share the next transaction. */
 const getReportLoader = memoize((_db: Database) => {
-  const transactionSlots = new Semaphore(SHARED_TRANSACTIONS);
-  return new DataLoader(
-    (batch: readonly QueuedReport[]) =>
-      recordBatch(batch).finally(() => transactionSlots.release()),
-    {
-      cache: false,
-      maxBatchSize: MAX_REPORTS_PER_TRANSACTION,
-      batchScheduleFn: (dispatch) =>
-        setTimeout(() => void transactionSlots.acquire().then(dispatch), BATCH_WINDOW_MS),
-    },
-  );
+  const slots = new Semaphore(TRANSACTION_SLOT_COUNT);
+
+  function loadBatch(batch: readonly QueuedReport[]): Promise<(PingReceipt | undefined)[]> {
+    const receipts = recordBatch(batch);
+    void Promise.allSettled([receipts, delay(MIN_SLOT_DURATION_MS)]).then(() => slots.release());
+    return receipts;
+  }
+
+  return new DataLoader(loadBatch, {
+    cache: false,
+    maxBatchSize: MAX_REPORTS_PER_TRANSACTION,
+    batchScheduleFn: (dispatch) => void slots.acquire().then(() => setImmediate(dispatch)),
+  });
 });
 
 /** Yields no receipts if the transaction fails, so that one bad report does not fail the others. */

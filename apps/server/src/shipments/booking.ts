@@ -7,7 +7,7 @@ import { changeShipment, recordChange } from './change-shipment';
 
 export function bookShipment(caller: MemberContext, booking: Booking): Promise<Shipment> {
   return caller.db.transaction(async (db) => {
-    const context = { ...caller, db, newId: randomUUID };
+    const context = { newId: randomUUID, ...caller, db };
     const shipment = book(booking, await register(context, booking), context);
     await Promise.all([
       recordChange(context, null, shipment),
