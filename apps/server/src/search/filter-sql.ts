@@ -1,4 +1,5 @@
 import {
+  addDays,
   OPEN_STATUSES,
   searchTermsOf,
   SHIPMENT_STATUSES,
@@ -21,13 +22,16 @@ interface SqlFragment {
 
 const CLOSED_STATUSES = difference(SHIPMENT_STATUSES, OPEN_STATUSES);
 const SAMPLE_SIZE = 100;
+const MAX_SHORT_PERIOD_DAYS = 92;
 
 /** Builds a subquery of the `id` and `serial` of the newest `limit + 1` matches. `$4` is that count. */
 export async function buildPageSql(context: MemberContext, query: ListQuery): Promise<SqlFragment> {
+  // No index provides "serial + 0", so a short period is read from the pickup_day index and sorted.
+  const sortKey = isShortPeriod(query) ? 'serial + 0' : 'serial';
   const { sql, values } = await buildPerStatusSql(
     context,
     query,
-    (matches) => `${matches} order by serial desc limit $4`,
+    (matches) => `${matches} order by ${sortKey} desc limit $4`,
   );
   return { sql: `(select id, serial from ${sql} matches order by serial desc limit $4)`, values };
 }
@@ -92,6 +96,10 @@ async function isRareSearch(
     values,
   );
   return statusWithoutMatch !== undefined;
+}
+
+function isShortPeriod({ from, to }: ShipmentFilter): boolean {
+  return from !== undefined && to !== undefined && to <= addDays(from, MAX_SHORT_PERIOD_DAYS);
 }
 
 /** Builds every condition but the search, for the rows in `listed_status`, an element of `$5`. */
