@@ -1,5 +1,5 @@
 import { CONCERN_KINDS, type BoardRow, type ConcernKind } from '@wayload/core';
-import { countBy } from 'es-toolkit';
+import { countBy, partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -32,7 +32,9 @@ export function ConcernCounters({ rows, value, onChange }: ConcernCountersProps)
     ({ kind }) => kind,
   );
 
-  const counters = CONCERN_KINDS.map((kind) => (
+  // A phone shows about two counters at a time, so those at zero come last.
+  const kinds = isDesk ? CONCERN_KINDS : partition(CONCERN_KINDS, (kind) => kind in counts).flat();
+  const counters = kinds.map((kind) => (
     <View key={kind} style={[styles.slot, isDesk && (isWide ? styles.flexible : styles.oneThird)]}>
       <Counter
         {...APPEARANCE_BY_KIND[kind]}

@@ -19,7 +19,7 @@ export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): Rea
   const listProps = { data: places, onEndReached, keyboardShouldPersistTaps: 'handled' } as const;
   const suggestionLabel = t('places.suggestion.badge');
   const allColumns = [
-    { key: 'site', label: t('places.siteName'), flex: 2 },
+    { key: 'site', label: t('places.siteName'), flex: 2.5 },
     { key: 'address', label: t('shipment.term.address'), flex: 3 },
     { key: 'town', label: t('places.town'), flex: 1.3 },
     { key: 'contact', label: t('shipment.term.contact'), flex: 2 },

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Avatar, ChoiceGroup, SearchField, Text, type FieldHandle } from '../../ui';
-import { dotted, preventWrap } from '../home/summary-words';
+import { preventWrap } from '../home/summary-words';
 
 const SEARCH_FROM = 7;
 const MAX_SHOWN = 30;
@@ -34,10 +34,10 @@ export function DriverChoice({ drivers, advice, ...field }: DriverChoiceProps): 
     return {
       value: id,
       label: id === member.id ? t('shipment.assign.myself', { name }) : name,
-      description: dotted(
+      description: [
         t(isBusy ? 'fleet.assign.busy' : 'fleet.assign.noOverlap'),
         plate ? t('fleet.assign.lastVehicle', { plate: preventWrap(plate) }) : (phone ?? email),
-      ),
+      ].join('\n'),
       leading: <Avatar name={name} />,
     };
   });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation, useMember } from '../../api';
 import { toast, type ButtonProps } from '../../ui';
 import { ActionBar } from './ActionBar';
-import { isHandoverNeeded } from './history';
+import { isBrokenDown } from './history';
 import { actionsOffered, type OfferedAction } from './offered-actions';
 import { ReasonSheet, type FinalDecision } from './ReasonSheet';
 import { RefusalBanner } from './RefusalBanner';
@@ -49,7 +49,7 @@ export function ShipmentActions({ shipment, onReload }: ShipmentActionsProps): R
     reassign: { icon: 'users', onPress: () => navigate('AssignDriver', { id }) },
     handOver: {
       icon: 'repeat',
-      variant: isHandoverNeeded(shipment) ? 'primary' : 'outline',
+      variant: !shipment.driverId || isBrokenDown(shipment) ? 'primary' : 'outline',
       onPress: () => navigate('AssignDriver', { id }),
     },
     amend: {

@@ -234,14 +234,27 @@ describe('proof', () => {
   });
 });
 
-test('the overview links to an unresolved breakdown', async () => {
+async function openBrokenDownTrip() {
   const api = fakeApi();
   const { id } = shipmentIn(api, 'in_transit');
   const input = { shipmentId: id, category: 'vehicle_breakdown', description: 'Gearbox' };
   api.as(api.carrier.driver, 'reportIssue', { input });
   await openApp(api, api.carrier.dispatcher, { path: `/shipments/${id}` });
+}
 
+test('the overview links to an unresolved breakdown', async () => {
+  await openBrokenDownTrip();
   await screen.findByText('Breakdown reported');
+
   await press('View');
   expect(await screen.findByText('Gearbox')).toBeOnTheScreen();
+});
+
+test('a handover warns until the broken-down vehicle is replaced', async () => {
+  await openBrokenDownTrip();
+  await press('Hand over trip');
+  await screen.findByText(/has broken down/);
+
+  fireEvent.changeText(screen.getByLabelText('Vehicle plate'), 'PO 9002M');
+  await waitFor(() => expect(screen.queryByText(/has broken down/)).toBeNull());
 });

@@ -15,6 +15,7 @@ import {
 import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
 import { useUnreadMessages } from '../messages/use-thread';
+import { CrewCard } from './CrewCard';
 import { MessagesTab } from './MessagesTab';
 import { Overview } from './Overview';
 import { Particulars } from './Particulars';
@@ -94,6 +95,9 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
             <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
               {isNarrow && badge}
               <Content shipment={loaded} />
+              {!isDesk && tab === 'issues' && loaded.issues.length > 0 && (
+                <CrewCard shipment={loaded} />
+              )}
             </Columns>
           )
         }

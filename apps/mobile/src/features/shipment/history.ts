@@ -13,10 +13,10 @@ export function lastAssignmentOf({ timeline }: Shipment): TimelineEntry | undefi
   return timeline.filter(({ type }) => type === 'assigned').at(-1);
 }
 
-/** True without a driver, or with an unresolved breakdown reported since the last assignment. */
-export function isHandoverNeeded(shipment: Shipment): boolean {
+/** True if an unresolved breakdown was reported since the last assignment. */
+export function isBrokenDown(shipment: Shipment): boolean {
   const assignment = lastAssignmentOf(shipment);
-  if (!shipment.driverId || !assignment) return true;
+  if (!assignment) return false;
   return shipment.issues.some(
     ({ category, status, at }) =>
       category === 'vehicle_breakdown' && status !== 'resolved' && at >= assignment.at,

@@ -30,8 +30,8 @@ export function SummaryCard({
   const title = t(`booking.step.${step}`);
   return (
     <Card variant={isReview ? 'plain' : 'filled'}>
-      <Row style={isReview && styles.withButton}>
-        <Text variant="subtitle" heading={2} grow>
+      <Row wrap justify="between" style={isReview && styles.withButton}>
+        <Text variant="subtitle" heading={2}>
           {title}
         </Text>
         {isReview && (
