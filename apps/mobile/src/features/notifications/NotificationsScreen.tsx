@@ -33,7 +33,7 @@ export function NotificationsScreen(): ReactElement {
 
   return (
     <Screen title={t('common.section.notifications')} scroll={false} testID="notifications-screen">
-      {list.data && <OfflineBanner />}
+      <OfflineBanner />
       {!!list.data?.length && <UnreadSummary />}
       <Loaded query={list}>
         {(notifications) => (
