@@ -102,7 +102,7 @@ const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
 export function useApiList<Name extends ListName>(
   name: Name,
   request: RequestOf<Name> & { input?: object },
-  { whole = false, endless = false, meta, ...options }: ListOptions = {},
+  { enabled = true, whole = false, endless = false, meta }: ListOptions = {},
 ): UseInfiniteQueryResult<ItemOf<Name>[]> {
   const api = useApi();
   const readPage = <Item>(page: Partial<PageQuery>): Promise<Page<Item>> =>
@@ -118,7 +118,8 @@ export function useApiList<Name extends ListName>(
     meta: endless ? { ...meta, readPage } : meta,
     refetchOnWindowFocus: (query) => !isLongList(query),
     refetchInterval: (query) => isLongList(query) && LONG_LIST_REFETCH_MS,
-    ...options,
+    // A long list stays enabled, because enabling it again would refetch every page.
+    enabled: (query) => enabled || isLongList(query),
   });
 
   const { fetchNextPage, data } = list;

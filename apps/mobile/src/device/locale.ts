@@ -1,7 +1,12 @@
-import { formatsFor, LANGUAGES, type Formats, type Language } from '@wayload/core';
+import {
+  FALLBACK_LANGUAGE,
+  formatsFor,
+  LANGUAGES,
+  type Formats,
+  type Language,
+} from '@wayload/core';
 import { getLocales, useCalendars } from 'expo-localization';
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** The first of the device's languages that Wayload speaks. */
 export function deviceLanguage(): Language {
@@ -12,8 +17,11 @@ export function deviceLanguage(): Language {
   );
 }
 
+// Cheaper to read than `useTranslation`, which copies the i18n instance for each caller.
+export const ReaderLanguage = createContext<Language>(FALLBACK_LANGUAGE);
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return use(ReaderLanguage);
 }
 
 export const ReaderTimeZone = createContext('UTC');

@@ -3,8 +3,8 @@ import { useQueries, useQueryClient, type QueryClient } from '@tanstack/react-qu
 import type { EndpointName } from '@wayload/core';
 import { compact, uniq } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useUser, type RequestOf } from '../api';
 import { useDevice } from '../device/device';
 import { isUnsent, type Entry } from './entry';
@@ -27,8 +27,10 @@ export function useOutbox(): Outbox {
 
 /** Everything in the queue, in the order of sending. */
 export function useEntries(): Entry[] {
-  const entries = useStore(useOutbox().entries.store, ({ items }) => items);
-  return useMemo(() => inOrder(entries), [entries]);
+  return useStore(
+    useOutbox().entries.store,
+    useShallow(({ items }) => inOrder(items)),
+  );
 }
 
 export function useIsOutboxLoaded(): boolean {

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useColor, type ColorRole } from './theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** Always decoration: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'primary',
+}: IconProps): ReactElement {
   return <Feather name={name} size={size} color={useColor(color)} aria-hidden />;
-}
+});

@@ -44,6 +44,7 @@ export function PillTabs<Key extends string>({
   });
 
   useEffect(() => {
+    if (visibleWidth === Infinity) return;
     scroller.current?.scrollTo({ x: Math.max(0, selectedLeft - visibleWidth / 3) });
   }, [selectedLeft, visibleWidth]);
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { startTransition, useOptimistic, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useFlexStyle } from './flex';
@@ -17,15 +17,31 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   grow?: boolean;
 }
 
-export function SearchField({ label, width, grow, ...input }: SearchFieldProps): ReactElement {
+/** Shows a keystroke at once, and calls `onChangeText` in a transition. */
+export function SearchField({
+  value,
+  onChangeText,
+  label,
+  width,
+  grow,
+  ...input
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const control = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  const [text, setText] = useOptimistic(value);
 
-  function clear(): void {
-    input.onChangeText('');
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText);
+      onChangeText(nextText);
+    });
+  }
+
+  function clearText(): void {
+    changeText('');
     control.current?.focus();
   }
 
@@ -51,12 +67,14 @@ export function SearchField({ label, width, grow, ...input }: SearchFieldProps):
         maxFontSizeMultiplier={maxFontScales.header}
         placeholderTextColor={usePalette().textSecondary}
         {...input}
+        value={text}
+        onChangeText={changeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[inputStyles.input, styles.input]}
       />
-      {input.value !== '' && (
-        <IconButton variant="plain" icon="x" label={t('ui.clearSearch')} onPress={clear} />
+      {text !== '' && (
+        <IconButton variant="plain" icon="x" label={t('ui.clearSearch')} onPress={clearText} />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ALIGN, InRow, JUSTIFY, useFlexStyle, type FlexProps } from './flex';
 import { space } from './tokens';
 
@@ -13,16 +14,26 @@ export function Stack({
   children,
   ...view
 }: FlexProps): ReactElement {
-  const layout = {
-    gap: space[gap],
-    // No default: in a browser, an inline `padding: 0` overrides `paddingBottom` in `style`.
-    padding: padding && space[padding],
-    alignItems: ALIGN[align],
-    justifyContent: JUSTIFY[justify],
-  };
   return (
-    <View {...view} style={[useFlexStyle(grow), layout, style]}>
+    <View
+      {...view}
+      style={[
+        useFlexStyle(grow),
+        gaps[gap],
+        padding && paddings[padding],
+        alignments[align],
+        justifications[justify],
+        style,
+      ]}
+    >
       <InRow value={false}>{children}</InRow>
     </View>
   );
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+const paddings = StyleSheet.create(mapValues(space, (padding) => ({ padding })));
+const alignments = StyleSheet.create(mapValues(ALIGN, (alignItems) => ({ alignItems })));
+const justifications = StyleSheet.create(
+  mapValues(JUSTIFY, (justifyContent) => ({ justifyContent })),
+);

@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useFlexStyle } from './flex';
-import { useColor, type ColorRole } from './theme';
+import { getColorsByRole, themedStyles, type ColorRole } from './theme';
 import { fonts, maxFontScales, typeScale } from './tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -33,9 +34,9 @@ export function Text({
       style={[
         variants[variant],
         useFlexStyle(grow),
-        { color: useColor(color) },
-        align && { textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        useColorStyles()[color],
+        align && alignments[align],
+        weight && weights[weight],
         style,
       ]}
     />
@@ -44,3 +45,12 @@ export function Text({
 
 const maxScalesByVariant: Partial<Record<keyof typeof typeScale, number>> = maxFontScales;
 const variants = StyleSheet.create(typeScale);
+const weights = StyleSheet.create(mapValues(fonts, (fontFamily) => ({ fontFamily })));
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = themedStyles((palette) =>
+  mapValues(getColorsByRole(palette), (color) => ({ color })),
+);

@@ -15,6 +15,7 @@ export { cancelConfirmation, confirm, ConfirmHost } from './ConfirmHost';
 export { Counter } from './Counter';
 export { DateField } from './DateField';
 export { DateTimeField } from './DateTimeField';
+export { Deferred } from './Deferred';
 export { Divider } from './Divider';
 export { EmailField } from './EmailField';
 export { EmptyState } from './EmptyState';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { palettes, type Palette, type Tone } from './tokens';
@@ -22,20 +22,15 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export type ColorRole = 'primary' | 'secondary' | 'accent' | 'onAccent' | 'inverse' | Tone;
 
+export const getColorsByRole = memoize((palette: Palette): Record<ColorRole, string> => ({
+  ...mapValues(palette.tones, ({ text }) => text),
+  primary: palette.text,
+  secondary: palette.textSecondary,
+  accent: palette.accentText,
+  onAccent: palette.onAccent,
+  inverse: palette.page,
+}));
+
 export function useColor(role: ColorRole): string {
-  const palette = usePalette();
-  switch (role) {
-    case 'primary':
-      return palette.text;
-    case 'secondary':
-      return palette.textSecondary;
-    case 'accent':
-      return palette.accentText;
-    case 'onAccent':
-      return palette.onAccent;
-    case 'inverse':
-      return palette.page;
-    default:
-      return palette.tones[role].text;
-  }
+  return getColorsByRole(usePalette())[role];
 }

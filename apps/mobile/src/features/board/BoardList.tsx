@@ -77,6 +77,7 @@ export function BoardList(props: BoardListProps): ReactElement {
       renderItem={renderRow}
       getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
       initialNumToRender={isDesk ? 12 : 5}
+      maxToRenderPerBatch={isDesk ? 6 : 3}
       windowSize={5}
       onViewableItemsChanged={onViewableItemsChanged}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { filterBoardRows, type BoardRow, type ConcernKind } from '@wayload/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 export interface BoardFilter {
   filteredRows: BoardRow[];
@@ -15,8 +15,10 @@ export interface BoardFilter {
 export function useBoardFilter(rows: BoardRow[]): BoardFilter {
   const [kind, setKind] = useState<ConcernKind | null>(null);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
-  const filteredRows = useMemo(() => filterBoardRows(rows, kind, query), [rows, kind, query]);
+  const filteredRows = useMemo(
+    () => filterBoardRows(rows, kind, searchText),
+    [rows, kind, searchText],
+  );
 
   function clearFilter(): void {
     setKind(null);
@@ -25,7 +27,7 @@ export function useBoardFilter(rows: BoardRow[]): BoardFilter {
 
   return {
     filteredRows,
-    key: `${kind} ${query}`,
+    key: `${kind} ${searchText}`,
     kind,
     searchText,
     setKind,

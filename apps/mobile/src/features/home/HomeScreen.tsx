@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData } from '@tanstack/react-query';
 import { MAX_TEXT_LENGTH } from '@wayload/core';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import {
   useIsOffline,
   useMember,
 } from '../../api';
-import { Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
+import { Deferred, Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
 import { ExportButton } from '../export/ExportButton';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -24,7 +25,18 @@ import { StatusPills } from './StatusPills';
 import { useIsWide } from './use-is-wide';
 import { statusesUnder, useListFilter, type ListFilter } from './use-list-filter';
 
+/** A change of focus is deferred, so that opening another screen does not render this one first. */
 export function HomeScreen(): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <Deferred eager>
+      <HomePage isFocused={isFocused} />
+    </Deferred>
+  );
+}
+
+/** Unless `isFocused`, changes only mark its queries stale. They refetch when the focus returns. */
+function HomePage({ isFocused }: { isFocused: boolean }): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const isWide = useIsWide();
@@ -34,11 +46,11 @@ export function HomeScreen(): ReactElement {
 
   const meta = { offline: offlineWorthOf(filter) };
   const input = { ...filter.criteria, status: statusesUnder(filter.tab) };
-  const list = useApiList('listShipments', { input }, { meta, endless: true });
+  const list = useApiList('listShipments', { input }, { meta, endless: true, enabled: isFocused });
   const counts = useApiQuery(
     'countShipments',
     { input: filter.criteria },
-    { meta, placeholderData: keepPreviousData },
+    { meta, placeholderData: keepPreviousData, enabled: isFocused },
   );
   const settling = list.isPlaceholderData || counts.isPlaceholderData;
   const reload = (): Promise<unknown> => Promise.all([list.refetch(), counts.refetch()]);

@@ -47,7 +47,8 @@ export function ShipmentList({ list, onRefresh }: ShipmentListProps): ReactEleme
           <ShipmentCard shipment={item} now={now} hasUnread={unreadIds.includes(item.id)} />
         )
       }
-      initialNumToRender={isDesk ? 14 : 6}
+      initialNumToRender={isDesk ? 14 : 5}
+      maxToRenderPerBatch={isDesk ? 6 : 3}
       windowSize={7}
       onEndReached={loadMore}
       ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}

@@ -3,7 +3,7 @@ import { worksIn } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, useMember } from '../../api';
-import { ListGroup, ListRow, Screen, Stack, useIsDesk } from '../../ui';
+import { Deferred, ListGroup, ListRow, Screen, Stack, useIsDesk } from '../../ui';
 import { useSections } from '../sections/use-sections';
 import { InvitationsToMove } from '../workspace/InvitationsToMove';
 import { DataRows } from './DataRows';
@@ -44,16 +44,18 @@ export function ProfileScreen(): ReactElement {
             <LanguageRow />
           </ListGroup>
         </Stack>
-        <NotificationSettings />
-        <SignOutRows />
-        <DataRows />
-        <ListGroup>
-          <ListRow
-            icon="info"
-            title={t('privacy.about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListGroup>
+        <Deferred>
+          <NotificationSettings />
+          <SignOutRows />
+          <DataRows />
+          <ListGroup>
+            <ListRow
+              icon="info"
+              title={t('privacy.about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListGroup>
+        </Deferred>
       </Stack>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { Shipment } from '@wayload/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../device/use-now';
-import { Card, Divider, Text, useIsDesk } from '../../ui';
+import { Card, Deferred, Divider, Text, useIsDesk } from '../../ui';
 import { FuelStopList } from '../fuel/FuelStopList';
 import { TrackingCard } from '../tracking/TrackingCard';
 import { CargoCard } from './CargoCard';
@@ -34,19 +34,21 @@ export function Overview({ shipment }: { shipment: Shipment }): ReactElement {
           </Fragment>
         ))}
       </Card>
-      {container && (
-        <TitledCard title={t('common.shipmentType.container')}>
-          <ContainerFacts container={container} />
-        </TitledCard>
-      )}
-      <CargoCard cargo={cargo} />
-      {notes ? (
-        <TitledCard title={t('shipment.term.notes')}>
-          <Text selectable>{notes}</Text>
-        </TitledCard>
-      ) : null}
-      {!isRunning && <TrackingCard shipment={shipment} />}
-      <FuelStopList shipment={shipment} />
+      <Deferred>
+        {container && (
+          <TitledCard title={t('common.shipmentType.container')}>
+            <ContainerFacts container={container} />
+          </TitledCard>
+        )}
+        <CargoCard cargo={cargo} />
+        {notes ? (
+          <TitledCard title={t('shipment.term.notes')}>
+            <Text selectable>{notes}</Text>
+          </TitledCard>
+        ) : null}
+        {!isRunning && <TrackingCard shipment={shipment} />}
+        <FuelStopList shipment={shipment} />
+      </Deferred>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
 import {
   Columns,
+  Deferred,
   PillTabs,
   Row,
   Screen,
@@ -92,7 +93,15 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
           isChatting ? (
             <Content shipment={loaded} />
           ) : (
-            <Columns aside={(isDesk || tab === 'overview') && <Particulars shipment={loaded} />}>
+            <Columns
+              aside={
+                (isDesk || tab === 'overview') && (
+                  <Deferred eager={isDesk}>
+                    <Particulars shipment={loaded} />
+                  </Deferred>
+                )
+              }
+            >
               {isNarrow && badge}
               <Content shipment={loaded} />
               {!isDesk && tab === 'issues' && loaded.issues.length > 0 && (

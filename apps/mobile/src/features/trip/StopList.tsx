@@ -2,7 +2,7 @@ import { isCarriedOut, isDrivenBy, siteNameOf, type Shipment, type Stop } from '
 import type { ReactElement } from 'react';
 import { useMember } from '../../api';
 import { useNow } from '../../device/use-now';
-import { SyncBadge, useUnsent } from '../../outbox';
+import { isTripEntry, isUnsent, isWaiting, SyncBadge, useEntries } from '../../outbox';
 import { Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
 import { StopProof } from '../proof/StopProof';
 import { StopTimes } from '../shipment/StopTimes';
@@ -71,8 +71,14 @@ function StopLine({
 /** Subscribes to the queue itself, so that a queue change does not render every stop again. */
 function StopSyncBadge({ stop }: { stop: Stop }): ReactElement | undefined {
   // A completed stop's photos show their own badges.
-  const unsent = useUnsent('recordStopEvent', stop.shipmentId).find(
-    ({ request, photos }) => request.params.stopId === stop.id && !(stop.doneAt && photos.length),
-  );
-  return unsent && <SyncBadge state={unsent.state} />;
+  const unsent = useEntries()
+    .filter(isTripEntry)
+    .filter(isUnsent)
+    .find(
+      (entry) =>
+        entry.endpoint === 'recordStopEvent' &&
+        entry.request.params.stopId === stop.id &&
+        !(stop.doneAt && entry.photos.length),
+    );
+  return unsent && <SyncBadge state={isWaiting(unsent) ? 'waiting' : 'refused'} />;
 }

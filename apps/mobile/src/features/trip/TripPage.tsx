@@ -10,8 +10,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
-import { Card, Columns, Screen, Text, useIsDesk } from '../../ui';
-import { FuelStopList } from '../fuel/FuelStopList';
+import { Card, Columns, Deferred, Screen, Text, useIsDesk } from '../../ui';
 import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
 import { CallButton } from '../shipment/CallButton';
@@ -22,7 +21,6 @@ import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
 import { TripDetails } from './TripDetails';
 import { TripEnd } from './TripEnd';
-import { TripIssues } from './TripIssues';
 import { TripTiles } from './TripTiles';
 
 export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void }): ReactElement {
@@ -47,10 +45,10 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       subtitle={trip.ref}
       onBack={onBack}
       actions={
-        <>
+        <Deferred eager>
           {stop && !isDesk && <AllStopsButton trip={trip} onChoose={choose} />}
           {dispatcher && <CallButton name={dispatcher.name} phone={dispatcher.phone} />}
-        </>
+        </Deferred>
       }
       pinned={<SyncBanner />}
       scrollKey={stop?.id}
@@ -60,25 +58,25 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       <StorageWarning />
       <Columns
         aside={
-          <>
-            <TripDetails trip={trip} onChooseStop={setChosenId} />
-            <FuelStopList shipment={trip} />
-            <TripIssues trip={trip} />
-          </>
+          <Deferred eager={isDesk}>
+            <TripDetails trip={trip} onChooseStop={choose} />
+          </Deferred>
         }
       >
         {stop ? <CurrentStop trip={trip} stop={stop} /> : <TripEnd trip={trip} />}
-        <TripTiles trip={trip} />
-        {isRunning && <LocationNotice trip={trip} />}
-        {isRunning && <StayAwake />}
-        {trip.notes !== '' && (
-          <Card gap="xs">
-            <Text variant="overline" color="secondary">
-              {t('trip.notes')}
-            </Text>
-            <Text selectable>{trip.notes}</Text>
-          </Card>
-        )}
+        <Deferred eager>
+          <TripTiles trip={trip} />
+          {isRunning && <LocationNotice trip={trip} />}
+          {isRunning && <StayAwake />}
+          {trip.notes !== '' && (
+            <Card gap="xs">
+              <Text variant="overline" color="secondary">
+                {t('trip.notes')}
+              </Text>
+              <Text selectable>{trip.notes}</Text>
+            </Card>
+          )}
+        </Deferred>
       </Columns>
     </Screen>
   );

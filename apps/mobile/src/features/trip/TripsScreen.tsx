@@ -3,19 +3,28 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useMember } from '../../api';
 import { useNow } from '../../device/use-now';
-import { EmptyState, Screen, Section, Stack } from '../../ui';
+import { Deferred, EmptyState, Screen, Section, Stack } from '../../ui';
 import { useUnreadThreads } from '../messages/use-thread';
 import { LostTripNotices } from './LostTripNotices';
 import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
 import { TripCard } from './TripCard';
-import { useTrips } from './use-trips';
+import { useTrips, type TripsQuery } from './use-trips';
 
+/** Stays mounted beneath a trip, whose every step changes `trips`, so updates are deferred. */
 export function TripsScreen(): ReactElement {
+  const trips = useTrips();
+  return (
+    <Deferred eager>
+      <TripsPage trips={trips} />
+    </Deferred>
+  );
+}
+
+function TripsPage({ trips }: { trips: TripsQuery }): ReactElement {
   const { t } = useTranslation();
   const { name, workspace } = useMember();
   const now = useNow();
-  const trips = useTrips();
   const unread = useUnreadThreads(trips.data?.map(({ id }) => id) ?? []);
   const [isPulled, setPulled] = useState(false);
 

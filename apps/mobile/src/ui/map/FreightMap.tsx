@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Deferred } from '../Deferred';
 import type { MapActions, MapContent } from './map-content';
 import { mapColors } from './map-tokens';
 import { MapSurface } from './MapSurface';
@@ -28,17 +29,19 @@ export function FreightMap(props: FreightMapProps): ReactElement {
       {hasFailed ? (
         <MapUnavailable onRetry={() => setHasFailed(false)} />
       ) : (
-        <MapSurface
-          // MapLibre takes its own texts only once.
-          key={i18n.language}
-          content={content}
-          scheme={scheme}
-          language={i18n.language}
-          texts={{ ...t('map.surface', { returnObjects: true }), label: props.label }}
-          onTruckPress={props.onTruckPress}
-          onPick={props.onPick}
-          onFailure={() => setHasFailed(true)}
-        />
+        <Deferred>
+          <MapSurface
+            // MapLibre takes its own texts only once.
+            key={i18n.language}
+            content={content}
+            scheme={scheme}
+            language={i18n.language}
+            texts={{ ...t('map.surface', { returnObjects: true }), label: props.label }}
+            onTruckPress={props.onTruckPress}
+            onPick={props.onPick}
+            onFailure={() => setHasFailed(true)}
+          />
+        </Deferred>
       )}
     </View>
   );
