@@ -87,7 +87,7 @@ type ListName = {
 }[EndpointName];
 type ItemOf<Name extends ListName> = AnswerOf<Name> extends Page<infer Item> ? Item : never;
 
-interface ListOptions extends Pick<QueryOptions<unknown>, 'meta'> {
+interface ListOptions extends Pick<QueryOptions<unknown>, 'meta' | 'staleTime'> {
   enabled?: boolean;
   /** Fetches every page, for a list to choose from. */
   whole?: boolean;
@@ -102,7 +102,7 @@ const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
 export function useApiList<Name extends ListName>(
   name: Name,
   request: RequestOf<Name> & { input?: object },
-  { enabled = true, whole = false, endless = false, meta }: ListOptions = {},
+  { enabled = true, whole = false, endless = false, meta, ...options }: ListOptions = {},
 ): UseInfiniteQueryResult<ItemOf<Name>[]> {
   const api = useApi();
   const readPage = <Item>(page: Partial<PageQuery>): Promise<Page<Item>> =>
@@ -120,6 +120,7 @@ export function useApiList<Name extends ListName>(
     refetchInterval: (query) => isLongList(query) && LONG_LIST_REFETCH_MS,
     // A long list stays enabled, because enabling it again would refetch every page.
     enabled: (query) => enabled || isLongList(query),
+    ...options,
   });
 
   const { fetchNextPage, data } = list;

@@ -1,5 +1,9 @@
-import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useMember } from '../api';
 import { Row, Sidebar, Stack, useIsDesk } from '../ui';
 import { useNavigationItems } from './use-navigation-items';
@@ -12,17 +16,28 @@ export function DeskFrame({
   state: NavigationState;
   children: ReactNode;
 }): ReactElement {
-  const { workspace } = useMember();
   const isDesk = useIsDesk();
   const [sections] = state.routes;
-  const items = useNavigationItems(sections && getFocusedRouteNameFromRoute(sections));
 
   return (
     <Row gap="none" align="stretch" grow>
-      {isDesk && <Sidebar workspaceName={workspace.name} items={items} />}
+      {isDesk && <SectionSidebar current={sections && getFocusedRouteNameFromRoute(sections)} />}
       <Stack gap="none" grow>
         {children}
       </Stack>
     </Row>
   );
 }
+
+const SectionSidebar = memo(function SectionSidebar({
+  current,
+}: {
+  current: string | undefined;
+}): ReactElement {
+  const { workspace } = useMember();
+  const navigation = useNavigation();
+  const items = useNavigationItems(current, (screen) =>
+    navigation.navigate('Sections', { screen }, { pop: true }),
+  );
+  return <Sidebar workspaceName={workspace.name} items={items} />;
+});

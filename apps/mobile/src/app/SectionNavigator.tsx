@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { useSections, type SectionName } from '../features/sections/use-sections';
 import { TripsScreen } from '../features/trip/TripsScreen';
@@ -32,7 +32,11 @@ export function SectionNavigator(): ReactElement {
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <SectionFrame>{children}</SectionFrame>}
-      tabBar={({ state }) => !isDesk && <SectionTabs current={state.routes[state.index]?.name} />}
+      tabBar={({ state, navigation }) =>
+        !isDesk && (
+          <SectionTabs current={state.routes[state.index]?.name} onSelect={navigation.navigate} />
+        )
+      }
     >
       {all.map(({ name }) => (
         <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
@@ -41,6 +45,14 @@ export function SectionNavigator(): ReactElement {
   );
 }
 
-function SectionTabs({ current }: { current: string | undefined }): ReactElement {
-  return <TabBar items={useNavigationItems(current)} />;
+interface SectionTabsProps {
+  current: string | undefined;
+  onSelect: (name: SectionName) => void;
 }
+
+const SectionTabs = memo(function SectionTabs({
+  current,
+  onSelect,
+}: SectionTabsProps): ReactElement {
+  return <TabBar items={useNavigationItems(current, onSelect)} />;
+});

@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnreadCount } from '../features/notifications/use-unread-count';
-import { useSections } from '../features/sections/use-sections';
+import { useSections, type SectionName } from '../features/sections/use-sections';
 import { useIsDesk, type NavigationItem } from '../ui';
 
-export function useNavigationItems(current: string | undefined): NavigationItem[] {
+export function useNavigationItems(
+  current: string | undefined,
+  onSelect: (name: SectionName) => void,
+): NavigationItem[] {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isDesk = useIsDesk();
   const unread = useUnreadCount();
   const { shown, more } = useSections();
@@ -20,6 +21,6 @@ export function useNavigationItems(current: string | undefined): NavigationItem[
     icon,
     badge: name === 'Notifications' ? unread : undefined,
     selected: name === selected,
-    onPress: () => navigation.navigate('Sections', { screen: name }, { pop: true }),
+    onPress: () => onSelect(name),
   }));
 }

@@ -1,7 +1,14 @@
 import { blankBooking, say, type TypedBooking } from '@wayload/core';
 import { bookingWarnings } from '@wayload/core/booking';
 import { cloneDeep, debounce, isEqual, mapValues } from 'es-toolkit';
-import { createContext, startTransition, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  startTransition,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../device/locale';
@@ -25,9 +32,11 @@ export function LiveBooking({ children }: { children: ReactNode }): ReactElement
   );
   useOnEdit(form, follow);
 
-  const current = mapValues(
-    bookingWarnings(typed, { language: useLanguage() }, useNow()),
-    (warning) => say(t, warning),
+  const language = useLanguage();
+  const now = useNow();
+  const current = useMemo(
+    () => mapValues(bookingWarnings(typed, { language }, now), (warning) => say(t, warning)),
+    [typed, language, now, t],
   );
   // Every stop reads the warnings, so they stay one object until they differ.
   const [warnings, setWarnings] = useState(current);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { Columns, space, Stack } from '../../ui';
 import { useIsWide } from '../home/use-is-wide';
@@ -16,7 +16,7 @@ interface StepContentProps {
   aboveReview: ReactNode;
 }
 
-export function StepContent({ step, fixedCarrier, aboveReview }: StepContentProps): ReactElement {
+export const StepContent = memo(function StepContent({ step, fixedCarrier, aboveReview }: StepContentProps): ReactElement {
   const isWide = useIsWide();
   if (step === 'review') {
     return (
@@ -40,7 +40,7 @@ export function StepContent({ step, fixedCarrier, aboveReview }: StepContentProp
       {step === 'cargo' && <CargoStep />}
     </Columns>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sticky: Platform.select<ViewStyle>({ web: { position: 'sticky', top: space.xs }, default: {} }),

@@ -35,7 +35,7 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-/** Unless `isFocused`, changes only mark its queries stale. They refetch when the focus returns. */
+/** Fetches only while `isFocused`. `staleTime: 0` forces a refetch when the focus returns. */
 function HomePage({ isFocused }: { isFocused: boolean }): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
@@ -44,13 +44,13 @@ function HomePage({ isFocused }: { isFocused: boolean }): ReactElement {
   const { workspace } = useMember();
   const filter = useListFilter();
 
-  const meta = { offline: offlineWorthOf(filter) };
+  const options = { enabled: isFocused, staleTime: 0, meta: { offline: offlineWorthOf(filter) } };
   const input = { ...filter.criteria, status: statusesUnder(filter.tab) };
-  const list = useApiList('listShipments', { input }, { meta, endless: true, enabled: isFocused });
+  const list = useApiList('listShipments', { input }, { ...options, endless: true });
   const counts = useApiQuery(
     'countShipments',
     { input: filter.criteria },
-    { meta, placeholderData: keepPreviousData, enabled: isFocused },
+    { ...options, placeholderData: keepPreviousData },
   );
   const settling = list.isPlaceholderData || counts.isPlaceholderData;
   const reload = (): Promise<unknown> => Promise.all([list.refetch(), counts.refetch()]);

@@ -28,6 +28,23 @@ test('nobody accepts terms that they have not seen', async () => {
   expect(await screen.findByRole('button', { name: 'Assign driver' })).toBeOnTheScreen();
 });
 
+test('the covered list refetches only when it is shown again', async () => {
+  const api = fakeApi();
+  shipmentIn(api, 'requested');
+  await openApp(api, api.carrier.dispatcher, { path: '/shipments' });
+  await press(/Rotterdam → Frankfurt/);
+  await screen.findByRole('button', { name: 'Accept' });
+  const callCount = api.callsTo('listShipments').length;
+
+  await press('Accept');
+  await screen.findByRole('button', { name: 'Assign driver' });
+  expect(api.callsTo('listShipments')).toHaveLength(callCount);
+
+  await press('Back');
+  expect(await screen.findByRole('tab', { name: 'Accepted 1' })).toBeOnTheScreen();
+  expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+});
+
 test('a refusal and a timeout each say so, and keep the typed reason', async () => {
   const api = fakeApi();
   const { id } = shipmentIn(api, 'requested');

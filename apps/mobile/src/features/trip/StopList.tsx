@@ -2,7 +2,7 @@ import { isCarriedOut, isDrivenBy, siteNameOf, type Shipment, type Stop } from '
 import type { ReactElement } from 'react';
 import { useMember } from '../../api';
 import { useNow } from '../../device/use-now';
-import { isTripEntry, isUnsent, isWaiting, SyncBadge, useEntries } from '../../outbox';
+import { isTripEntry, isUnsent, SyncBadge, useEntries } from '../../outbox';
 import { Icon, ListGroup, Row, Stack, StopMarker, Tappable, Text } from '../../ui';
 import { StopProof } from '../proof/StopProof';
 import { StopTimes } from '../shipment/StopTimes';
@@ -80,5 +80,5 @@ function StopSyncBadge({ stop }: { stop: Stop }): ReactElement | undefined {
         entry.request.params.stopId === stop.id &&
         !(stop.doneAt && entry.photos.length),
     );
-  return unsent && <SyncBadge state={isWaiting(unsent) ? 'waiting' : 'refused'} />;
+  return unsent && <SyncBadge state={unsent.state} />;
 }

@@ -48,7 +48,6 @@ export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactE
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
-  const unsent = useEntries().find((entry) => entry.shipmentId === trip.id && isUnsent(entry));
   const end = tripEndOf(trip);
   const open = (): void => navigation.navigate('Trip', { id: trip.id });
 
@@ -64,7 +63,7 @@ export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactE
           <Row wrap>
             <StatusBadge status={shownStatusOf(summaryOf(trip))} />
             {hasUnread && <UnreadBadge shipmentId={trip.id} />}
-            {unsent && <SyncBadge state={unsent.state} />}
+            <TripSyncBadge shipmentId={trip.id} />
           </Row>
           <Row>
             <Stack gap="xxs" grow>
@@ -98,6 +97,12 @@ export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactE
       )}
     </Card>
   );
+}
+
+/** Subscribes to the queue itself, so that a queue change does not render the whole card. */
+function TripSyncBadge({ shipmentId }: { shipmentId: string }): ReactElement | undefined {
+  const unsent = useEntries().find((entry) => entry.shipmentId === shipmentId && isUnsent(entry));
+  return unsent && <SyncBadge state={unsent.state} />;
 }
 
 /** The next stop and the last, and what is carried between them. */
