@@ -53,8 +53,8 @@ test('acceptance check 9: Offline fuel stop', async ({ world, open }) => {
   expect(await fuelStops()).toEqual([]);
 
   await reconnectNetwork(page);
+  await expect.poll(fuelStops).toMatchObject([{ litres: 300 }]);
   await expect(page.getByText('pending sync')).toHaveCount(0);
-  expect(await fuelStops()).toMatchObject([{ litres: 300 }]);
 });
 
 test('a whole trip in flight mode outlasts a restart, and a second tab sees it too', async ({

@@ -87,7 +87,8 @@ type ListName = {
 }[EndpointName];
 type ItemOf<Name extends ListName> = AnswerOf<Name> extends Page<infer Item> ? Item : never;
 
-interface ListOptions extends Pick<QueryOptions<unknown>, 'meta' | 'staleTime'> {
+interface ListOptions extends Pick<QueryOptions<unknown>, 'meta'> {
+  staleTime?: number;
   enabled?: boolean;
   /** Fetches every page, for a list to choose from. */
   whole?: boolean;
