@@ -16,7 +16,11 @@ interface StepContentProps {
   aboveReview: ReactNode;
 }
 
-export const StepContent = memo(function StepContent({ step, fixedCarrier, aboveReview }: StepContentProps): ReactElement {
+export const StepContent = memo(function StepContent({
+  step,
+  fixedCarrier,
+  aboveReview,
+}: StepContentProps): ReactElement {
   const isWide = useIsWide();
   if (step === 'review') {
     return (

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../ui';
 import { ConsignmentNoteButton } from '../consignment-note/ConsignmentNoteButton';
-import { FuelStopList } from '../fuel/FuelStopList';
 import { LoadDetails } from './LoadDetails';
 import { StopList } from './StopList';
-import { TripIssues } from './TripIssues';
 
 interface TripDetailsProps {
   trip: Shipment;
@@ -22,8 +20,6 @@ export function TripDetails({ trip, onChooseStop }: TripDetailsProps): ReactElem
       </Section>
       <LoadDetails trip={trip} />
       <ConsignmentNoteButton shipment={trip} />
-      <FuelStopList shipment={trip} />
-      <TripIssues trip={trip} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Card, Columns, Deferred, Screen, Text, useIsDesk } from '../../ui';
+import { FuelStopList } from '../fuel/FuelStopList';
 import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
 import { CallButton } from '../shipment/CallButton';
@@ -21,6 +22,7 @@ import { StorageWarning } from './StorageWarning';
 import { SyncBanner } from './SyncBanner';
 import { TripDetails } from './TripDetails';
 import { TripEnd } from './TripEnd';
+import { TripIssues } from './TripIssues';
 import { TripTiles } from './TripTiles';
 
 export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void }): ReactElement {
@@ -58,9 +60,13 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       <StorageWarning />
       <Columns
         aside={
-          <Deferred eager={isDesk}>
-            <TripDetails trip={trip} onChooseStop={choose} />
-          </Deferred>
+          <>
+            <Deferred eager={isDesk}>
+              <TripDetails trip={trip} onChooseStop={choose} />
+            </Deferred>
+            <FuelStopList shipment={trip} />
+            <TripIssues trip={trip} />
+          </>
         }
       >
         {stop ? <CurrentStop trip={trip} stop={stop} /> : <TripEnd trip={trip} />}
