@@ -80,6 +80,14 @@ test('the carrier cannot be amended', async () => {
   expect([status, Object.keys(body.fields)]).toEqual([422, ['carrierWorkspaceId']]);
 });
 
+test('the type cannot be amended', async () => {
+  const { status, body } = await save(await shipment(), {
+    type: 'container',
+    container: aContainer(),
+  });
+  expect([status, Object.keys(body.fields)]).toEqual([422, ['type']]);
+});
+
 test('of 20 simultaneous saves with one version, exactly one wins', async () => {
   const booked = await shipment();
   const answers = await Promise.all(

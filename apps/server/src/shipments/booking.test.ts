@@ -37,6 +37,16 @@ test.each([
     'at most 44,000 kg',
   ],
   ['a hundred and one lines', { cargo: Array(101).fill(line()) }, 'cargo', 'At most 100'],
+  ['51 stops', { stops: [aPickup(), ...Array(50).fill(aDelivery())] }, 'stops', 'At most 50'],
+  ['a note of 4,001 characters', { notes: 'x'.repeat(4001) }, 'notes', 'at most 4,000'],
+  ['a reference of 301 characters', { customerRef: 'x'.repeat(301) }, 'customerRef', 'at most 300'],
+  [
+    'a gross weight of 44,001 kg',
+    { container: aContainer({ grossKg: 44_001 }) },
+    'container.grossKg',
+    'at most 44,000',
+  ],
+  ['no pickup', { stops: [aDelivery()] }, 'stops', 'Start with a pickup'],
   ['no delivery', { stops: [aPickup()] }, 'stops', 'end with a delivery'],
   [
     'a window that ends as it starts',
@@ -143,4 +153,20 @@ test('references start again each year and grow past five digits', async () => {
     `select setval('reference_numbers', last_value + 99998) from reference_numbers`,
   );
   expect((await nextYear.shipment()).ref).toBe(`SH-${year}-100000`);
+});
+
+test('a partner of the kind shipper can be booked as the carrier', async () => {
+  expect((await carrier.booker.post('/shipments', aBooking(shipper.id))).status).toBe(201);
+});
+
+test.each([
+  ['reject', carrier.dispatcher],
+  ['cancel', shipper.booker],
+])('%s requires a reason', async (action, member) => {
+  const { id, version } = await shipment();
+  const { status, body } = await member.post(`/shipments/${id}/${action}`, {
+    version,
+    reason: ' ',
+  });
+  expect([status, body.fields]).toEqual([422, { reason: 'Required' }]);
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
 import { aContainer, aDelivery, aPickup, FRANKFURT, LODZ, ROTTERDAM } from '@wayload/test/freight';
 import { BackHandler, Platform } from 'react-native';
+import { FreightMap } from '../../ui/map';
 
 const type = async (label, text, scope = screen) =>
   fireEvent.changeText(await scope.findByLabelText(label), text);
@@ -217,4 +218,100 @@ test('the copy of a rejected load opens at the choice of carrier', async () => {
   await openApp(api, api.shipper.booker, { path: `/book/road?copyOf=${id}` });
 
   expect(await screen.findByText('Own fleet')).toBeVisible();
+});
+
+test('a container booking saves every container field', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'delivered', { container: aContainer() });
+  await openApp(api, api.shipper.booker, { path: `/book/container?copyOf=${id}` });
+
+  await press('Reefer');
+  await type('Container number', 'abcu 123456-0');
+  await type(/^Seal number/, 'DE100200');
+  await type('Gross weight', '24 000');
+  await type('Terminal', 'Noordkade');
+  await type('Release reference', 'REL-1');
+  await type('Empty-return depot', 'Waalhaven Depot');
+  await press('Continue');
+  await press('Book shipment');
+
+  await screen.findByText('Booking sent');
+  expect(api.shipments.find((shipment) => shipment.id !== id).container).toMatchObject({
+    containerType: 'reefer',
+    containerNo: 'ABCU1234560',
+    sealNo: 'DE100200',
+    grossKg: 24_000,
+    terminal: 'Noordkade',
+    releaseRef: 'REL-1',
+    returnDepot: 'Waalhaven Depot',
+  });
+});
+
+test('carriers and forwarders are listed before other partners', async () => {
+  const api = fakeApi();
+  const items = [
+    { id: 'partner-1', name: 'Alpen Foods', kind: 'shipper' },
+    { id: 'partner-2', name: 'Warta Trans', kind: 'carrier' },
+    { id: 'partner-3', name: 'Rheinbrücke', kind: 'forwarder' },
+  ].map((partner) => ({ id: partner.id, status: 'active', partner }));
+  api.handlers.listPartnerships = () => ({ items, nextCursor: null });
+  await openApp(api, api.shipper.booker, { path: '/book/road' });
+
+  const labels = await screen.findAllByText(/^(Alpen Foods|Warta Trans|Rheinbrücke)$/);
+  expect(labels.map(({ props }) => props.children)).toEqual([
+    'Rheinbrücke',
+    'Warta Trans',
+    'Alpen Foods',
+  ]);
+});
+
+test('an admin invites a partner from the booking form', async () => {
+  const api = fakeApi();
+  api.handlers.invitePartner = ({ input }) => ({
+    id: 'partnership-1',
+    status: 'pending',
+    ...input,
+  });
+  await openApp(api, api.shipper.admin, { path: '/book/road' });
+
+  await press('Invite a partner');
+  await type('E-mail address', 'anke@rheinbruecke.example');
+  await press('Send invitation');
+
+  await screen.findByText('anke@rheinbruecke.example is invited');
+  expect(api.callsTo('invitePartner')).toMatchObject([
+    { input: { email: 'anke@rheinbruecke.example' } },
+  ]);
+});
+
+test('a past window shows a warning and can still be saved', async () => {
+  const api = await openAmendment();
+  await press(ROTTERDAM.siteName);
+
+  await pick((await part('Stop 1')).getByLabelText(/^From:/), '2020-07-01T08:00');
+  await screen.findByText('This window has already passed');
+  await saveAmendment();
+
+  expect(api.shipments[0].stops[0].windowFrom).toBe('2020-07-01T06:00:00.000Z');
+});
+
+test('a position picked on the map is saved as approximate', async () => {
+  const api = await openAmendment();
+  await press(ROTTERDAM.siteName);
+
+  fireEvent.press((await part('Stop 1')).getByRole('button', { name: 'Pick on map' }));
+  await screen.findByText('Zoom in, then tap the place');
+  fireEvent(screen.UNSAFE_getByType(FreightMap), 'pick', { lat: 51.9, lng: 4.5 });
+  await press('Use this pin');
+  await saveAmendment();
+
+  expect(api.shipments[0].stops[0]).toMatchObject({ lat: 51.9, lng: 4.5, approximate: true });
+});
+
+test('New booking opens the container form', async () => {
+  const api = fakeApi();
+  await openApp(api, api.shipper.booker);
+  await press('New booking');
+  await press('Container');
+  expect(await screen.findByLabelText('Container number')).toBeOnTheScreen();
 });

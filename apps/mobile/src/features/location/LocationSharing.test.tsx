@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, fakeDevice, openApp, shipmentIn } from '@wayload/test/app/open-app';
 import { fakeLocator } from '@wayload/test/app/stand-ins/locator';
-import { aDelivery, aPickup, LODZ, ROTTERDAM } from '@wayload/test/freight';
+import { aDelivery, aPickup, dayAt, LODZ, ROTTERDAM } from '@wayload/test/freight';
 import { forgetSession } from '../../api';
 
 beforeEach(() => {
@@ -170,4 +170,40 @@ test('a fuel stop keeps its position when the camera puts the app in the backgro
   fireEvent.press(screen.getByRole('button', { name: 'Confirm fuel stop' }));
 
   await waitFor(() => expect(api.fuelStops).toMatchObject([{ lat: LODZ.lat, lng: LODZ.lng }]));
+});
+
+test('Start trip asks for location permission, and the trip runs if it is denied', async () => {
+  const api = fakeApi();
+  const pickupToday = aPickup({ windowFrom: dayAt(-1, '08:00'), windowTo: dayAt(1, '16:00') });
+  const trip = shipmentIn(api, 'assigned', { stops: [pickupToday, aDelivery()] });
+  const locator = await openTrip(api, trip, { state: 'askable', answer: 'blocked' });
+  const startButton = await screen.findByRole('button', { name: /Start trip/ });
+  expect(locator.state).toBe('askable');
+
+  fireEvent.press(startButton);
+
+  await waitFor(() =>
+    expect([locator.state, api.shipments[0].status]).toEqual(['blocked', 'in_transit']),
+  );
+  expect(await screen.findByText(/confirm each stop by hand/)).toBeOnTheScreen();
+});
+
+test('delivery stops the location stream', async () => {
+  const api = fakeApi();
+  const trip = shipmentIn(api, 'in_transit');
+  api.as(api.carrier.driver, 'recordStopEvent', {
+    params: { id: trip.id, stopId: trip.stops[0].id },
+    input: { type: 'done' },
+  });
+  api.as(api.carrier.driver, 'recordStopEvent', {
+    params: { id: trip.id, stopId: trip.stops[1].id },
+    input: { type: 'arrived' },
+  });
+  const locator = await openTrip(api, trip, { state: 'granted', position: LODZ });
+  await waitFor(() => expect(locator.watchers.size).toBe(1));
+
+  fireEvent.press(await screen.findByText('Unloaded'));
+  fireEvent.press(await screen.findByText('Confirm delivery'));
+
+  await waitFor(() => expect(locator.watchers.size).toBe(0));
 });

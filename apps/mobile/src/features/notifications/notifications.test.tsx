@@ -1,7 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { localPushGateway } from '@wayload/dev-app/local-push-gateway';
 import { fakeApi, fakeDevice, openApp, shipmentIn } from '@wayload/test/app/open-app';
 import * as Notifications from 'expo-notifications';
+import { deviceEventStream } from '../../device/event-stream';
 import { deviceNotifier } from '../../device/notifier';
 
 // The real notifier runs here, on the system's side as the setup mocks it.
@@ -87,4 +89,20 @@ test('the stream is let go in the background, and opened again in front', async 
   await waitFor(() => expect(stream.listeners.size).toBe(0));
   focusManager.setFocused(true);
   await waitFor(() => expect(stream.listeners.size).toBe(1));
+});
+
+test('the local push gateway delivers a notification that the server announces', async () => {
+  const api = fakeApi();
+  const { dispatcher } = api.carrier;
+  const gatewayStream = fakeDevice().eventStream;
+  jest.spyOn(deviceEventStream, 'listen').mockImplementation(gatewayStream.listen);
+  const device = { ...fakeDevice(), pushGateway: localPushGateway('https://wayload.example') };
+  await openApp(api, dispatcher, { path: '/notifications', device });
+  await screen.findByText('No notifications yet');
+  await waitFor(() => expect(dispatcher.pushToken).toBe(`local-push-token-${dispatcher.id}`));
+
+  const { id } = api.notify(dispatcher, shipmentIn(api, 'requested'));
+  gatewayStream.emit({ topic: 'notifications', id });
+
+  expect(await screen.findByText('1 unread')).toBeOnTheScreen();
 });

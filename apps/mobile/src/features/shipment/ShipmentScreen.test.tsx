@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { MAX_NOTE_LENGTH } from '@wayload/core';
+import { HOUR_MS, MAX_NOTE_LENGTH } from '@wayload/core';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -274,4 +274,63 @@ test('a handover warns until the broken-down vehicle is replaced', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Vehicle plate'), 'PO 9002M');
   await waitFor(() => expect(screen.queryByText(/has broken down/)).toBeNull());
+});
+
+test('a booker cancels an assigned shipment with a reason', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'assigned');
+  await openApp(api, api.shipper.booker, { path: `/shipments/${id}` });
+
+  await press('More actions');
+  await press('Cancel shipment');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Order withdrawn');
+  await press('Cancel shipment');
+
+  await screen.findByText('Cancelled · Bram Jansen');
+  expect(api.shipments[0].timeline.at(-1)).toMatchObject({
+    type: 'cancelled',
+    reason: 'Order withdrawn',
+  });
+});
+
+test('a status tab lists only the shipments in that status', async () => {
+  const api = fakeApi();
+  const requested = shipmentIn(api, 'requested');
+  const delivered = shipmentIn(api, 'delivered');
+  await openApp(api, api.shipper.booker);
+  await screen.findByText(new RegExp(requested.ref));
+
+  fireEvent.press(screen.getByRole('tab', { name: /^Delivered/ }));
+
+  await screen.findByText(new RegExp(delivered.ref));
+  expect(screen.queryByText(new RegExp(requested.ref))).toBeNull();
+});
+
+test('the list shows a spinner until a slow response arrives', async () => {
+  const api = fakeApi();
+  const { ref } = shipmentIn(api, 'requested');
+  const page = api.as(api.shipper.booker, 'listShipments');
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  api.handlers.listShipments = () => response;
+  await openApp(api, api.shipper.booker);
+  await screen.findByText('New booking');
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+  resolveResponse(page);
+
+  await screen.findByText(new RegExp(ref));
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+});
+
+test('an ETA that has passed shows as overdue, with the age of the position', async () => {
+  const api = fakeApi();
+  const { id } = shipmentIn(api, 'in_transit');
+  const getTimeHoursAgo = (hours) => new Date(Date.now() - hours * HOUR_MS).toISOString();
+  const [shipment] = api.shipments;
+  shipment.position = { lat: 51.4, lng: 5.5, speedKmh: null, at: getTimeHoursAgo(3) };
+  shipment.stops[0].eta = getTimeHoursAgo(1);
+  await openApp(api, api.shipper.booker, { path: `/shipments/${id}` });
+
+  expect(await screen.findByLabelText('Tracking')).toHaveTextContent(/Last seen 3\sh ago.*Overdue/);
 });

@@ -197,3 +197,27 @@ test('deleting an account warns of what is unsent, and leaves nothing of it on t
   await waitFor(async () => expect(await theirKeys()).toEqual([]));
   expect(await tokenVault.read()).toBeNull();
 });
+
+test('a user changes their name and phone number', async () => {
+  const api = fakeApi();
+  await openApp(api, api.carrier.driver, { path: '/profile' });
+
+  await press('Edit profile');
+  await type('Name', 'Piotr Lis');
+  await type(/^Phone/, '+48 601 234 567');
+  await press('Save');
+
+  await screen.findByText('Piotr Lis');
+  expect(api.carrier.driver).toMatchObject({ name: 'Piotr Lis', phone: '+48 601 234 567' });
+});
+
+test('choosing a language saves it and translates the screen', async () => {
+  const api = fakeApi();
+  await openApp(api, api.carrier.driver, { path: '/profile' });
+
+  await press(/^Language/);
+  await press('Deutsch', 'radio');
+
+  await screen.findByText('Abmelden');
+  expect(api.carrier.driver.language).toBe('de');
+});

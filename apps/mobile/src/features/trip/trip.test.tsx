@@ -2,8 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, openApp, shipmentIn } from '@wayload/test/app/open-app';
-import { aDelivery, aPickup, dayAt } from '@wayload/test/freight';
+import { aContainer, aDelivery, aPickup, dayAt, ROTTERDAM } from '@wayload/test/freight';
+import { setStringAsync } from 'expo-clipboard';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const tap = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -248,4 +253,57 @@ test('offline, the fuel stop form names its trip', async () => {
   await screen.findByLabelText('Litres');
 
   expect(screen.getByText(trip.ref)).toBeOnTheScreen();
+});
+
+test('Trips lists running, overdue, today’s, coming and ended trips in that order', async () => {
+  const api = fakeApi();
+  const createTerms = (firstDay, lastDay) => ({
+    stops: [
+      aPickup({ windowFrom: dayAt(firstDay, '08:00'), windowTo: dayAt(lastDay, '16:00') }),
+      aDelivery(),
+    ],
+  });
+  const expectedIds = [
+    shipmentIn(api, 'delivered'),
+    shipmentIn(api, 'assigned', createTerms(2, 2)),
+    shipmentIn(api, 'assigned', createTerms(-1, 1)),
+    shipmentIn(api, 'assigned', createTerms(-2, -2)),
+    shipmentIn(api, 'in_transit'),
+  ]
+    .map(({ id }) => `trips-card-${id}`)
+    .reverse();
+  await openApp(api, api.carrier.driver);
+
+  const cards = await screen.findAllByTestId(/^trips-card-/);
+  expect(cards.map(({ props }) => props.testID)).toEqual(expectedIds);
+});
+
+test('a running trip keeps the screen awake', async () => {
+  useKeepAwake.mockClear();
+  await driving('in_transit');
+  await waitFor(() => expect(useKeepAwake).toHaveBeenCalled());
+});
+
+test('Navigate warns that a pin is approximate', async () => {
+  await driving('in_transit', { terms: { stops: [aPickup({ approximate: true }), aDelivery()] } });
+  await tap('Navigate');
+  expect(await screen.findByText(/^This stop's pin is approximate/)).toBeOnTheScreen();
+});
+
+test('Copy address puts the stop’s address on the clipboard', async () => {
+  await driving('in_transit');
+  await tap('Navigate');
+  await tap('Sygic');
+  await tap('Copy address');
+
+  await screen.findByText('Copied');
+  expect(setStringAsync).toHaveBeenLastCalledWith(ROTTERDAM.address);
+});
+
+test('a delivered container trip shows its return depot', async () => {
+  await driving('delivered', {
+    terms: { container: aContainer({ returnDepot: 'Waalhaven Depot' }) },
+  });
+  await screen.findByText(/^Finished/);
+  expect(screen.getAllByText('Waalhaven Depot')[0]).toBeOnTheScreen();
 });
