@@ -16,6 +16,7 @@ export async function startProductionStack() {
 
   return {
     url: `https://127.0.0.1:${server.port}`,
+    databaseUrl: database.url,
     db,
     mailsTo: (address: string) => mailbox.mails.filter((mail) => mail.to === address),
     async stop() {
