@@ -6,7 +6,7 @@ import type { Subscriber } from '../platform/switchboard';
 /** What may wait for a reader, beyond what the network has already taken. */
 const MAX_BACKLOG_BYTES = 256 * 1024;
 /** A large fleet sends hundreds of positions a second, and each write is a system call. */
-const POSITION_FLUSH_INTERVAL_MS = 100;
+const POSITION_FLUSH_INTERVAL_MS = 150;
 
 const frameOf = (json: string): string => `data: ${json}\n\n`;
 const HEARTBEAT = ':\n\n';

@@ -30,6 +30,8 @@ function streamEvents(context: MemberContext, token: string): Reply {
   return (response) => {
     const stream = eventStream(response, isStillEntitled);
     finished(response, switchboard.subscribe([viewer.id, audienceOf(viewer)], stream));
+    // The body ends with the connection, so chunked encoding would only add work to each write.
+    response.removeHeader('Transfer-Encoding');
     response.writeHead(200, STREAM_HEADERS);
     // Its check also covers a session that ended between being admitted and subscribing.
     stream.heartbeat();

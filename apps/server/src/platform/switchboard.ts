@@ -1,4 +1,5 @@
 import { Refusal, type LiveEvent } from '@wayload/core';
+import { randomInt } from 'es-toolkit';
 import type { Announcement } from './announce';
 import { openFeed, type FeedOptions } from './announcement-feed';
 
@@ -21,6 +22,7 @@ export async function openSwitchboard(
   options: FeedOptions,
 ): Promise<Switchboard & { close(): Promise<void> }> {
   const byAudience = new Map<string, Set<Subscriber>>();
+  const maxJitterMs = options.heartbeatMs / 10;
   let listening = false;
 
   const subscribersOf = (audience: string): Subscriber[] => [...(byAudience.get(audience) ?? [])];
@@ -47,7 +49,9 @@ export async function openSwitchboard(
     },
     onHeartbeat() {
       listening = true;
-      for (const each of everyone()) each.heartbeat();
+      // Jittered, because a session check and a write for every stream would block the event loop.
+      for (const subscriber of everyone())
+        setTimeout(() => subscriber.heartbeat(), randomInt(maxJitterMs)).unref();
     },
     // Nobody may believe that they hear everything: they come back, and catch up by themselves.
     onLost() {
