@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles, useColor, type ColorRole } from './theme';
 import { radius, space, TOUCH_TARGET } from './tokens';
+
+const MIN_WIDTH = 144;
 
 interface ChartBarProps {
   label: string;
@@ -28,11 +31,12 @@ export function ChartBar({
   ...button
 }: ChartBarProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_WIDTH * useFontScale();
   const backgroundColor = useColor(color);
   return (
-    <Tappable {...button} style={[styles.target, grow && styles.abreast]}>
+    <Tappable {...button} style={[styles.target, grow && { flexGrow: 1, flexBasis }]}>
       <View style={styles.words}>
-        <Text variant="small" numberOfLines={3} grow>
+        <Text variant="small" grow>
           {label}
         </Text>
         <Text variant="small" weight="semibold" color={color}>
@@ -59,7 +63,6 @@ const useStyles = themedStyles((palette) => ({
     padding: space.sm,
     borderRadius: radius.sm,
   },
-  abreast: { flexGrow: 1, flexBasis: 144 },
   words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   track: { borderRadius: radius.pill, backgroundColor: palette.tones.neutral.fill },
   bar: { height: 6, borderRadius: radius.pill },

@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -22,6 +23,7 @@ const TALLEST = 150;
 export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactElement {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
+  const minWidth = TOUCH_TARGET * useFontScale();
   const largest = Math.max(...columns.map(({ value }) => value)) || 1;
 
   return (
@@ -32,7 +34,12 @@ export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactEleme
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
     >
       {columns.map(({ key, value, figure, label, description, onPress }) => (
-        <Tappable key={key} aria-label={description} onPress={onPress} style={styles.slot}>
+        <Tappable
+          key={key}
+          aria-label={description}
+          onPress={onPress}
+          style={[styles.slot, { minWidth }]}
+        >
           <Text variant="badge" color={value > 0 ? 'primary' : 'secondary'} align="center">
             {figure}
           </Text>
@@ -52,7 +59,6 @@ const useStyles = themedStyles((palette) => ({
   chart: { flexGrow: 1 },
   slot: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
     justifyContent: 'flex-end',
     gap: space.xs,
     paddingVertical: space.xs,

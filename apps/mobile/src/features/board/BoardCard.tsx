@@ -23,7 +23,7 @@ import { RowStatus } from './RowStatus';
 
 /** The summed line heights at a font scale of 1, and everything else, with the bottom margin. */
 const REGULAR_HEIGHTS = { text: 84, spacing: 61 };
-const COMPACT_HEIGHTS = { text: 120, spacing: 96 };
+const COMPACT_HEIGHTS = { text: 136, spacing: 92 };
 
 export function useCardHeight(): number {
   const { text, spacing } = useIsCompact() ? COMPACT_HEIGHTS : REGULAR_HEIGHTS;
@@ -52,15 +52,26 @@ export const BoardCard = memo(function BoardCard({
           </Text>
           {!isCompact && status}
         </Row>
-        {isCompact && note}
+        {isCompact && (
+          <Stack gap="xxs" style={styles.details}>
+            {status}
+            {note}
+          </Stack>
+        )}
       </Tappable>
       <Divider />
-      <Row grow style={styles.footer}>
-        <Stack grow gap="none">
-          {isCompact ? status : note}
+      {isCompact ? (
+        <Stack grow justify="center" style={styles.footer}>
+          <RowAction {...actionProps} />
         </Stack>
-        <RowAction {...actionProps} />
-      </Row>
+      ) : (
+        <Row grow style={styles.footer}>
+          <Stack grow gap="none">
+            {note}
+          </Stack>
+          <RowAction {...actionProps} />
+        </Row>
+      )}
     </Card>
   );
 }, isEqual);
@@ -68,5 +79,6 @@ export const BoardCard = memo(function BoardCard({
 const styles = StyleSheet.create({
   card: { marginBottom: space.md },
   header: { paddingVertical: space.md, paddingHorizontal: space.lg, outlineOffset: -3 },
+  details: { marginTop: space.xs },
   footer: { marginHorizontal: space.lg },
 });

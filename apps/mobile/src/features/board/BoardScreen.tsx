@@ -4,7 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner, Loaded, OfflineBanner, useIsOffline } from '../../api';
 import { useFormats } from '../../device/locale';
-import { Banner, EmptyState, PillTabs, Screen, SearchField, useIsDesk } from '../../ui';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  PillTabs,
+  Screen,
+  SearchField,
+  useIsCompact,
+  useIsDesk,
+} from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
 import { useIsWide } from '../home/use-is-wide';
 import { AcceptFailure } from './AcceptFailure';
@@ -20,6 +29,7 @@ export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const isDesk = useIsDesk();
+  const isCompact = useIsCompact();
   const isWide = useIsWide();
   const isOffline = useIsOffline();
   const { query, rows, now } = useBoard();
@@ -46,7 +56,14 @@ export function BoardScreen(): ReactElement {
       width={isWide ? 320 : undefined}
     />
   );
-  const tabs = (
+  const otherTab = tab === 'list' ? 'map' : 'list';
+  const tabs = isCompact ? (
+    <IconButton
+      icon={otherTab}
+      label={t(`board.tab.${otherTab}`)}
+      onPress={() => setTab(otherTab)}
+    />
+  ) : (
     <PillTabs
       tabs={TABS.map((key) => ({ key, label: t(`board.tab.${key}`) }))}
       value={tab}

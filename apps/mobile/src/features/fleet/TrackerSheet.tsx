@@ -87,7 +87,6 @@ export function TrackerSheet({ vehicle, onClose }: TrackerSheetProps): ReactElem
           label={trackerOf(vehicle)}
         />
       )}
-      <Text color="secondary">{t('fleet.tracker.how')}</Text>
       {address ? (
         <>
           <Card variant="filled" gap="xs">
@@ -101,6 +100,7 @@ export function TrackerSheet({ vehicle, onClose }: TrackerSheetProps): ReactElem
           <Banner tone="warning" icon="eye-off" message={t('fleet.tracker.shownOnce')} />
         </>
       ) : null}
+      <Text color="secondary">{t('fleet.tracker.how')}</Text>
       {vehicle.duty && vehicle.duty.vehicleId !== vehicle.id && (
         <Banner
           message={t('fleet.tracker.typedPlate', {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button, Card, Divider, IconButton, IconTile, ListRow, Row, space } from '../../ui';
+import { Button, Card, Divider, IconButton, ListRow, Row, space, Stack, Text } from '../../ui';
+import { CardHeading } from '../home/CardHeading';
 import { routeOf } from '../home/summary-words';
 import { DutyBadge } from './DutyBadge';
 import { useVehicleWords } from './use-vehicle-words';
@@ -23,12 +24,14 @@ export function VehicleCards({
       contentContainerStyle={styles.list}
       renderItem={({ item: vehicle, item: { plate, duty } }) => (
         <Card padding="none" gap="none">
-          <ListRow
-            leading={<IconTile icon="truck" />}
-            title={plate}
-            subtitle={trailerOf(vehicle)}
-            trailing={<DutyBadge duty={duty} />}
-          />
+          <Stack gap="xxs" padding="lg">
+            <CardHeading badge={<DutyBadge duty={duty} />}>
+              <Text variant="subtitle">{plate}</Text>
+            </CardHeading>
+            <Text variant="caption" color="secondary">
+              {trailerOf(vehicle)}
+            </Text>
+          </Stack>
           <Divider />
           {duty && (
             <>

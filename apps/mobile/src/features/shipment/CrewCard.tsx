@@ -1,8 +1,8 @@
 import { nameOn, type Shipment } from '@wayload/core';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconTile, Row, Stack, Text } from '../../ui';
-import { dotted, preventWrap } from '../home/summary-words';
 import { CallButton } from './CallButton';
 import { TitledCard } from './TitledCard';
 
@@ -20,9 +20,11 @@ export function CrewCard({ shipment }: { shipment: Shipment }): ReactElement {
           <Text weight="semibold" color={name ? 'primary' : 'secondary'}>
             {name ?? t('shipment.noDriver')}
           </Text>
-          <Text variant="small" color="secondary" selectable>
-            {dotted(vehiclePlate, phone ? preventWrap(phone) : carrierName)}
-          </Text>
+          {compact([vehiclePlate, phone ?? carrierName]).map((line, index) => (
+            <Text key={index} variant="small" color="secondary" selectable>
+              {line}
+            </Text>
+          ))}
         </Stack>
         {name && phone ? <CallButton name={name} phone={phone} /> : null}
       </Row>

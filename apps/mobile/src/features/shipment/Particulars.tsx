@@ -26,7 +26,6 @@ export function Particulars({ shipment }: { shipment: Shipment }): ReactElement 
         {shipment.customerRef ? (
           <Fact label={t('shipment.term.customerRef')} value={shipment.customerRef} />
         ) : null}
-        <Fact label={t('shipment.booking.owner')} value={shipment.ownerName} />
         <Fact
           label={t('shipment.booking.type')}
           value={t(`common.shipmentType.${shipment.type}`)}
@@ -40,6 +39,7 @@ export function Particulars({ shipment }: { shipment: Shipment }): ReactElement 
           value={formats.moment(shipment.updatedAt, now)}
         />
         <Divider />
+        <Fact variant="column" label={t('shipment.booking.owner')} value={shipment.ownerName} />
         <Byline shipment={shipment} />
       </TitledCard>
     </>

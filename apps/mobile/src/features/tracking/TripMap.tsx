@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormats } from '../../device/locale';
-import { radius, space, Text, themedStyles, useIsDesk } from '../../ui';
+import { maxFontScales, radius, space, Text, themedStyles, useIsDesk } from '../../ui';
 import { FreightMap, type TruckTone } from '../../ui/map';
 import { useTrail } from './use-trail';
 
@@ -42,7 +42,11 @@ export function TripMap({ shipment, now }: { shipment: Shipment; now: string }):
       />
       {isRunning && (
         <View style={[styles.age, tone === 'silent' && styles.silent]}>
-          <Text variant="badge" color={tone === 'silent' ? 'warning' : 'primary'}>
+          <Text
+            variant="badge"
+            maxFontSizeMultiplier={maxFontScales.header}
+            color={tone === 'silent' ? 'warning' : 'primary'}
+          >
             {truck
               ? t(tone === 'silent' ? 'tracking.lastSeen' : 'tracking.updated', {
                   age: formats.age(truck.at, now),

@@ -7,6 +7,14 @@ import type { MapColors } from '../map-tokens';
 
 const IS_SELECTED: ExpressionSpecification = ['get', 'selected'];
 const CROWDED_TRUCK_COUNT = 60;
+/** Below zoom 6, every truck but the selected one is a dot. */
+const CROWDED_TRUCK_IMAGE: ExpressionSpecification = [
+  'step',
+  ['zoom'],
+  ['case', IS_SELECTED, ['get', 'image'], ['get', 'dotImage']],
+  6,
+  ['get', 'image'],
+];
 
 export function routeLayers(colors: MapColors): LayerSpecification[] {
   const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -72,6 +80,7 @@ export function createMarkerLayers(truckCount: number): LayerSpecification[] {
     },
     markers('stops'),
     markers('trucks', {
+      ...(isCrowded && { 'icon-image': CROWDED_TRUCK_IMAGE }),
       'icon-size': interpolateTruckSize({ crowded: 0.5, normal: 1, selected: 1.25 }),
     }),
     markers('pin', { 'icon-anchor': 'bottom' }),

@@ -42,6 +42,7 @@ function truckPoint(truck: MapTruck, selected: boolean): Feature {
     lng,
     selected,
     image: markerId({ shape: 'truck', tone }),
+    dotImage: markerId({ shape: 'dot', tone }),
     color: markerColors[tone],
     stacking: STACKING[selected ? 'selected' : tone],
   });
