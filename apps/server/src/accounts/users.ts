@@ -1,4 +1,5 @@
 import type { ProfileChange, User } from '@wayload/core';
+import { compact } from 'es-toolkit';
 import { announce, type Announcement } from '../platform/announce';
 import type { UserContext } from '../platform/context';
 import type { Database } from '../platform/database';
@@ -25,7 +26,7 @@ export async function updateProfile(
   { db, viewer }: UserContext,
   change: ProfileChange,
 ): Promise<User> {
-  const colleaguesSeeIt = 'name' in change || 'phone' in change;
+  const isVisibleToColleagues = 'name' in change || 'phone' in change;
   const [, user] = await Promise.all([
     db.rows(
       `update users set
@@ -39,7 +40,10 @@ export async function updateProfile(
     ),
     readUser(db, viewer.id),
     announce(db, accountChanged(viewer.id)),
-    colleaguesSeeIt && announce(db, workspaceChanged(viewer.workspaceId)),
+    isVisibleToColleagues && announce(db, workspaceChanged(viewer.workspaceId)),
+    // The board holds drivers' phone numbers, and refetches an entry only after a `shipments` event.
+    'phone' in change &&
+      announce(db, { audiences: compact([viewer.workspaceId]), event: { topic: 'shipments' } }),
   ]);
   return user;
 }

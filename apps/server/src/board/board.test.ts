@@ -1,6 +1,7 @@
 import { BOARD_LIMIT_PER_STATUS, boardSchema } from '@wayload/core';
 import { copyShipment } from '@wayload/test/copy-shipment';
 import { aBooking, aContainer, aDelivery, aPickup, dayAt } from '@wayload/test/freight';
+import { listen } from '@wayload/test/server/listen';
 import { testServer } from '@wayload/test/server/test-server';
 import { ok } from '@wayload/test/world';
 import { sortBy, sumBy } from 'es-toolkit';
@@ -144,6 +145,25 @@ test('a status over the limit is truncated, independently of other statuses', as
   expect(ids).toHaveLength(BOARD_LIMIT_PER_STATUS + 1);
   expect(ids).toContain(trip.id);
   expect(ids).not.toContain(latest.id);
+});
+
+test("a partner's new name makes open boards reload", async () => {
+  const { shipper, carrier, shipment } = await server.partners();
+  await shipment();
+  const { events } = await listen(server, carrier.dispatcher);
+
+  await ok(shipper.admin.put('/workspace', { name: 'Odra Logistik' }));
+
+  await expect.poll(() => events, { timeout: 10_000 }).toContainEqual({ topic: 'shipments' });
+});
+
+test("a driver's new phone number makes open boards reload", async () => {
+  const { carrier } = await server.partners();
+  const { events } = await listen(server, carrier.dispatcher);
+
+  await ok(carrier.driver.patch('/me', { phone: '+48 600 100 200' }));
+
+  await expect.poll(() => events, { timeout: 10_000 }).toContainEqual({ topic: 'shipments' });
 });
 
 test.each([

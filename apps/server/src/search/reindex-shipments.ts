@@ -1,5 +1,6 @@
 import { searchTextOf, type Shipment } from '@wayload/core';
-import { chunk } from 'es-toolkit';
+import { chunk, union } from 'es-toolkit';
+import { announce, type Announcement } from '../platform/announce';
 import type { Database } from '../platform/database';
 import type { Job } from '../platform/jobs';
 import { SHIPMENT_COLUMNS, SHIPMENT_JOINS } from '../shipments/shipment-sql';
@@ -10,14 +11,22 @@ const BATCH_SIZE = 200;
 export const reindexShipments: Job<{ workspaceId: string }> = {
   name: 'reindex_shipments',
   async run({ db }, { workspaceId }) {
-    const rows = await db.rows<{ id: string }>(
-      'select id from visible_shipments where audience = $1 order by serial desc',
+    const rows = await db.rows<{ id: string; partnerId: string }>(
+      'select id, partner_id as "partnerId" from visible_shipments where audience = $1 order by serial desc',
       [workspaceId],
     );
     const shipmentIds = rows.map(({ id }) => id);
     for (const batch of chunk(shipmentIds, BATCH_SIZE)) {
       await db.transaction((transaction) => updateSearchText(transaction, batch));
     }
+
+    // Open boards hold the name and the search text. One event per workspace keeps each NOTIFY small.
+    const partnerIds = rows.map(({ partnerId }) => partnerId);
+    const announcements = union([workspaceId], partnerIds).map((id): Announcement => ({
+      audiences: [id],
+      event: { topic: 'shipments' },
+    }));
+    await announce(db, ...announcements);
   },
 };
 
