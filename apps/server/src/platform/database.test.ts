@@ -1,7 +1,8 @@
 import { testServer } from '@wayload/test/server/test-server';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from './database';
 
-const { db } = await testServer();
+const { db, options } = await testServer();
 await db.rows('create table numbers (value integer primary key)');
 beforeEach(() => db.rows('delete from numbers'));
 
@@ -32,4 +33,15 @@ test('a statement that follows a failed one rejects with the original error', as
   });
 
   await expect(result).rejects.toMatchObject({ code: '22012' });
+});
+
+test('connection options override only the settings that they name', async () => {
+  const configured = openDatabase({ ...options.database, options: '-c work_mem=8MB' });
+  onTestFinished(() => configured.close());
+
+  const settings = await configured.one(
+    `select current_setting('work_mem') as "workMem", current_setting('jit') as jit`,
+  );
+
+  expect(settings).toEqual({ workMem: '8MB', jit: 'off' });
 });

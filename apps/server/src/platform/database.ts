@@ -25,6 +25,8 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+export const DEFAULT_POOL_SIZE = 10;
+
 /** Below the app's 15 s request timeout, so that the app receives the 503. */
 export const DEFAULT_STATEMENT_TIMEOUT_MS = 10_000;
 
@@ -46,10 +48,12 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
 
 // PostgreSQL's defaults assume spinning disks, so it would scan small tables once per result row.
 // JIT compilation outlasts every query here, and reports and search bitmaps need the memory.
-const SESSION_OPTIONS = '-c random_page_cost=1.1 -c jit=off -c work_mem=32MB';
+export const SESSION_OPTIONS = '-c random_page_cost=1.1 -c jit=off -c work_mem=32MB';
 
 export function openDatabase(config: pg.PoolConfig): Database & { close(): Promise<void> } {
-  const pool = createPool({ options: SESSION_OPTIONS, ...config, types, pipeline: true });
+  // PostgreSQL applies the last value of a setting, so `config.options` can override single ones.
+  const options = `${SESSION_OPTIONS} ${config.options ?? ''}`.trim();
+  const pool = createPool({ ...config, options, types, pipeline: true });
 
   async function withClient<Result>(
     use: (client: pg.PoolClient) => Promise<Result>,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { mapValues } from 'es-toolkit';
 import express from 'express';
 import * as z from 'zod';
-import { DEFAULT_STATEMENT_TIMEOUT_MS } from './database';
+import { DEFAULT_POOL_SIZE, DEFAULT_STATEMENT_TIMEOUT_MS } from './database';
 import { parseDatabaseUrl } from './database-url';
 import { parseSmtpUrl } from './mail';
 import { DEFAULT_REQUESTS_PER_MINUTE } from './rate-limit';
@@ -62,7 +62,7 @@ const settingsSchema = z
       .string('Expected a postgres:// address')
       .regex(/^postgres(ql)?:\/\//)
       .transform(createTransform(parseDatabaseUrl, INVALID_DATABASE_URL)),
-    DATABASE_POOL_SIZE: createIntegerSchema(2, 1000).default(10),
+    DATABASE_POOL_SIZE: createIntegerSchema(2, 1000).default(DEFAULT_POOL_SIZE),
     DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 600).default(
       DEFAULT_STATEMENT_TIMEOUT_MS / 1000,
     ),
