@@ -71,7 +71,10 @@ const getSessionLoader = memoize(
   (db: Database) =>
     new DataLoader((hashes: readonly string[]) => findSessions(db, hashes), {
       cache: false,
-      batchScheduleFn: throttle((dispatch) => setImmediate(dispatch), MIN_LOOKUP_INTERVAL_MS),
+      batchScheduleFn: throttle(
+        (dispatch: () => void) => setImmediate(dispatch),
+        MIN_LOOKUP_INTERVAL_MS,
+      ),
     }),
 );
 
