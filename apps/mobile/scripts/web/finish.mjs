@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promise
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import zopfli from '@gfx/zopfli';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
@@ -11,6 +12,8 @@ const SOURCE_MAPS = path.join(import.meta.dirname, '../../.expo/source-maps');
 
 // The two levels above this one take over ten times as long.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+const page = await readFile(path.join(DIST, 'index.html'), 'utf8');
 
 async function exportedFiles(pattern) {
   const names = await readdir(DIST, { recursive: true });
@@ -33,7 +36,6 @@ async function buildServiceWorker() {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
-  const page = await readFile(path.join(DIST, 'index.html'), 'utf8');
   const lazyChunks = manifestEntries
     .map(({ url }) => `/${url}`)
     .filter((url) => url.startsWith('/_expo/') && !page.includes(url));
@@ -47,12 +49,16 @@ async function buildServiceWorker() {
   });
 }
 
-async function compress(file) {
+async function compressFile(file) {
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, BROTLI));
-  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
+  // Zopfli's output is 3% smaller but takes seconds, so only the files that the page links get it.
+  const gzipped = page.includes(path.basename(file))
+    ? await zopfli.gzipAsync(content, { numiterations: 1 })
+    : await promisify(zlib.gzip)(content, { level: 9 });
+  await writeFile(`${file}.gz`, gzipped);
 }
 
 await setSourceMapsAside();
 await buildServiceWorker();
-await Promise.all((await exportedFiles(/\.(js|css|ttf|svg|ico)$/)).map(compress));
+await Promise.all((await exportedFiles(/\.(js|css|ttf|svg|ico)$/)).map(compressFile));
