@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import type { SheetProps } from './Dialog';
+import { FormErrorBanner } from './FormErrorBanner';
 import { Sheet } from './Sheet';
 
 interface SaveSheetProps extends Omit<SheetProps, 'footer'> {
@@ -28,7 +28,7 @@ export function SaveSheet({
       {...sheet}
       footer={<Button label={submitLabel ?? t('common.save')} busy={busy} onPress={submit} />}
     >
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       {children}
     </Sheet>
   );

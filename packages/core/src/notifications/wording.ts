@@ -3,7 +3,7 @@ import { formatMemberName, type Member } from '../accounts/user';
 import { translatorFor, type Language, type Translate } from '../i18n/translations';
 import { textOfMessage, type Message } from '../messages/message';
 import { actsAs, hasRight, type ShipmentSides } from '../shipments/permissions';
-import type { ShipmentSummary } from '../shipments/summary';
+import { formatRoute, type ShipmentSummary } from '../shipments/summary';
 import { formatsFor } from '../values/formats';
 import type { Notice } from './notice';
 import type { Notification } from './notification';
@@ -45,7 +45,7 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
     type: notice.type,
     title: t(`notifications.story.${story}.title`, { replace }),
     body: compact([
-      `${ref} · ${digest.origin.town} → ${digest.destination.town}`,
+      `${ref} · ${formatRoute(digest)}`,
       quoteFor(reader, facts, t) ?? t(`notifications.story.${story}.body`, { replace }),
       reason && t('notifications.reason', { reason }),
     ]).join('\n'),

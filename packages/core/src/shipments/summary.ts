@@ -57,6 +57,10 @@ export function summaryOf(shipment: Shipment): ShipmentSummary {
   return { ...shipment, digest: digestOf(shipment) };
 }
 
+export function formatRoute({ origin, destination }: Digest): string {
+  return `${origin.town} → ${destination.town}`;
+}
+
 /** An abandoned trip ends as `delivered`, but nobody should read that it was. */
 export function shownStatusOf({
   status,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf, problemIn } from '../../api';
 import { Banner } from '../../ui';
-import { dotted } from '../home/summary-words';
-import { formatRoute } from './row-labels';
+import { joinDetails } from '../../ui/join-details';
+import { formatEntryRoute } from './row-labels';
 import type { FailedAccept } from './RowAction';
 
 export function AcceptFailure({
@@ -16,7 +16,7 @@ export function AcceptFailure({
   return (
     <Banner
       tone="danger"
-      title={dotted(row.ref, formatRoute(row))}
+      title={joinDetails(row.ref, formatEntryRoute(row))}
       message={messageOf(error, t)}
       action={{ label: t(isConflict ? 'common.reload' : 'common.close'), onPress: onReload }}
     />

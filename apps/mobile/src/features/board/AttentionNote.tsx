@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Text } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { UnreadNote } from '../messages/UnreadNote';
 import { formatConcern, formatScheduleNote } from './row-labels';
 import type { ListedRow } from './use-frozen-order';
@@ -28,9 +28,11 @@ export function AttentionNote({ row, now, hasUnread }: AttentionNoteProps): Reac
   const labels = sortBy(row.concerns, [(concern) => !isCritical(concern)]).map((concern) =>
     formatConcern(concern, row, context),
   );
-  const headline = hasUnread ? dotted(...labels) : labels[0];
+  const headline = hasUnread ? joinDetails(...labels) : labels[0];
   const hasSeveralConcerns = labels.length > 1;
-  const detail = hasSeveralConcerns ? dotted(...labels.slice(1)) : formatScheduleNote(row, context);
+  const detail = hasSeveralConcerns
+    ? joinDetails(...labels.slice(1))
+    : formatScheduleNote(row, context);
   const hasRoomForDetail = !(headline && hasUnread);
   const numberOfLines = hasUnread || (headline && detail) ? 1 : 2;
 

@@ -13,9 +13,9 @@ import {
   SearchField,
   useIsCompact,
   useIsDesk,
+  useIsWide,
 } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
-import { useIsWide } from '../home/use-is-wide';
 import { AcceptFailure } from './AcceptFailure';
 import { BoardPanes } from './BoardPanes';
 import { ConcernCounters } from './ConcernCounters';

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMember } from '../../api';
-import { Counter, Row, space, useIsDesk, type IconName, type Tone } from '../../ui';
-import { useIsWide } from '../home/use-is-wide';
+import { Counter, Row, space, useIsDesk, useIsWide, type IconName, type Tone } from '../../ui';
 
 const APPEARANCE_BY_KIND: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
   to_accept: { icon: 'inbox', tone: 'warning' },

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Button, IconButton, Row, Stack, Text } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { WhenLine } from '../home/WhenLine';
-import { formatCaption, formatConcern, formatRoute } from './row-labels';
+import { formatCaption, formatConcern, formatEntryRoute } from './row-labels';
 
 interface SelectedSummaryProps {
   row: BoardRow;
@@ -31,7 +31,7 @@ export function SelectedSummary({
   const concernLabels = row.concerns
     .filter(({ kind }) => kind !== 'late')
     .map((concern) => formatConcern(concern, row, context));
-  const driver = dotted(
+  const driver = joinDetails(
     shipment && row.driverId && nameOn(shipment, row.driverId, t),
     row.driverPhone,
   );
@@ -41,10 +41,10 @@ export function SelectedSummary({
       <Row align="start">
         <Stack grow gap="xxs">
           <Text variant="subtitle" heading={2} numberOfLines={2}>
-            {formatRoute(row)}
+            {formatEntryRoute(row)}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {dotted(formatCaption(row, t, formats), row.partnerName ?? t('common.ownFleet'))}
+            {joinDetails(formatCaption(row, t, formats), row.partnerName ?? t('common.ownFleet'))}
           </Text>
         </Stack>
         <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -54,7 +54,7 @@ export function SelectedSummary({
           {shipment && <WhenLine shipment={summaryOf(shipment)} now={now} />}
           {concernLabels.length > 0 && (
             <Text variant="caption" color="warning">
-              {dotted(...concernLabels)}
+              {joinDetails(...concernLabels)}
             </Text>
           )}
           {driver ? (

@@ -8,7 +8,7 @@ import {
   type Member,
   type Translate,
 } from '@wayload/core';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import type { ListedRow } from './use-frozen-order';
 
 interface LabelContext {
@@ -18,7 +18,7 @@ interface LabelContext {
   formats: Formats;
 }
 
-export function formatRoute({ origin, destination }: BoardEntry): string {
+export function formatEntryRoute({ origin, destination }: BoardEntry): string {
   return `${origin} → ${destination}`;
 }
 
@@ -26,7 +26,7 @@ export function formatRoute({ origin, destination }: BoardEntry): string {
 export function formatCaption(entry: BoardEntry, t: Translate, formats: Formats): string {
   const { ref, vehiclePlate, containerType, weightKg } = entry;
   const load = containerType ? t(`common.containerType.${containerType}`) : formats.kg(weightKg);
-  return dotted(ref, vehiclePlate ?? load);
+  return joinDetails(ref, vehiclePlate ?? load);
 }
 
 export function formatConcern(concern: Concern, entry: BoardEntry, context: LabelContext): string {
@@ -38,7 +38,7 @@ export function formatConcern(concern: Concern, entry: BoardEntry, context: Labe
     case 'to_accept':
       return carrier
         ? t('board.note.waitingFor', { carrier })
-        : dotted(formatWaitingTime(entry, context), entry.partnerName);
+        : joinDetails(formatWaitingTime(entry, context), entry.partnerName);
     case 'needs_driver':
       if (isRunning) return t(carrier ? 'board.note.awaitsHandover' : 'board.note.driverLeft');
       return t(carrier ? 'board.note.noDriverYet' : 'board.note.needsDriver');

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, confirm, IconButton, useIsDesk } from '../../ui';
-import { useIsWide } from '../home/use-is-wide';
+import { Badge, Button, confirm, IconButton, useIsDesk, useIsWide } from '../../ui';
 
 export function DiscardButton({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();

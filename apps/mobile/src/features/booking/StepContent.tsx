@@ -1,7 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
-import { Columns, space, Stack } from '../../ui';
-import { useIsWide } from '../home/use-is-wide';
+import { Columns, space, Stack, useIsWide } from '../../ui';
 import { CargoStep } from './cargo/CargoStep';
 import { ContainerStep } from './cargo/ContainerStep';
 import { PartiesStep } from './parties/PartiesStep';

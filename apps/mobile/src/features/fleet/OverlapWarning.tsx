@@ -1,9 +1,9 @@
-import type { Duty } from '@wayload/core';
+import { formatRoute, type Duty } from '@wayload/core';
 import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui';
-import { dotted, routeOf } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { useVehicleWords } from './use-vehicle-words';
 
 const MAX_NAMED = 2;
@@ -20,7 +20,7 @@ export function OverlapWarning({ ofDriver, ofVehicle }: OverlapWarningProps): Re
   const duties = union(ofDriver, ofVehicle);
   const lines = duties
     .slice(0, MAX_NAMED)
-    .map((duty) => dotted(routeOf(duty.digest), timingOf(duty)));
+    .map((duty) => joinDetails(formatRoute(duty.digest), timingOf(duty)));
   const more = duties.length - lines.length;
   if (more > 0) lines.push(t('fleet.assign.overlap.more', { more }));
 

@@ -1,9 +1,9 @@
+import { formatRoute } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, Card, Divider, IconButton, ListRow, Row, space, Stack, Text } from '../../ui';
 import { CardHeading } from '../home/CardHeading';
-import { routeOf } from '../home/summary-words';
 import { DutyBadge } from './DutyBadge';
 import { useVehicleWords } from './use-vehicle-words';
 import type { VehicleListProps } from './vehicle-list';
@@ -36,7 +36,7 @@ export function VehicleCards({
           {duty && (
             <>
               <ListRow
-                title={routeOf(duty.digest)}
+                title={formatRoute(duty.digest)}
                 subtitle={timingOf(duty)}
                 onPress={() => onOpenTrip(duty)}
               />

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Row, Stack, TextField, type TextFieldProps } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { useVehicleWords } from './use-vehicle-words';
 
 const MAX_OFFERED = 6;
@@ -25,7 +25,7 @@ export function VehicleField({ fleet, ...field }: VehicleFieldProps): ReactEleme
     'plate',
   ]);
   const hint = chosen
-    ? dotted(t('fleet.assign.inFleet'), trailerOf(chosen))
+    ? joinDetails(t('fleet.assign.inFleet'), trailerOf(chosen))
     : t('fleet.assign.hint');
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailure, useApiMutation, useSchemaForm } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, confirm, FormTextField, Sheet, toast } from '../../ui';
+import { Button, confirm, FormErrorBanner, FormTextField, Sheet, toast } from '../../ui';
 
 interface VehicleSheetProps {
   /** Left out to add one. */
@@ -78,7 +78,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElem
         </>
       }
     >
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       <FormTextField {...plateInput} name="plate" label={t('shipment.assign.plate')} />
       <FormTextField {...plateInput} name="trailerPlate" label={t('fleet.trailerPlate')} optional />
     </Sheet>

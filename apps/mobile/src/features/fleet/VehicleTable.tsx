@@ -1,9 +1,8 @@
-import type { FleetVehicle } from '@wayload/core';
+import { formatRoute, type FleetVehicle } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button, IconButton, IconTile, Row, Stack, Table, TableRow, Text } from '../../ui';
-import { routeOf } from '../home/summary-words';
 import { DutyBadge } from './DutyBadge';
 import { useVehicleWords } from './use-vehicle-words';
 import type { VehicleListProps } from './vehicle-list';
@@ -36,7 +35,7 @@ export function VehicleTable({
         </Row>
       ),
       status: <DutyBadge duty={duty} />,
-      trip: duty ? <Captioned title={routeOf(duty.digest)} caption={timingOf(duty)} /> : '–',
+      trip: duty ? <Captioned title={formatRoute(duty.digest)} caption={timingOf(duty)} /> : '–',
       tracker: (
         <Button
           variant={vehicle.tracker ? 'soft' : 'dashed'}

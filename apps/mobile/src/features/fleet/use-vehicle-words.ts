@@ -2,7 +2,7 @@ import type { Duty, FleetVehicle } from '@wayload/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 
 interface VehicleWords {
   trailerOf: (vehicle: FleetVehicle) => string;
@@ -24,7 +24,7 @@ export function useVehicleWords(): VehicleWords {
       return t('fleet.tracker.heard', { age: formats.age(tracker.heardAt, now) });
     },
     timingOf: ({ ref, eta, digest: { origin, destination } }) =>
-      dotted(
+      joinDetails(
         ref,
         eta
           ? t('fleet.eta', { time: formats.moment(eta, now, destination.timeZone) })

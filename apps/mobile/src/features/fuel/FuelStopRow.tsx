@@ -5,6 +5,7 @@ import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, type Entry } from '../../outbox';
 import { Divider, Row, Stack, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 interface FuelStopRowProps {
@@ -19,7 +20,7 @@ export function FuelStopRow({ filling, driver, receipts, sync }: FuelStopRowProp
   const now = useNow();
   const { litres, odometerKm, lat, lng, at } = filling;
   const details = compact([
-    compact([upperFirst(formats.moment(at, now)), driver]).join(' · '),
+    joinDetails(upperFirst(formats.moment(at, now)), driver),
     !isNil(lat) && !isNil(lng) && `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
   ]);
 

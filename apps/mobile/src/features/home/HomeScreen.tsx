@@ -12,7 +12,7 @@ import {
   useIsOffline,
   useMember,
 } from '../../api';
-import { Deferred, Row, Screen, SearchField, Spinner, useIsDesk } from '../../ui';
+import { Deferred, Row, Screen, SearchField, Spinner, useIsDesk, useIsWide } from '../../ui';
 import { NewBookingButton } from '../booking/NewBookingButton';
 import { ExportButton } from '../export/ExportButton';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -22,7 +22,6 @@ import { FilterChips } from './FilterChips';
 import { NoShipments } from './NoShipments';
 import { ShipmentList } from './ShipmentList';
 import { StatusPills } from './StatusPills';
-import { useIsWide } from './use-is-wide';
 import { statusesUnder, useListFilter, type ListFilter } from './use-list-filter';
 
 /** A change of focus is deferred, so that opening another screen does not render this one first. */

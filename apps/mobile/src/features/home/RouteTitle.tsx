@@ -1,8 +1,7 @@
-import type { ShipmentSummary } from '@wayload/core';
+import { formatRoute, type ShipmentSummary } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../ui';
-import { routeOf } from './summary-words';
 
 interface RouteTitleProps {
   shipment: ShipmentSummary;
@@ -19,7 +18,7 @@ export function RouteTitle({ shipment, variant }: RouteTitleProps): ReactElement
       numberOfLines={3}
       style={cancelled && styles.struck}
     >
-      {routeOf(shipment.digest)}
+      {formatRoute(shipment.digest)}
     </Text>
   );
 }

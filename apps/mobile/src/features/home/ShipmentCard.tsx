@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { Card, Divider, Icon, Row, Stack, StatusBadge, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { UnreadBadge } from '../messages/UnreadBadge';
 import { CardHeading } from './CardHeading';
 import { RouteTitle } from './RouteTitle';
-import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
+import { containerOf, extraStopsOf, partnerOn } from './summary-words';
 import { WhenLine, type SummaryProps } from './WhenLine';
 
 export const ShipmentCard = memo(function ShipmentCard({
@@ -34,7 +35,7 @@ export const ShipmentCard = memo(function ShipmentCard({
           <RouteTitle shipment={shipment} variant="subtitle" />
         </CardHeading>
         <Text variant="caption" color="secondary" numberOfLines={2}>
-          {dotted(ref, load, extraStopsOf(digest, t), partnerOn(shipment, member, t))}
+          {joinDetails(ref, load, extraStopsOf(digest, t), partnerOn(shipment, member, t))}
         </Text>
         {hasUnread && <UnreadBadge shipmentId={id} />}
       </Stack>

@@ -4,11 +4,11 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
-import { StatusBadge, TableRow, Text, type TableColumn } from '../../ui';
+import { StatusBadge, TableRow, Text, useIsWide, type TableColumn } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { UnreadNote } from '../messages/UnreadNote';
 import { RouteTitle } from './RouteTitle';
-import { containerOf, dotted, extraStopsOf, partnerOn } from './summary-words';
-import { useIsWide } from './use-is-wide';
+import { containerOf, extraStopsOf, partnerOn } from './summary-words';
 import { WhenLine, type SummaryProps } from './WhenLine';
 
 const COLUMNS = [
@@ -54,7 +54,7 @@ export const ShipmentRow = memo(function ShipmentRow({
       cells={{
         shipment: (
           <>
-            <Captioned caption={dotted(ref, customerRef, extraStopsOf(digest, t))}>
+            <Captioned caption={joinDetails(ref, customerRef, extraStopsOf(digest, t))}>
               <RouteTitle shipment={shipment} variant="small" />
             </Captioned>
             {hasUnread && <UnreadNote shipmentId={id} />}

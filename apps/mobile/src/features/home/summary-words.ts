@@ -5,19 +5,10 @@ import {
   type ShipmentSummary,
   type Translate,
 } from '@wayload/core';
-import { compact } from 'es-toolkit';
-
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return compact(parts).join(' · ');
-}
 
 /** Replaces the spaces in `text` with no-break spaces. */
 export function preventWrap(text: string): string {
   return text.replaceAll(' ', '\u00a0');
-}
-
-export function routeOf({ origin, destination }: Digest): string {
-  return `${origin.town} → ${destination.town}`;
 }
 
 /** The company on the other side from the reader's. */

@@ -9,8 +9,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf, useApiMutation } from '../../api';
 import { Banner, SelectField, type Choice } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { SaveSheet } from '../../ui/SaveSheet';
-import { dotted } from '../home/summary-words';
 
 interface ColumnsSheetProps {
   visible: boolean;
@@ -87,7 +87,7 @@ export function ColumnsSheet({
         .map(({ key, letter, heading, sample, field }) => (
           <SelectField
             key={key}
-            label={dotted(t('importing.columns.letter', { letter }), heading)}
+            label={joinDetails(t('importing.columns.letter', { letter }), heading)}
             hint={sample && t('importing.columns.sample', { sample })}
             options={options}
             value={field ?? 'none'}

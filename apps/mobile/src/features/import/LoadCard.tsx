@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Card, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { CardHeading } from '../home/CardHeading';
-import { dotted } from '../home/summary-words';
 import { routeInWords, rowsInWords, windowInWords } from './load-words';
 import { LoadBadge } from './LoadBadge';
 import { Remarks } from './Remarks';
@@ -28,11 +28,11 @@ export const LoadCard = memo(function LoadCard({ load, now, onOpen }: LoadItemPr
         </Text>
       </CardHeading>
       <Text variant="caption" color="secondary" numberOfLines={2}>
-        {dotted(rowsInWords(load, t), load.bookedAs?.ref, load.customerRef)}
+        {joinDetails(rowsInWords(load, t), load.bookedAs?.ref, load.customerRef)}
       </Text>
       {booking && (
         <Text variant="small">
-          {dotted(
+          {joinDetails(
             windowInWords(booking.stops[0], formats, now),
             formats.kg(totalWeightKg(booking.cargo)),
           )}

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Card, Fact, Row, Sheet, Stack, StopMarker, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { useCarriers } from '../booking/parties/use-carriers';
-import { dotted } from '../home/summary-words';
 import { containerFacts } from '../shipment/cargo-words';
 import { CargoCard } from '../shipment/CargoCard';
 import { routeInWords, rowsInWords, windowInWords } from './load-words';
@@ -37,7 +37,7 @@ export function LoadSheet({ load, onClose }: LoadSheetProps): ReactNode {
     <Sheet
       visible
       title={routeInWords(load, t)}
-      subtitle={dotted(rowsInWords(load, t), load.bookedAs?.ref)}
+      subtitle={joinDetails(rowsInWords(load, t), load.bookedAs?.ref)}
       onClose={onClose}
     >
       <Remarks load={load} />
@@ -49,7 +49,7 @@ export function LoadSheet({ load, onClose }: LoadSheetProps): ReactNode {
               <Text weight="semibold">{stop.siteName ?? stop.address}</Text>
               <Text variant="small">{windowInWords(stop, formats)}</Text>
               <Text variant="caption" color="secondary" selectable>
-                {dotted(
+                {joinDetails(
                   stop.siteName && stop.address,
                   writePosition(stop),
                   stop.contactName,

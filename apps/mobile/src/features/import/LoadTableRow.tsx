@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { TableRow, Text, type TableColumn } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { routeInWords, rowNumbersOf, windowInWords } from './load-words';
 import { LoadBadge } from './LoadBadge';
 import type { LoadItemProps } from './LoadCard';
@@ -40,7 +40,7 @@ export const LoadTableRow = memo(function LoadTableRow({
   const { t } = useTranslation();
   const formats = useFormats();
   const booking = load.ready?.booking;
-  const references = dotted(load.bookedAs?.ref, load.customerRef);
+  const references = joinDetails(load.bookedAs?.ref, load.customerRef);
 
   return (
     <TableRow

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useOutbox } from '../../outbox';
-import { Banner, IconButton, Row, Stack } from '../../ui';
+import { FormErrorBanner, IconButton, Row, Stack } from '../../ui';
 import { useDraft } from '../drafts/use-draft';
 import { MessageBox } from './MessageBox';
 import { ReadyPhrases } from './ReadyPhrases';
@@ -65,7 +65,7 @@ export function Composer({ shipmentId, withPhrases }: ComposerProps): ReactEleme
 
   return (
     <Stack gap="sm">
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       {withPhrases && !isTyping && <ReadyPhrases onChoose={(phrase) => send({ phrase })} />}
       <Row align="end">
         <MessageBox

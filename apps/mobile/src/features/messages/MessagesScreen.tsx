@@ -1,8 +1,8 @@
-import { digestOf } from '@wayload/core';
+import { digestOf, formatRoute } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui';
-import { dotted, routeOf } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { SyncBanner } from '../trip/SyncBanner';
 import { WithTrip } from '../trip/WithTrip';
 import { Thread } from './Thread';
@@ -14,7 +14,7 @@ export function MessagesScreen({ route, navigation }: ScreenOf<'Messages'>): Rea
       {(trip) => (
         <Screen
           title={t('messages.title')}
-          subtitle={dotted(trip.ref, routeOf(digestOf(trip)))}
+          subtitle={joinDetails(trip.ref, formatRoute(digestOf(trip)))}
           onBack={navigation.goBack}
           pinned={<SyncBanner />}
           scroll={false}

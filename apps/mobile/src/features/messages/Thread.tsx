@@ -6,7 +6,7 @@ import { isWithheld, Loaded, useMember } from '../../api';
 import { useNow } from '../../device/use-now';
 import { useUnsent } from '../../outbox';
 import { EmptyState, space, Spinner, Stack } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { Bubble, type Line } from './Bubble';
 import { Composer } from './Composer';
 import { useReading, useThread } from './use-thread';
@@ -77,7 +77,7 @@ function useLines(shipmentId: string): Line[] {
     sender:
       message.senderId === userId
         ? null
-        : dotted(
+        : joinDetails(
             formatMemberName(message.senderName, t),
             message.byDriver ? t('common.role.driver') : message.companyName,
           ),

@@ -2,9 +2,8 @@ import { writePosition, type Place } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Badge, Card, Divider, space, Table, TableRow, Text, useIsDesk } from '../../ui';
-import { dotted } from '../home/summary-words';
-import { useIsWide } from '../home/use-is-wide';
+import { Badge, Card, Divider, space, Table, TableRow, Text, useIsDesk, useIsWide } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { PlaceRow } from './PlaceRow';
 
 interface PlaceListProps {
@@ -44,7 +43,7 @@ export function PlaceList({ places, onOpen, onEndReached }: PlaceListProps): Rea
     ),
     address: place.address,
     town: place.town,
-    contact: dotted(place.contactName, place.contactPhone),
+    contact: joinDetails(place.contactName, place.contactPhone),
     position: renderPosition(place),
   });
 

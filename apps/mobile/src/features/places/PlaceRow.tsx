@@ -1,7 +1,7 @@
 import type { Place } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { IconTile, ListRow, useIsDesk } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 
 interface PlaceRowProps {
   place: Place;
@@ -19,7 +19,7 @@ export function PlaceRow({ place, onPress, note, id }: PlaceRowProps): ReactElem
       id={id}
       leading={<IconTile icon="map-pin" tone={note ? 'info' : 'neutral'} />}
       title={name ?? place.address}
-      subtitle={dotted(name && place.address, !isDesk && note) || undefined}
+      subtitle={joinDetails(name && place.address, !isDesk && note) || undefined}
       value={isDesk ? note : undefined}
       onPress={() => onPress(place)}
     />

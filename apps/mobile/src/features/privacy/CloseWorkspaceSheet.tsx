@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useMember } from '../../api';
-import { Banner, Button, Sheet, Text } from '../../ui';
+import { Button, FormErrorBanner, Sheet, Text } from '../../ui';
 import { ConfirmationField } from './ConfirmationField';
 import { Points } from './Points';
 import { useDeletion } from './use-deletion';
@@ -33,7 +33,7 @@ export function CloseWorkspaceSheet(sheet: {
       />
       <Text color="secondary">{t('privacy.closing.kept')}</Text>
       <ConfirmationField deletion={deletion} />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
     </Sheet>
   );
 }

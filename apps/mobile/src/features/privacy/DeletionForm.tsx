@@ -3,7 +3,7 @@ import { DELETION_WORD } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemIn, refresh, useApi, useUser } from '../../api';
-import { Banner, Button, ListGroup, Screen, Text } from '../../ui';
+import { Button, FormErrorBanner, ListGroup, Screen, Text } from '../../ui';
 import { ConfirmationField } from './ConfirmationField';
 import { Consequences } from './Consequences';
 import { DownloadRow } from './DownloadRow';
@@ -28,7 +28,7 @@ export function DeletionForm({ onBack }: { onBack: () => void }): ReactElement {
       width="narrow"
       title={t('privacy.deletion.title')}
       onBack={onBack}
-      dock={failure ? <Banner tone="danger" message={failure} /> : null}
+      dock={<FormErrorBanner message={failure} />}
       footer={
         <Button
           variant="danger"

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormTextField, Sheet } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { loadOf } from '../shipment/cargo-words';
 import { OutcomeChoice } from './OutcomeChoice';
@@ -53,7 +53,7 @@ function HandoverFields({ shipment, stop, draft: { form } }: HandoverProps): Rea
   const { control } = form;
   const outcome = useController({ control, name: 'outcome' }).field;
   const signature = useController({ control, name: 'signature' }).field;
-  const statement = dotted(
+  const statement = joinDetails(
     shipment.ref,
     siteNameOf(stop),
     // With more stops, the booking doesn't say which goods belong to which.

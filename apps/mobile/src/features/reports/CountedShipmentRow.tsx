@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CountedShipment, Figure, Formats, Translate } from '@wayload/core';
+import {
+  formatRoute,
+  type CountedShipment,
+  type Figure,
+  type Formats,
+  type Translate,
+} from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { useFormats } from '../../device/locale';
 import { ListRow, Text, type ColorRole } from '../../ui';
-import { dotted, partnerOn, routeOf } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
+import { partnerOn } from '../home/summary-words';
 
 interface CountedShipmentRowProps {
   shipment: CountedShipment;
@@ -23,8 +30,8 @@ export function CountedShipmentRow({ shipment, figure }: CountedShipmentRowProps
 
   return (
     <ListRow
-      title={routeOf(digest)}
-      subtitle={`${dotted(ref, partnerOn(shipment, member, t))}\n${pickupDay}`}
+      title={formatRoute(digest)}
+      subtitle={`${joinDetails(ref, partnerOn(shipment, member, t))}\n${pickupDay}`}
       trailing={
         <Text variant="small" weight="semibold" color={color}>
           {words}

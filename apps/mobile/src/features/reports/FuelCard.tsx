@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { ChartBar } from '../../ui/ChartBar';
+import { joinDetails } from '../../ui/join-details';
 import { FuelExportButton } from '../export/FuelExportButton';
-import { dotted } from '../home/summary-words';
 import type { ReportPartProps } from './opened-figure';
 import { Ranking } from './Ranking';
 import { ReportCard } from './ReportCard';
@@ -23,7 +23,7 @@ export function FuelCard({
       <Ranking entries={vehicles}>
         {({ key, plate, fuelStops, litres, consumption }) => {
           const tally = t('reports.fuel.stops', { count: fuelStops });
-          const summary = dotted(formats.litres(litres), tally);
+          const summary = joinDetails(formats.litres(litres), tally);
           const thirst = consumption
             ? t('reports.fuel.consumption', {
                 litres: formats.litres(consumption.litresPer100Km),
@@ -35,7 +35,7 @@ export function FuelCard({
               label={plate}
               figure={formats.litres(Math.round(litres))}
               share={litres / most}
-              note={dotted(thirst, tally)}
+              note={joinDetails(thirst, tally)}
               onPress={() => onOpen({ figure: 'fuel', key, title: plate, summary })}
             />
           );

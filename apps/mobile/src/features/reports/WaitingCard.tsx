@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { EmptyState } from '../../ui';
 import { ChartBar } from '../../ui/ChartBar';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import type { ReportPartProps } from './opened-figure';
 import { Ranking } from './Ranking';
 import { ReportCard } from './ReportCard';
@@ -21,13 +21,13 @@ export function WaitingCard({ report: { places }, onOpen }: ReportPartProps): Re
           const title = town && !name.includes(town) ? `${name}, ${town}` : name;
           const average = formats.duration(averageMinutes);
           const tally = t('reports.waiting.stops', { count: stops });
-          const summary = dotted(`${t('reports.total.waiting')}: ${average}`, tally);
+          const summary = joinDetails(`${t('reports.total.waiting')}: ${average}`, tally);
           return (
             <ChartBar
               label={title}
               figure={average}
               share={averageMinutes / slowest}
-              note={dotted(
+              note={joinDetails(
                 tally,
                 stops > 1 &&
                   t('reports.waiting.longest', { duration: formats.duration(longestMinutes) }),

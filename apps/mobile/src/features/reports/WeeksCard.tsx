@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { PillTabs } from '../../ui';
 import { ColumnChart } from '../../ui/ColumnChart';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import type { ReportPartProps } from './opened-figure';
 import { ReportCard } from './ReportCard';
 
@@ -18,7 +18,7 @@ export function WeeksCard({ report, onOpen }: ReportPartProps): ReactElement {
   const columns = report.weeks.map(({ key, week, loads, weightKg }) => {
     const value = measure === 'loads' ? loads : weightKg / 1000;
     const title = t('reports.weeks.week', { week, monday: formats.day(key) });
-    const summary = dotted(t('reports.loads', { count: loads }), formats.tonnes(weightKg));
+    const summary = joinDetails(t('reports.loads', { count: loads }), formats.tonnes(weightKg));
     return {
       key,
       value,

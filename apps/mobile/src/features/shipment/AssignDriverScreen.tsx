@@ -1,10 +1,10 @@
-import { digestOf, may } from '@wayload/core';
+import { digestOf, formatRoute, may } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWithheld, Loaded, OfflineBanner, useApiList, useApiQuery, useMember } from '../../api';
 import { Button, EmptyState, Screen, Spinner } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { useFleet } from '../fleet/use-fleet';
-import { dotted, routeOf } from '../home/summary-words';
 import { AssignmentForm } from './AssignmentForm';
 import { assignmentOf } from './offered-actions';
 
@@ -24,7 +24,7 @@ export function AssignDriverScreen({ navigation, route }: ScreenOf<'AssignDriver
   const shipment = isWithheld(query.error) ? undefined : query.data;
   const frame = {
     title: t(`shipment.action.${shipment ? assignmentOf(shipment) : 'assign'}`),
-    subtitle: shipment && dotted(shipment.ref, routeOf(digestOf(shipment))),
+    subtitle: shipment && joinDetails(shipment.ref, formatRoute(digestOf(shipment))),
     onBack: navigation.goBack,
     pinned: <OfflineBanner />,
     width: 'narrow',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Banner, Card, IconTile, Row, Stack, Text } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { AmendmentChanges } from './AmendmentChanges';
 import { unansweredAmendments } from './history';
 import { titleOf } from './timeline-words';
@@ -19,7 +19,7 @@ export function Notices({ shipment }: { shipment: Shipment }): ReactNode {
       <Banner
         tone={ending.type === 'cancelled' ? 'neutral' : 'danger'}
         icon="slash"
-        title={dotted(titleOf(ending, shipment, t), nameOn(shipment, ending.userId, t))}
+        title={joinDetails(titleOf(ending, shipment, t), nameOn(shipment, ending.userId, t))}
         message={ending.reason}
       />
     );

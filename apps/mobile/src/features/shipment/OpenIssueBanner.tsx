@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Banner } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { CATEGORY_ICONS } from '../issues/issue-look';
 
 /** Links to the Issues tab while an issue is unresolved. A breakdown precedes newer issues. */
@@ -22,7 +22,7 @@ export function OpenIssueBanner({ shipment, now }: { shipment: Shipment; now: st
       tone="warning"
       icon={CATEGORY_ICONS[issue.category]}
       title={t(`board.issue.${issue.category}`)}
-      message={dotted(nameOn(shipment, issue.reporterId, t), formats.moment(issue.at, now))}
+      message={joinDetails(nameOn(shipment, issue.reporterId, t), formats.moment(issue.at, now))}
       action={{
         label: t('shipment.viewIssue'),
         onPress: () => navigate('Shipment', { id: shipment.id, tab: 'issues' }),

@@ -2,7 +2,7 @@ import type { Party, Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Stack, Text, type IconName } from '../../ui';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { TitledCard } from './TitledCard';
 
 export function PartiesCard({ shipment }: { shipment: Shipment }): ReactElement {
@@ -28,7 +28,7 @@ interface PartyChipProps extends Partial<Party> {
 }
 
 function PartyChip({ label, icon, name, address, contact }: PartyChipProps): ReactElement {
-  const details = dotted(address, contact);
+  const details = joinDetails(address, contact);
   return (
     <Stack gap="xs" align="start">
       <Text variant="small" color="secondary">

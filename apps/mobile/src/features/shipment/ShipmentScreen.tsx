@@ -1,4 +1,4 @@
-import { shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
+import { formatRoute, shownStatusOf, summaryOf, type Shipment } from '@wayload/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWithheld, Loaded, OfflineBanner, useApiQuery, useMember } from '../../api';
@@ -13,7 +13,6 @@ import {
   useEffectiveWidth,
   useIsDesk,
 } from '../../ui';
-import { routeOf } from '../home/summary-words';
 import { IssueList } from '../issues/IssueList';
 import { useUnreadMessages } from '../messages/use-thread';
 import { CrewCard } from './CrewCard';
@@ -62,7 +61,7 @@ function OfficeView({ navigation, route: { params } }: ScreenOf<'Shipment'>): Re
   return (
     <Screen
       title={shipment?.ref ?? t('home.column.shipment')}
-      subtitle={summary && routeOf(summary.digest)}
+      subtitle={summary && formatRoute(summary.digest)}
       onBack={navigation.goBack}
       actions={!isNarrow && badge}
       width="wide"

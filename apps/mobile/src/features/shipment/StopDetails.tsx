@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { Row, Stack, StopMarker, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { DelayNote } from '../home/DelayNote';
-import { dotted } from '../home/summary-words';
 import { StopProof } from '../proof/StopProof';
 import { CallButton } from './CallButton';
 import { IconLine } from './IconLine';
@@ -56,7 +56,7 @@ export function StopDetails({ shipment, stop, now }: StopDetailsProps): ReactEle
           ) : null}
           <StopTimes stop={stop} now={now} />
           <IconLine icon="hash" text={gateRef && `${t('shipment.term.gateRef')} ${gateRef}`} />
-          <IconLine icon="user" text={dotted(contactName, contactPhone)} />
+          <IconLine icon="user" text={joinDetails(contactName, contactPhone)} />
         </Stack>
         <StopProof shipment={shipment} stop={stop} />
         <RecordForDriver shipment={shipment} stop={stop} />

@@ -9,7 +9,7 @@ import {
 import { timeZoneAt } from '@wayload/core/booking';
 import { cloneDeep, takeRightWhile, uniqBy } from 'es-toolkit';
 import set from 'es-toolkit/compat/set';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { containerFacts, quantityOf } from './cargo-words';
 
 interface Wording {
@@ -76,7 +76,7 @@ function termsOf(shipment: Shipment, wording: Wording): Term[] {
     ...cargo.map((line, index) => ({
       key: `cargo.${index}`,
       label: t('shipment.term.cargoLine', { number: index + 1 }),
-      words: dotted(line.description, quantityOf(line, t, formats), formats.kg(line.weightKg)),
+      words: joinDetails(line.description, quantityOf(line, t, formats), formats.kg(line.weightKg)),
     })),
     ...(container ? containerFacts(container, t, formats) : []).map(([field, words]) => ({
       key: `container.${field}`,
@@ -85,7 +85,7 @@ function termsOf(shipment: Shipment, wording: Wording): Term[] {
     })),
     ...(['shipper', 'consignee'] as const).map((key) => {
       const { name, address, contact } = shipment[key];
-      return { key, label: t(`shipment.term.${key}`), words: dotted(name, address, contact) };
+      return { key, label: t(`shipment.term.${key}`), words: joinDetails(name, address, contact) };
     }),
     ...(['customerRef', 'notes'] as const).map((key) => ({
       key,
@@ -99,16 +99,19 @@ function termsOfStop(stop: Stop, { t, formats, now }: Wording): Term[] {
   const kind = t(`common.stopKind.${stop.kind}`);
   const terms = [
     ['kind', kind],
-    ['address', dotted(stop.siteName, stop.address)],
-    ['position', dotted(`${stop.lat}, ${stop.lng}`, stop.approximate && t('shipment.approximate'))],
+    ['address', joinDetails(stop.siteName, stop.address)],
+    [
+      'position',
+      joinDetails(`${stop.lat}, ${stop.lng}`, stop.approximate && t('shipment.approximate')),
+    ],
     // The stop may since have moved to another zone.
     ['window', formats.window({ ...stop, timeZone: timeZoneAt(stop) }, now)],
-    ['contact', dotted(stop.contactName, stop.contactPhone)],
+    ['contact', joinDetails(stop.contactName, stop.contactPhone)],
     ['gateRef', stop.gateRef],
   ] as const;
   return terms.map(([term, words]) => ({
     key: `${stop.id}.${term}`,
-    label: dotted(`${kind} ${townOf(stop)}`, t(`shipment.term.${term}`)),
+    label: joinDetails(`${kind} ${townOf(stop)}`, t(`shipment.term.${term}`)),
     words,
   }));
 }

@@ -7,14 +7,14 @@ import {
   type Translate,
 } from '@wayload/core';
 import { sumBy } from 'es-toolkit';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 
 export function quantityOf(
   { pieces, pallets }: Pick<CargoLine, 'pieces' | 'pallets'>,
   t: Translate,
   formats: Formats,
 ): string {
-  return dotted(
+  return joinDetails(
     t('shipment.pieces', { count: pieces, amount: formats.number(pieces) }),
     pallets !== null && t('shipment.pallets', { count: pallets, amount: formats.number(pallets) }),
   );

@@ -5,7 +5,7 @@ import {
   type TimelineEntry,
   type Translate,
 } from '@wayload/core';
-import { dotted } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 
 /** What happened. */
 export function titleOf(entry: TimelineEntry, shipment: Shipment, t: Translate): string {
@@ -41,5 +41,9 @@ export function bylineOf(
 
   const driver = nameOn(shipment, driverId, t);
   if (stopId) return t('shipment.event.forDriver', { name, driver });
-  return dotted(name, vehiclePlate, type === 'amended' && t('shipment.event.released', { driver }));
+  return joinDetails(
+    name,
+    vehiclePlate,
+    type === 'amended' && t('shipment.event.released', { driver }),
+  );
 }

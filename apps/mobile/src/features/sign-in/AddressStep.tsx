@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useSchemaForm, useSession } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, EmailField, Stack, useIsDesk } from '../../ui';
+import { Banner, Button, EmailField, FormErrorBanner, Stack, useIsDesk } from '../../ui';
 import { Entrance } from './Entrance';
 import { LanguageSwitch } from './LanguageSwitch';
 
@@ -39,7 +39,7 @@ export function AddressStep({ email, onHasCode }: AddressStepProps): ReactElemen
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       <Button label={t('signIn.sendCode')} busy={busy} onPress={submit} />
       <Button variant="link" label={t('signIn.haveCode')} onPress={() => skipSending()} />
     </Entrance>

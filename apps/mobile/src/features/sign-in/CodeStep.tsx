@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { beginSession, showFailure, useApi, useSchemaForm } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, fonts, Row, TextField, toast } from '../../ui';
+import { Button, fonts, FormErrorBanner, Row, TextField, toast } from '../../ui';
 import { Entrance } from './Entrance';
 
 interface CodeStepProps {
@@ -64,7 +64,7 @@ export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElemen
         onSubmitEditing={submit}
         style={styles.code}
       />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       <Button label={t('signIn.submit')} busy={busy} onPress={submit} />
       <Row justify="center" wrap>
         <Button

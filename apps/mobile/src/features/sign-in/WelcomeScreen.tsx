@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, useApi, useApiMutation, useApiQuery, useSchemaForm, useUser } from '../../api';
 import { useSubmit } from '../../api/use-submit';
-import { Banner, Button, Divider, FormTextField, Row, Stack, Text } from '../../ui';
+import { Button, Divider, FormErrorBanner, FormTextField, Row, Stack, Text } from '../../ui';
 import { DeletionForm } from '../privacy/DeletionForm';
 import { InvitationCard } from '../workspace/InvitationCard';
 import { Entrance } from './Entrance';
@@ -44,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
     <>
       {founding && <Divider />}
       <NewCompanyFields control={form.control} />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <FormErrorBanner message={failure} />
       <Button
         label={t('signIn.welcome.create')}
         busy={busy || createWorkspace.isSuccess}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Card, Divider, Fact, Row, Stack, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { CallButton } from '../shipment/CallButton';
 import { loadOf } from '../shipment/cargo-words';
 
@@ -53,7 +54,7 @@ export function StopCard({ trip, stop }: { trip: Shipment; stop: Stop }): ReactE
       {contact.length > 0 && (
         <Row>
           <Text color="neutral" selectable grow>
-            {contact.join(' · ')}
+            {joinDetails(...contact)}
           </Text>
           <CallButton name={stop.contactName} phone={stop.contactPhone} />
         </Row>

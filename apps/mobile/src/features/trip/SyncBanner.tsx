@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api';
 import { isUnsent, isWaiting, useEntries } from '../../outbox';
 import { Banner, useIsCompact } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { UnsentSheet } from './UnsentSheet';
 import { useIsRecent } from './use-is-recent';
 
@@ -43,7 +44,7 @@ export function SyncBanner(): ReactElement {
         <Banner
           tone={hasRefused ? 'danger' : 'warning'}
           icon={isOffline ? 'cloud-off' : 'upload-cloud'}
-          message={parts.join(' · ')}
+          message={joinDetails(...parts)}
           action={unsent[0] && { label: t('outbox.show'), onPress: () => setListOpen(true) }}
           testID="sync-banner"
         />

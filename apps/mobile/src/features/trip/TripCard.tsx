@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   currentStopOf,
   digestOf,
+  formatRoute,
   shownStatusOf,
   siteNameOf,
   summaryOf,
@@ -31,7 +32,7 @@ import {
   Text,
   space,
 } from '../../ui';
-import { routeOf } from '../home/summary-words';
+import { joinDetails } from '../../ui/join-details';
 import { UnreadBadge } from '../messages/UnreadBadge';
 import { loadOf } from '../shipment/cargo-words';
 import { StartTripButton } from './StartTripButton';
@@ -67,11 +68,9 @@ export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactE
           </Row>
           <Row>
             <Stack gap="xxs" grow>
-              <Text variant="title">{routeOf(digestOf(trip))}</Text>
+              <Text variant="title">{formatRoute(digestOf(trip))}</Text>
               <Text variant="small" color="secondary">
-                {compact([trip.ref, end ? formats.moment(end.at, now) : trip.vehiclePlate]).join(
-                  ' · ',
-                )}
+                {joinDetails(trip.ref, end ? formats.moment(end.at, now) : trip.vehiclePlate)}
               </Text>
             </Stack>
             <Icon name="chevron-right" color="secondary" />
@@ -133,7 +132,7 @@ function WayAhead({ trip, now }: Pick<TripCardProps, 'trip' | 'now'>): ReactElem
         </Row>
       ))}
       <Text variant="small" color="secondary">
-        {figures.join(' · ')}
+        {joinDetails(...figures)}
       </Text>
     </>
   );

@@ -2,6 +2,7 @@ import {
   currentStopOf,
   digestOf,
   dispatcherOf,
+  formatRoute,
   isDrivenBy,
   type Shipment,
   type Stop,
@@ -12,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Card, Columns, Deferred, Screen, Text, useIsDesk } from '../../ui';
 import { FuelStopList } from '../fuel/FuelStopList';
-import { routeOf } from '../home/summary-words';
 import { LocationNotice } from '../location/LocationNotice';
 import { CallButton } from '../shipment/CallButton';
 import { AllStopsButton } from './AllStopsButton';
@@ -42,7 +42,7 @@ export function TripPage({ trip, onBack }: { trip: Shipment; onBack: () => void 
       title={
         stop
           ? t('trip.stopOf', { seq: stop.seq, total: trip.stops.length })
-          : routeOf(digestOf(trip))
+          : formatRoute(digestOf(trip))
       }
       subtitle={trip.ref}
       onBack={onBack}

@@ -6,6 +6,7 @@ import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { SyncBadge, useOutbox, type Entry } from '../../outbox';
 import { Button, ButtonRow, Card, confirm, EmptyState, Row, Sheet, Stack, Text } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 import { useServerTrips } from './use-trips';
 
 interface UnsentSheetProps {
@@ -63,7 +64,7 @@ function UnsentCard({ entry }: { entry: Entry }): ReactElement {
         <Text variant="subtitle">{label}</Text>
         <Row justify="between" wrap>
           <Text variant="small" color="secondary">
-            {details.join(' · ')}
+            {joinDetails(...details)}
           </Text>
           <SyncBadge state={entry.state} />
         </Row>

@@ -1,9 +1,8 @@
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { digestOf, isDrivenBy, tripEndOf, type Shipment } from '@wayload/core';
+import { digestOf, formatRoute, isDrivenBy, tripEndOf, type Shipment } from '@wayload/core';
 import { unionBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useMember } from '../../api';
-import { routeOf } from '../home/summary-words';
 import { forgetThread } from '../messages/use-thread';
 
 interface LostTrip {
@@ -58,5 +57,5 @@ function lossOf(before: Shipment, trips: Shipment[]): LostTrip[] {
   const { id, ref } = before;
   const after = trips.find((trip) => trip.id === id);
   const how = (after && tripEndOf(after)?.type) ?? 'withdrawn';
-  return how === 'delivered' ? [] : [{ id, ref, route: routeOf(digestOf(before)), how }];
+  return how === 'delivered' ? [] : [{ id, ref, route: formatRoute(digestOf(before)), how }];
 }

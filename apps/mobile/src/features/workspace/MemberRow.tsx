@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
 import { Avatar, ListRow, useIsDesk } from '../../ui';
+import { joinDetails } from '../../ui/join-details';
 
 interface MemberRowProps {
   member: Colleague;
@@ -22,7 +23,7 @@ export function MemberRow({ member, onManage }: MemberRowProps): ReactElement {
     <ListRow
       leading={<Avatar name={name} />}
       title={member.id === viewer.id ? t('workspace.members.you', { name }) : name}
-      subtitle={isDesk ? contacts.join(' · ') : [role, ...contacts].join('\n')}
+      subtitle={isDesk ? joinDetails(...contacts) : [role, ...contacts].join('\n')}
       value={isDesk ? role : undefined}
       onPress={worksIn('admin', viewer) ? onManage : undefined}
     />

@@ -9,7 +9,7 @@ import {
 } from '@wayload/core';
 import { readQuantity, runningTotalsOf } from '@wayload/core/booking';
 import { compact } from 'es-toolkit';
-import { dotted } from '../../home/summary-words';
+import { joinDetails } from '../../../ui/join-details';
 import { quantityOf } from '../../shipment/cargo-words';
 import type { SummaryFact } from './SummaryCard';
 
@@ -62,7 +62,7 @@ export function cargoFactsOf(
     const { pieces, pallets, weightKg } = runningTotalsOf([line], { language });
     return {
       label: line.description || t('shipment.term.cargoLine', { number: index + 1 }),
-      value: dotted(
+      value: joinDetails(
         pieces > 0 && quantityOf({ pieces, pallets: pallets || null }, t, formats),
         weightKg > 0 && formats.kg(weightKg),
       ),

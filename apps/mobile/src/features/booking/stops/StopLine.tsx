@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats, useLanguage } from '../../../device/locale';
 import { useNow } from '../../../device/use-now';
 import { Row, Stack, StopMarker, Text } from '../../../ui';
-import { dotted } from '../../home/summary-words';
+import { joinDetails } from '../../../ui/join-details';
 import { Warnings } from '../LiveBooking';
 
 interface StopLineProps {
@@ -28,7 +28,7 @@ export const StopLine = memo(function StopLine({ stop, index }: StopLineProps): 
     stop.siteName,
     stop.address,
     schedule && formats.window(schedule, now),
-    dotted(stop.contactName, stop.contactPhone, stop.gateRef),
+    joinDetails(stop.contactName, stop.contactPhone, stop.gateRef),
   ]);
 
   return (

@@ -1,4 +1,5 @@
-import { useEffectiveWidth, widths } from '../../ui';
+import { useEffectiveWidth } from './font-scale';
+import { widths } from './tokens';
 
 export function useIsWide(): boolean {
   return useEffectiveWidth() >= widths.wide;
