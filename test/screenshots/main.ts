@@ -2,9 +2,9 @@ import { chromium, type Browser, type Page, type ViewportSize } from '@playwrigh
 import { PEOPLE, type Person } from '@wayload/dev-server/demo/companies';
 import { seedDemo } from '@wayload/dev-server/demo/seed';
 import { latestCodeTo } from '@wayload/dev-server/sign-in-code';
-import makeCertificate from '@wayload/test/browser/certificate';
-import { chromiumOptions } from '@wayload/test/browser/chromium';
-import { startProductionStack } from '@wayload/test/browser/production-stack';
+import makeCertificate from '../browser/certificate';
+import { chromiumOptions } from '../browser/chromium';
+import { startProductionStack } from '../browser/production-stack';
 import { saveImage } from './save-image';
 import { captureBoard, captureDriverScreens, captureShipment } from './screens';
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../../docs/images');
+const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../docs/images');
 const MARGIN_PX = 24;
 const BACKGROUND = '#E5E7EB';
 
