@@ -10,12 +10,12 @@ const LAYOUTS = {
   'at a desk in light mode': { ...DESK, colorScheme: 'light' },
 };
 
-// Chromium's own remarks on software WebGL, and on the requests of the states that are offline.
-const BROWSER_MESSAGES = /GL Driver Message|ERR_INTERNET_DISCONNECTED/;
+// Chromium logs these for software WebGL, and for requests made in the offline states.
+const IGNORED_CONSOLE_PATTERN = /GL Driver Message|ERR_INTERNET_DISCONNECTED/;
 
 test.describe.configure({ mode: 'parallel' });
 
-/** `AxeBuilder` injects axe anew for each run, so it makes only a page's first one. */
+/** Uses `AxeBuilder` only for the first run on `page`, because it re-injects axe every time. */
 async function runAxe(page) {
   const options = { resultTypes: ['violations'] };
   return (await page.evaluate(() => 'axe' in globalThis))
@@ -30,12 +30,12 @@ async function findViolations(page) {
   );
 }
 
-async function takeConsoleProblems(page) {
+async function drainConsoleWarnings(page) {
   const messages = await page.consoleMessages();
   await page.clearConsoleMessages();
   return messages
     .filter((message) => ['warning', 'error'].includes(message.type()))
-    .filter((message) => !BROWSER_MESSAGES.test(message.text()))
+    .filter((message) => !IGNORED_CONSOLE_PATTERN.test(message.text()))
     .map((message) => `${message.text()} (${message.location().url})`);
 }
 
@@ -56,7 +56,7 @@ for (const [layout, options] of Object.entries(LAYOUTS)) {
     test.slow();
     await visitScreens({ world, open }, options, async (page, name) => {
       expect.soft(await findViolations(page), name).toEqual([]);
-      expect.soft(await takeConsoleProblems(page), name).toEqual([]);
+      expect.soft(await drainConsoleWarnings(page), name).toEqual([]);
     });
   });
 }

@@ -15,7 +15,7 @@ export const ACCOUNT_SCREENS = [
   { name: 'public privacy notice', viewer: 'visitor', route: 'Privacy' },
   { name: 'deletion guide', viewer: 'visitor', route: 'DeletionGuide' },
   {
-    // Someone without a workspace gets this screen at every address.
+    // A user without a workspace gets this screen on every route.
     name: 'welcome',
     viewer: 'newcomer',
     route: 'Shipments',

@@ -7,7 +7,7 @@ import { expect } from '@playwright/test';
 export function createAppPage(page, t) {
   const pendingRequests = trackPendingRequests(page);
   const dialog = page.getByRole('dialog');
-  // A busy button's spinner is left out: it keeps turning while a confirmation is open.
+  // Excludes a busy button's spinner, which stays visible while a confirmation is open.
   const spinners = page
     .getByLabel(t('common.loading'), { exact: true })
     .and(page.locator(':not(button *):visible'));
@@ -79,7 +79,7 @@ export function createAppPage(page, t) {
         dispatchEvent(new PopStateEvent('popstate'));
       }, path);
       await waitUntilSettled();
-      // A confirmation belongs to the app, so it outlives the screen that asked for it.
+      // A confirmation is global state, so it stays open after its screen unmounts.
       if (await dialog.isVisible()) await closeDialog();
     },
   };

@@ -19,7 +19,7 @@ export const DRIVER_SCREENS = [
     shipment: 'assigned',
     states: {
       'early start confirmation': (app) => app.pressButton('trip.start'),
-      // A desk lists the stops beside the current one, and has no sheet for them.
+      // The desk layout lists the stops beside the current one, and has no sheet for them.
       'all stops': async (app) => {
         await app.closeDialog();
         if (await app.hasControl('button', 'trip.allStops')) await app.pressButton('trip.allStops');

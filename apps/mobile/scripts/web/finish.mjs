@@ -13,7 +13,7 @@ const SOURCE_MAPS = path.join(import.meta.dirname, '../../.expo/source-maps');
 // The two levels above this one take over ten times as long.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
-const page = await readFile(path.join(DIST, 'index.html'), 'utf8');
+const indexHtml = await readFile(path.join(DIST, 'index.html'), 'utf8');
 
 async function exportedFiles(pattern) {
   const names = await readdir(DIST, { recursive: true });
@@ -38,7 +38,7 @@ async function buildServiceWorker() {
   });
   const lazyChunks = manifestEntries
     .map(({ url }) => `/${url}`)
-    .filter((url) => url.startsWith('/_expo/') && !page.includes(url));
+    .filter((url) => url.startsWith('/_expo/') && !indexHtml.includes(url));
 
   await build({
     entryPoints: [path.join(import.meta.dirname, 'service-worker.mjs')],
@@ -53,7 +53,7 @@ async function compressFile(file) {
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, BROTLI));
   // Zopfli's output is 3% smaller but takes seconds, so only the files that the page links get it.
-  const gzipped = page.includes(path.basename(file))
+  const gzipped = indexHtml.includes(path.basename(file))
     ? await zopfli.gzipAsync(content, { numiterations: 1 })
     : await promisify(zlib.gzip)(content, { level: 9 });
   await writeFile(`${file}.gz`, gzipped);

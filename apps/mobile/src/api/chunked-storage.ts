@@ -11,7 +11,7 @@ const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
  * and is written last, so a failed or interrupted write leaves the previous text readable.
  * Calls for one `key` must not overlap.
  */
-export async function writeChunked(key: string, text: string): Promise<void> {
+export async function writeChunkedText(key: string, text: string): Promise<void> {
   const [firstChunk = '', ...otherChunks] = splitIntoChunks(text);
   const chunksByKey = new Map(otherChunks.map((chunk) => [`${key}.${randomUUID()}`, chunk]));
   const chunkKeys = [...chunksByKey.keys()];
@@ -26,7 +26,7 @@ export async function writeChunked(key: string, text: string): Promise<void> {
 }
 
 /** Null if `key` or one of its chunks is missing. */
-export async function readChunked(key: string): Promise<string | null> {
+export async function readChunkedText(key: string): Promise<string | null> {
   const value = (await AsyncStorage.getItem(key)) ?? '';
   const lineEnd = value.indexOf('\n');
   if (lineEnd === -1) return null;
@@ -36,7 +36,7 @@ export async function readChunked(key: string): Promise<string | null> {
   return chunks.includes(null) ? null : value.slice(lineEnd + 1) + chunks.join('');
 }
 
-export async function removeChunked(key: string): Promise<void> {
+export async function removeChunkedText(key: string): Promise<void> {
   await removeKeys([key, ...(await findChunkKeys(key))]);
 }
 

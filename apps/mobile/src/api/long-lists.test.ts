@@ -1,6 +1,6 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { noop, range } from 'es-toolkit';
-import { createQueryClient, refresh } from './queries';
+import { createQueryClient, refreshTopic } from './queries';
 
 /** A list of 1,000 rows, scrolled through its first 500. */
 async function scrolledList() {
@@ -24,7 +24,7 @@ async function scrolledList() {
   return {
     rows,
     readPage,
-    hearOf: (id) => refresh(client, { topic: 'shipments', id }),
+    hearOf: (id) => refreshTopic(client, { topic: 'shipments', id }),
     shown: () => list.getCurrentResult().data.pages.flatMap(({ items }) => items),
   };
 }

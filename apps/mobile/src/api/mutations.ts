@@ -17,7 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { AnswerOf, CallOptions, RequestOf } from './client';
 import { useApi } from './context';
-import { queryKeyOf, refresh } from './queries';
+import { queryKeyOf, refreshTopic } from './queries';
 
 export type ApiMutation<Name extends EndpointName> = UseMutationResult<
   AnswerOf<Name>,
@@ -54,10 +54,10 @@ export function absorbWrite(
   const shipment = output === shipmentSchema ? (answer as Shipment) : undefined;
   if (shipment)
     client.setQueryData(queryKeyOf('getShipment', { params: { id: shipment.id } }), shipment);
-  void refresh(client, { topic, id: shipment?.id });
+  void refreshTopic(client, { topic, id: shipment?.id });
 
   // Taking on a first load gives an owner-driver the driver's screens.
   const user = client.getQueryData<User>(queryKeyOf('getMe'));
   if (user?.drives === false && shipment?.driverId === user.id)
-    void refresh(client, { topic: 'account' });
+    void refreshTopic(client, { topic: 'account' });
 }

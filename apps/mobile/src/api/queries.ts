@@ -48,7 +48,7 @@ export function queryKeyOf<Name extends EndpointName>(
  * Marks a topic stale: its lists, and its single records unless the change names another one.
  * If several changes were merged into one, `changedIds` holds the `id` of each.
  */
-export async function refresh(
+export async function refreshTopic(
   client: QueryClient,
   { topic, id }: ChangeEvent,
   changedIds = [id],

@@ -9,7 +9,7 @@ import {
 import type { User } from '@wayload/core';
 import { Mutex, omit, orderBy, throttle } from 'es-toolkit';
 import { create } from 'zustand';
-import { readChunked, removeChunked, writeChunked } from './chunked-storage';
+import { readChunkedText, removeChunkedText, writeChunkedText } from './chunked-storage';
 import { isWithheld } from './failure';
 import { isLongList, topOf, type PageReader } from './long-lists';
 
@@ -72,7 +72,7 @@ export async function openStoredCache(
       if (signal.aborted) return;
       shedIdleQueries(client);
       const text = serialiseCache(client, edition);
-      if (text !== storedText) await writeChunked(getCacheKey(userId), text);
+      if (text !== storedText) await writeChunkedText(getCacheKey(userId), text);
       storedText = text;
       useCacheStatus.setState({ hasWriteFailed: false });
     } catch {
@@ -99,7 +99,7 @@ async function restoreCache(
   edition: string,
 ): Promise<string | null> {
   try {
-    const text = await readChunked(getCacheKey(userId));
+    const text = await readChunkedText(getCacheKey(userId));
     const cache = JSON.parse(text ?? '{}') as DehydratedState & { edition?: string };
     if (cache.edition === edition) hydrate(client, cache);
     return text;
@@ -111,7 +111,7 @@ async function restoreCache(
 export async function eraseStoredCache(userId: string): Promise<void> {
   controllersByUser.get(userId)?.abort();
   await storageMutex.acquire();
-  await removeChunked(getCacheKey(userId)).finally(() => storageMutex.release());
+  await removeChunkedText(getCacheKey(userId)).finally(() => storageMutex.release());
 }
 
 function isWorthKeeping({ state, meta }: Query): boolean {
@@ -146,7 +146,7 @@ function shedIdleQueries(client: QueryClient): void {
 
 function serialiseCache(client: QueryClient, edition: string): string {
   const { queries } = dehydrate(client, { shouldDehydrateQuery: isWorthKeeping });
-  const texts: string[] = [];
+  const serialisedQueries: string[] = [];
   let remainingCharacters = MAX_OPTIONAL_CHARACTERS;
   for (const { state, ...query } of byWorth(queries)) {
     const data = query.meta?.readPage ? topOf(state.data) : state.data;
@@ -156,8 +156,8 @@ function serialiseCache(client: QueryClient, edition: string): string {
     });
     const cost = query.meta?.offline === 'first' ? 0 : text.length;
     if (cost > remainingCharacters) continue;
-    texts.push(text);
+    serialisedQueries.push(text);
     remainingCharacters -= cost;
   }
-  return `{"edition":"${edition}","queries":[${texts.join()}]}`;
+  return `{"edition":"${edition}","queries":[${serialisedQueries.join()}]}`;
 }

@@ -21,7 +21,9 @@ export function DeskFrame({
 
   return (
     <Row gap="none" align="stretch" grow>
-      {isDesk && <SectionSidebar current={sections && getFocusedRouteNameFromRoute(sections)} />}
+      {isDesk && (
+        <SectionSidebar currentSection={sections && getFocusedRouteNameFromRoute(sections)} />
+      )}
       <Stack gap="none" grow>
         {children}
       </Stack>
@@ -30,13 +32,13 @@ export function DeskFrame({
 }
 
 const SectionSidebar = memo(function SectionSidebar({
-  current,
+  currentSection,
 }: {
-  current: string | undefined;
+  currentSection: string | undefined;
 }): ReactElement {
   const { workspace } = useMember();
   const navigation = useNavigation();
-  const items = useNavigationItems(current, (screen) =>
+  const items = useNavigationItems(currentSection, (screen) =>
     navigation.navigate('Sections', { screen }, { pop: true }),
   );
   return <Sidebar workspaceName={workspace.name} items={items} />;

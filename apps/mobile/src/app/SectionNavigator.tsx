@@ -34,7 +34,10 @@ export function SectionNavigator(): ReactElement {
       screenLayout={({ children }) => <SectionFrame>{children}</SectionFrame>}
       tabBar={({ state, navigation }) =>
         !isDesk && (
-          <SectionTabs current={state.routes[state.index]?.name} onSelect={navigation.navigate} />
+          <SectionTabs
+            currentSection={state.routes[state.index]?.name}
+            onSelect={navigation.navigate}
+          />
         )
       }
     >
@@ -46,13 +49,13 @@ export function SectionNavigator(): ReactElement {
 }
 
 interface SectionTabsProps {
-  current: string | undefined;
+  currentSection: string | undefined;
   onSelect: (name: SectionName) => void;
 }
 
 const SectionTabs = memo(function SectionTabs({
-  current,
+  currentSection,
   onSelect,
 }: SectionTabsProps): ReactElement {
-  return <TabBar items={useNavigationItems(current, onSelect)} />;
+  return <TabBar items={useNavigationItems(currentSection, onSelect)} />;
 });

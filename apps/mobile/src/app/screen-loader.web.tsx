@@ -54,7 +54,7 @@ function ChunkFallback(): ReactElement {
   const isOffline = useIsOffline();
   useEffect(loadSecondaryScreens, [isOffline]);
 
-  // Online, a release may have replaced the chunk, and only a page load learns its new URL.
+  // Online, a release may have replaced the chunk, and only a page load fetches its new URL.
   const retryLoad = isOffline ? loadSecondaryScreens : () => location.reload();
   return (
     <Screen>

@@ -4,16 +4,16 @@ import { useSections, type SectionName } from '../features/sections/use-sections
 import { useIsDesk, type NavigationItem } from '../ui';
 
 export function useNavigationItems(
-  current: string | undefined,
+  currentSection: string | undefined,
   onSelect: (name: SectionName) => void,
 ): NavigationItem[] {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const unread = useUnreadCount();
   const { shown, more } = useSections();
-  const selected = more.some(({ name }) => name === current)
+  const selected = more.some(({ name }) => name === currentSection)
     ? 'Profile'
-    : (current ?? shown[0]?.name);
+    : (currentSection ?? shown[0]?.name);
 
   return shown.map(({ name, label, icon }) => ({
     key: name,

@@ -14,9 +14,9 @@ const envelopes = [];
 let isReceiverUp;
 let reporter;
 
-const receiver = createServer(async (incoming, response) => {
+const receiver = createServer(async (incomingRequest, response) => {
   if (!isReceiverUp) return response.destroy();
-  envelopes.push(await text(incoming));
+  envelopes.push(await text(incomingRequest));
   response.end();
   receiver.emit('envelope');
 });

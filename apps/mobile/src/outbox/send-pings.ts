@@ -5,7 +5,7 @@ import { isRefusal, type Delivery } from './lane';
 import { oldestFirst, removePings, type PingBatch } from './ping-buffer';
 
 /** Each trip's newest position goes first and alone. Its trail follows once no action is waiting. */
-export function pingDeliveries({ outbox, api }: Courier): () => Delivery | undefined {
+export function createPingDeliverySource({ outbox, api }: Courier): () => Delivery | undefined {
   const newestSent = new Map<string, string>();
   const isNews = ({ shipmentId, pings }: PingBatch): boolean =>
     pings.some(({ at }) => at > (newestSent.get(shipmentId) ?? ''));
@@ -37,7 +37,7 @@ export function pingDeliveries({ outbox, api }: Courier): () => Delivery | undef
   };
 }
 
-/** Before its start a trip takes no positions, and ahead of a stop event they would read as a delay. */
+/** Pings are refused before the trip's start, and imply a delay if they overtake a stop event. */
 function canSendPings(shipmentId: string, entries: Entry[]): boolean {
   const events = entries.filter((entry) => isTripEntry(entry) && entry.shipmentId === shipmentId);
   // A refused start may have been followed by one that succeeded.

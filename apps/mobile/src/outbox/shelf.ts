@@ -48,7 +48,7 @@ export function openShelf<Item extends { id: string }>(
     loaded: false,
     loadError: null,
   }));
-  let loading: Promise<void> | undefined;
+  let loadPromise: Promise<void> | undefined;
   const beingStored = new Set<Item>();
   const all = (): Item[] => store.getState().items;
 
@@ -72,12 +72,12 @@ export function openShelf<Item extends { id: string }>(
     isBeingStored: (item) => beingStored.has(item),
 
     load() {
-      loading ??= readRecords().catch((loadError: Error) => {
-        loading = undefined;
+      loadPromise ??= readRecords().catch((loadError: Error) => {
+        loadPromise = undefined;
         store.setState({ loadError });
         throw loadError;
       });
-      return loading;
+      return loadPromise;
     },
 
     async put(items) {

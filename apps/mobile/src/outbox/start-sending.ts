@@ -3,7 +3,7 @@ import { isWaiting, type Entry } from './entry';
 import { openLane, type Delivery } from './lane';
 import { inOrder } from './outbox';
 import { sendEntry } from './send-entry';
-import { pingDeliveries } from './send-pings';
+import { createPingDeliverySource } from './send-pings';
 
 /**
  * Empties the outbox until the signal ends it. Actions, photos and positions each have a lane, so
@@ -18,15 +18,16 @@ export function startSending(courier: Courier, signal: AbortSignal): () => void 
     return entry && !entries.isBeingStored(entry) ? () => sendEntry(courier, entry) : undefined;
   };
 
-  const nextPingDelivery = pingDeliveries(courier);
-
-  // Loading is each lane's first task, so a failed read is retried with the same back-off.
-  const lanes = [
+  const getNextPingDelivery = createPingDeliverySource(courier);
+  const deliverySources = [
     firstWaiting(({ endpoint }) => endpoint !== 'uploadPhoto'),
     firstWaiting(({ endpoint }) => endpoint === 'uploadPhoto'),
-    () => (pings.store.getState().loaded ? nextPingDelivery() : pings.load),
-  ].map((next) =>
-    openLane(() => (entries.store.getState().loaded ? next() : entries.load), signal),
+    () => (pings.store.getState().loaded ? getNextPingDelivery() : pings.load),
+  ];
+
+  // Loading is each lane's first task, so a failed read is retried with the same back-off.
+  const lanes = deliverySources.map((getNextDelivery) =>
+    openLane(() => (entries.store.getState().loaded ? getNextDelivery() : entries.load), signal),
   );
 
   const nudge = (): void => lanes.forEach((lane) => lane.nudge());

@@ -2,7 +2,7 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { endpoints } from '@wayload/core';
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
-import { absorbWrite, refresh, useApi, useUser } from '../api';
+import { absorbWrite, refreshTopic, useApi, useUser } from '../api';
 import type { Courier } from './courier';
 import { watchOtherTabs } from './other-tabs';
 import { startSending } from './start-sending';
@@ -33,7 +33,8 @@ export function useSending({
           passOn(entry, answer);
           absorbWrite(client, endpoints[entry.endpoint], answer);
         },
-        onRefusal: ({ shipmentId }) => void refresh(client, { topic: 'shipments', id: shipmentId }),
+        onRefusal: ({ shipmentId }) =>
+          void refreshTopic(client, { topic: 'shipments', id: shipmentId }),
       },
       signal,
     );

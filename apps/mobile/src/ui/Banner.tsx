@@ -42,7 +42,7 @@ export function Banner({
       style={[styles.banner, !isCompact && styles.row, { backgroundColor: fill }]}
     >
       {!isCompact && <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={18} color={tone} />}
-      <View style={[styles.words, !isCompact && flex.grow]}>
+      <View style={[styles.text, !isCompact && flex.grow]}>
         {title ? (
           <Text variant="small" weight="bold" color={tone}>
             {title}
@@ -75,7 +75,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, borderRadius: radius.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { paddingVertical: space.md },
+  text: { paddingVertical: space.md },
   action: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

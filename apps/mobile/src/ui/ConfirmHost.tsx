@@ -32,10 +32,10 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function cancelConfirmation(): void {
-  answer(false);
+  resolveConfirmation(false);
 }
 
-function answer(confirmed: boolean): void {
+function resolveConfirmation(confirmed: boolean): void {
   useQuestion.getState().open?.resolve(confirmed);
   useQuestion.setState({ open: null });
 }
@@ -57,7 +57,7 @@ export function ConfirmHost(): ReactElement | null {
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => answer(true)}
+            onPress={() => resolveConfirmation(true)}
           />
         </>
       }

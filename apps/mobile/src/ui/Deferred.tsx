@@ -7,7 +7,7 @@ interface DeferredProps {
 }
 
 /**
- * Renders `children` in the background, so that the frame that answers an input does not wait for
+ * Renders `children` in the background, so that the first frame after an input does not wait for
  * them. Their props lag behind the parent's, so the parent must not control a text input in them.
  */
 export function Deferred({ children, eager }: DeferredProps): ReactNode {

@@ -67,9 +67,9 @@ export function Field({
   const frame = useRef<View>(null);
   const reveal = useReveal();
   const note = noteOf(field);
-  const problem = field.error ?? field.warning;
+  const validationMessage = field.error ?? field.warning;
 
-  useAnnouncement(problem && `${field.label}: ${problem}`);
+  useAnnouncement(validationMessage && `${field.label}: ${validationMessage}`);
   useKeepVisible(frame, isFocused);
   useImperativeHandle(
     ref,

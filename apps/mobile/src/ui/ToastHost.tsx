@@ -12,26 +12,26 @@ const DURATION_MS = 4000;
 // Clears a screen's footer buttons and the tab bar below them.
 const BOTTOM_OFFSET = 140;
 
-const useToast = create<{ shown: { message: string } | null }>(() => ({ shown: null }));
+const useToast = create<{ activeToast: { message: string } | null }>(() => ({ activeToast: null }));
 const useIsTopmost = createUseIsTopmost();
 
 /** Says briefly that something worked. A failure needs a banner, which stays. */
 export function toast(message: string): void {
-  useToast.setState({ shown: { message } });
+  useToast.setState({ activeToast: { message } });
 }
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isTopmost = useIsTopmost();
-  const activeToast = useToast((state) => state.shown);
-  const shown = isTopmost ? activeToast : null;
+  const activeToast = useToast((state) => state.activeToast);
+  const visibleToast = isTopmost ? activeToast : null;
 
-  useAnnouncement(shown?.message);
+  useAnnouncement(visibleToast?.message);
   // Runs in covered hosts too, so that opening a sheet doesn't restart the timeout.
   useEffect(() => {
     if (!activeToast) return;
-    const timer = setTimeout(() => useToast.setState({ shown: null }), DURATION_MS);
+    const timer = setTimeout(() => useToast.setState({ activeToast: null }), DURATION_MS);
     return () => clearTimeout(timer);
   }, [activeToast]);
 
@@ -42,10 +42,10 @@ export function ToastHost(): ReactElement {
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <View role="status" style={[styles.host, { marginBottom: bottom + BOTTOM_OFFSET }]}>
-        {shown && (
+        {visibleToast && (
           <View style={styles.toast}>
             <Text variant="small" weight="medium" color="inverse">
-              {shown.message}
+              {visibleToast.message}
             </Text>
           </View>
         )}

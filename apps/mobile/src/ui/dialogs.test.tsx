@@ -135,7 +135,10 @@ describe('a toast', () => {
 });
 
 test('the focused field scrolls into view when the keyboard shrinks its scroller', () => {
-  const [fieldTop, fieldHeight, viewportHeight, margin] = [500, 120, 300, 12];
+  const fieldTop = 500;
+  const fieldHeight = 120;
+  const viewportHeight = 300;
+  const margin = 12;
   View.prototype.measureLayout.mockImplementationOnce((_content, onSuccess) =>
     onSuccess(0, fieldTop, 350, fieldHeight),
   );

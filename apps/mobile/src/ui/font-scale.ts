@@ -13,7 +13,7 @@ export function useEffectiveWidth(): number {
   return width / clamp(fontScale, 1, maxFontScales.body);
 }
 
-/** True only with enlarged text, where a row has no room for decoration beside its words. */
+/** True below `widths.compact`, which needs enlarged text. Rows then omit their icons. */
 export function useIsCompact(): boolean {
   return useEffectiveWidth() < widths.compact;
 }

@@ -122,7 +122,7 @@ export const maxFontScales = {
   lead: 1.75,
   title: 1.6,
   display: 1.4,
-  /** Headers don't scroll, so they must leave room for the content. */
+  /** Headers don't scroll, so their height is taken from the content's viewport. */
   header: 1.4,
 } as const;
 

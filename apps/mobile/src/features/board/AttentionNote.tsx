@@ -13,7 +13,7 @@ import type { ListedRow } from './use-frozen-order';
 interface AttentionNoteProps {
   row: ListedRow;
   now: string;
-  /** Gives the second line to the unread count. */
+  /** If true, the second line shows the unread count. */
   hasUnread: boolean;
 }
 
@@ -33,7 +33,7 @@ export function AttentionNote({ row, now, hasUnread }: AttentionNoteProps): Reac
   const detail = hasSeveralConcerns
     ? joinDetails(...labels.slice(1))
     : formatScheduleNote(row, context);
-  const hasRoomForDetail = !(headline && hasUnread);
+  const canShowDetail = !headline || !hasUnread;
   const numberOfLines = hasUnread || (headline && detail) ? 1 : 2;
 
   return (
@@ -48,7 +48,7 @@ export function AttentionNote({ row, now, hasUnread }: AttentionNoteProps): Reac
           {headline}
         </Text>
       ) : null}
-      {detail && hasRoomForDetail ? (
+      {detail && canShowDetail ? (
         <Text
           variant="caption"
           color={hasSeveralConcerns ? 'warning' : 'secondary'}

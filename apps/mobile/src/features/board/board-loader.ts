@@ -33,7 +33,8 @@ export function createBoardLoader(api: Pick<Api, 'call'>): BoardLoader {
       if (changedIds.length === 0) changedIds = [undefined];
       const requestedIds = changedIds;
       const board = await fetchBoard(lastBoard);
-      // After a change during the request, the next load starts from the same board and repeats these ids.
+      // `recordChanges` replaces `changedIds`. If it did so during the request, the next load
+      // starts from `lastBoard` again and repeats `requestedIds`.
       if (changedIds === requestedIds) {
         lastBoard = board;
         changedIds = [];

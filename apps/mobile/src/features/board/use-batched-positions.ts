@@ -1,6 +1,6 @@
 import { hasNewerPosition, type PositionEvent } from '@wayload/core';
 import { useEffect, useState } from 'react';
-import { subscribeToPositions } from '../tracking/absorb-position';
+import { subscribeToPositions } from '../tracking/cache-position';
 
 const FLUSH_INTERVAL_MS = 1000;
 

@@ -61,23 +61,23 @@ export function useWizard(
   const language = useLanguage();
   const isDesk = useIsDesk();
   const steps = STEPS[form.getValues('type')];
-  const placeAt = (step: Step, target = isDesk ? FIRST_FIELDS[step] : undefined) => ({
+  const createCursor = (step: Step, target = isDesk ? FIRST_FIELDS[step] : undefined) => ({
     step,
     target,
   });
 
-  const [place, setPlace] = useState(() => placeAt(startAt ?? findInitialStep()));
+  const [cursor, setCursor] = useState(() => createCursor(startAt ?? findInitialStep()));
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [justContinued, setJustContinued] = useState(false);
   const marked = useRef<FieldPath[]>([]);
-  const goTo: Wizard['goTo'] = (step, target) => setPlace(placeAt(step, target));
+  const goTo: Wizard['goTo'] = (step, target) => setCursor(createCursor(step, target));
   const rankOf = ({ path }: Flaw): number => steps.indexOf(stepOf(path));
 
   const { setFocus } = form;
   useEffect(() => {
-    if (place.target) setFocus(place.target as FieldPath);
-  }, [place, setFocus]);
+    if (cursor.target) setFocus(cursor.target as FieldPath);
+  }, [cursor, setFocus]);
 
   // One edit can mend another field, as a window's start does its end.
   useOnEdit(form, () => {
@@ -147,7 +147,7 @@ export function useWizard(
   }
 
   function advance(): void {
-    const rank = steps.indexOf(place.step);
+    const rank = steps.indexOf(cursor.step);
     const { booking, flaws } = check();
     if (show(flaws.filter((flaw) => rankOf(flaw) <= rank))) return;
 
@@ -156,7 +156,7 @@ export function useWizard(
     else if (booking) void save(booking);
   }
 
-  return { ...place, steps, obstacle, isSaving, justContinued, goTo, advance };
+  return { ...cursor, steps, obstacle, isSaving, justContinued, goTo, advance };
 }
 
 function flawAt(path: string, message: string): Flaw {

@@ -1,8 +1,8 @@
 import { consignmentNoteFileName, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { messageOf, useDownload } from '../../api';
-import { Banner, Button, Stack } from '../../ui';
+import { FailureBanner, useDownload } from '../../api';
+import { Button, Stack } from '../../ui';
 
 export function ConsignmentNoteButton({
   shipment,
@@ -15,7 +15,7 @@ export function ConsignmentNoteButton({
 
   return (
     <Stack gap="sm">
-      {download.error && <Banner tone="danger" message={messageOf(download.error, t)} />}
+      <FailureBanner error={download.error} />
       <Button
         variant="soft"
         icon="file-text"

@@ -3,7 +3,7 @@ import type { FuelStop, Page } from '@wayload/core';
 import { unionBy } from 'es-toolkit';
 import { queryKeyOf } from '../../api';
 
-/** Adds a synced fuel stop to its list, so that it stays in view as it leaves the queue. */
+/** Adds a synced fuel stop to its list, so that it stays visible once it is dequeued. */
 export function cacheFuelStop(client: QueryClient, fuelStop: FuelStop): void {
   updateCachedFuelStops(client, fuelStop.shipmentId, (fuelStops) =>
     unionBy([fuelStop], fuelStops, ({ id }) => id),

@@ -6,7 +6,7 @@ interface CardHeadingProps {
   children: ReactNode;
 }
 
-/** Sets `badge` beside the title, or below it with large text. */
+/** Renders `badge` beside the title, or below it with large text. */
 export function CardHeading({ badge, children }: CardHeadingProps): ReactElement {
   return useIsCompact() ? (
     <Stack gap="xs">

@@ -8,7 +8,7 @@ import {
 } from '@wayload/core';
 import { keyBy, retry } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { problemIn, refresh, useApi } from '../../api';
+import { problemIn, refreshTopic, useApi } from '../../api';
 
 export interface BookingRun {
   /** The preview's loads, with those that were booked since. */
@@ -47,11 +47,11 @@ export function useBookingRun(preview: ImportPreview): BookingRun {
   const run = useMutation({
     async mutationFn(to: ImportPreview) {
       for (const chunk of chunksOf(unbooked)) {
-        const answer = await sendChunk(chunk);
-        setAnswers((earlier) => [...earlier, { to, ...answer }]);
+        const response = await sendChunk(chunk);
+        setAnswers((earlier) => [...earlier, { to, ...response }]);
       }
     },
-    onSettled: () => void refresh(client, { topic: 'shipments' }),
+    onSettled: () => void refreshTopic(client, { topic: 'shipments' }),
   });
 
   return {

@@ -3,7 +3,7 @@ import type { IssueReport, User } from '@wayload/core';
 import { pick, unionBy } from 'es-toolkit';
 import { updateCachedShipment } from '../../api';
 
-/** Adds a synced issue to its shipment, so that it stays in view as it leaves the queue. */
+/** Adds a synced issue to its shipment, so that it stays visible once it is dequeued. */
 export function cacheIssue(client: QueryClient, issue: IssueReport, reporter: User): void {
   const person = pick(reporter, ['id', 'name', 'phone', 'workspaceId']);
   updateCachedShipment(client, issue.shipmentId, (shipment) => ({

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { endpoints } from '@wayload/core';
 import type { Api } from '../../api';
 import type { EventStream, StreamRequest } from '../../device/event-stream';
-import { absorbPosition } from '../tracking/absorb-position';
+import { cachePosition } from '../tracking/cache-position';
 import { keepListening } from './keep-listening';
 import { createThrottledRefresh } from './throttled-refresh';
 
@@ -12,8 +12,8 @@ const TOPICS = new Set(Object.values(endpoints).map(({ topic }) => topic));
 /** Keeps the cache current by the stream, or by polling while that is down. Returns a way to stop. */
 export function followChanges(stream: EventStream, api: Api, client: QueryClient): () => void {
   const following = new AbortController();
-  const refresh = createThrottledRefresh(client, following.signal);
-  const catchUp = (): void => TOPICS.forEach((topic) => refresh({ topic }));
+  const scheduleRefresh = createThrottledRefresh(client, following.signal);
+  const catchUp = (): void => TOPICS.forEach((topic) => scheduleRefresh({ topic }));
   let streaming = false;
 
   const request: StreamRequest = {
@@ -25,7 +25,7 @@ export function followChanges(stream: EventStream, api: Api, client: QueryClient
       catchUp();
     },
     onEvent: (event) =>
-      event.topic === 'position' ? absorbPosition(client, event) : refresh(event),
+      event.topic === 'position' ? cachePosition(client, event) : scheduleRefresh(event),
   };
   void keepListening(stream, request, () => (streaming = false));
   const poll = setInterval(() => streaming || catchUp(), POLL_EVERY_MS);

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ChangeEvent, Topic } from '@wayload/core';
 import { delay } from 'es-toolkit';
-import { refresh } from '../../api/queries';
+import { refreshTopic } from '../../api/queries';
 
 const MIN_INTERVAL_MS = 500;
 
@@ -27,7 +27,7 @@ export function createThrottledRefresh(
     const id = ids.length === 1 ? ids[0] : undefined;
 
     pendingIdsByTopic.set(topic, pendingIds);
-    await Promise.allSettled([refresh(client, { topic, id }, ids), delay(MIN_INTERVAL_MS)]);
+    await Promise.allSettled([refreshTopic(client, { topic, id }, ids), delay(MIN_INTERVAL_MS)]);
     pendingIdsByTopic.delete(topic);
 
     if (pendingIds.size > 0) void runRefresh(topic, [...pendingIds]);

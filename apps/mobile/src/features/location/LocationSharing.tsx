@@ -29,7 +29,7 @@ export function LocationSharing(): null {
     if (isSharing) return followDevice(locator);
   }, [isSharing, locator]);
 
-  // The last fix outlasts the background, where Android's camera puts the app during a fuel stop.
+  // Not cleared in the background, because Android's camera backgrounds the app at a fuel stop.
   useEffect(() => {
     if (canShare) return clearFix;
   }, [canShare]);

@@ -21,13 +21,13 @@ export const useLocationStream = create<LocationStream>(() => ({
   reportNow: noop,
 }));
 
-const isCurrent = (fix: Ping): boolean => Date.now() - Date.parse(fix.at) <= CURRENT_FOR_MS;
+const isFixFresh = (fix: Ping): boolean => Date.now() - Date.parse(fix.at) <= CURRENT_FOR_MS;
 
 /** Undefined while the truck is driving or has no current fix. */
-export function getStandingPosition(): Coordinates | undefined {
+export function getStationaryPosition(): Coordinates | undefined {
   const { fix } = useLocationStream.getState();
-  const isStanding = fix && isCurrent(fix) && (fix.speedKmh ?? 0) <= MANOEUVRING_KMH;
-  return isStanding ? { lat: fix.lat, lng: fix.lng } : undefined;
+  const isStationary = fix && isFixFresh(fix) && (fix.speedKmh ?? 0) <= MANOEUVRING_KMH;
+  return isStationary ? { lat: fix.lat, lng: fix.lng } : undefined;
 }
 
 export function clearFix(): void {
@@ -52,7 +52,7 @@ export function reportRegularly(report: (ping: Ping) => void): () => void {
 
   function reportIfDue(): void {
     const { fix, reported } = useLocationStream.getState();
-    if (!isDue || !fix || fix === last || !isCurrent(fix)) return;
+    if (!isDue || !fix || fix === last || !isFixFresh(fix)) return;
     isDue = false;
     last = fix;
     report(fix);

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { refresh, useApi, useIsOffline } from '../../api';
+import { refreshTopic, useApi, useIsOffline } from '../../api';
 import type { PushGateway } from '../../device/push-gateway';
 
 /** Registers with the gateway, if there is one. The list fills without it, so a failure is silent. */
@@ -14,7 +14,8 @@ export function usePushGateway(gateway: PushGateway | undefined): void {
   useEffect(() => {
     gateway?.register().then(setUnsavedToken, noop);
     return gateway?.onMessage(
-      ({ notificationId }) => void refresh(client, { topic: 'notifications', id: notificationId }),
+      ({ notificationId }) =>
+        void refreshTopic(client, { topic: 'notifications', id: notificationId }),
     );
   }, [gateway, client]);
 

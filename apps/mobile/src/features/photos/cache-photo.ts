@@ -5,7 +5,7 @@ import { updateCachedShipment } from '../../api';
 import type { Entry } from '../../outbox';
 import { updateCachedFuelStops } from '../fuel/cache-fuel-stop';
 
-/** Adds an uploaded photo to its record, so that it stays in view as it leaves the queue. */
+/** Adds an uploaded photo to its record, so that it stays visible once it is dequeued. */
 export function cachePhoto(
   client: QueryClient,
   { shipmentId, request }: Entry<'uploadPhoto'>,

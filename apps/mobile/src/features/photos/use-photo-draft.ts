@@ -4,43 +4,43 @@ import { useDevice } from '../../device/device';
 import type { PhotoSource } from '../../device/photo-source';
 import { useDraft } from '../drafts/use-draft';
 
-interface Entries<Values> {
+interface DraftContent<Values> {
   values?: Values;
   photos: string[];
 }
 
 /** `picking` marks the one draft that a photo recovered from Android's camera belongs to. */
-type StoredEntries<Values> = Entries<Values> & { picking?: true };
+type StoredContent<Values> = DraftContent<Values> & { picking?: true };
 
-type RestoredEntries<Values> = Entries<Values> & { lostPhotos: boolean };
+type RestoredContent<Values> = DraftContent<Values> & { lostPhotos: boolean };
 
 interface PhotoDraft {
   saveBeforePicking: () => Promise<void>;
-  /** Also stops saving, since the form still holds its entries. */
+  /** Also stops saving, since the form still holds its content. */
   erase: () => Promise<void>;
 }
 
-/** `useDraft` for a form with photos: saves `entries` on change, and checks the files on restore. */
+/** `useDraft` for a form with photos: saves `content` on change, and checks the files on restore. */
 export function usePhotoDraft<Values>(
   name: string,
-  entries: Entries<Values> | null,
-  onRestore: (restored: RestoredEntries<Values>) => void,
+  content: DraftContent<Values> | null,
+  onRestore: (restored: RestoredContent<Values>) => void,
 ): PhotoDraft {
   const { photoSource } = useDevice();
   const [isErased, setIsErased] = useState(false);
-  const draft = useDraft<StoredEntries<Values>>(name, async (stored) =>
-    onRestore(await restoreEntries(stored, photoSource)),
+  const draft = useDraft<StoredContent<Values>>(name, async (stored) =>
+    onRestore(await restoreContent(stored, photoSource)),
   );
 
-  const serializedEntries = JSON.stringify(entries);
-  const saveEntries = useEffectEvent(() => (entries ? draft?.save(entries) : draft?.erase()));
+  const serializedContent = JSON.stringify(content);
+  const saveContent = useEffectEvent(() => (content ? draft?.save(content) : draft?.erase()));
   useEffect(() => {
-    if (!isErased) void saveEntries();
-  }, [draft, isErased, serializedEntries]);
+    if (!isErased) void saveContent();
+  }, [draft, isErased, serializedContent]);
 
   return {
     async saveBeforePicking() {
-      await draft?.save({ photos: [], ...entries, picking: true });
+      await draft?.save({ photos: [], ...content, picking: true });
     },
     async erase() {
       setIsErased(true);
@@ -49,10 +49,10 @@ export function usePhotoDraft<Values>(
   };
 }
 
-async function restoreEntries<Values>(
-  { values, photos, picking }: StoredEntries<Values>,
+async function restoreContent<Values>(
+  { values, photos, picking }: StoredContent<Values>,
   source: PhotoSource,
-): Promise<RestoredEntries<Values>> {
+): Promise<RestoredContent<Values>> {
   const existingPhotos = await filterAsync(photos, (photo) => source.exists(photo));
   const recoveredPhotos = picking ? await recoverPhotos(source).catch(() => []) : [];
   return {

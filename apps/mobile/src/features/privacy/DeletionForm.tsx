@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { DELETION_WORD } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { problemIn, refresh, useApi, useUser } from '../../api';
+import { problemIn, refreshTopic, useApi, useUser } from '../../api';
 import { Button, FormErrorBanner, ListGroup, Screen, Text } from '../../ui';
 import { ConfirmationField } from './ConfirmationField';
 import { Consequences } from './Consequences';
@@ -17,7 +17,8 @@ export function DeletionForm({ onBack }: { onBack: () => void }): ReactElement {
   const { email, drives } = useUser();
   const deletion = useDeletion(DELETION_WORD, () =>
     api.call('deleteMe', {}).catch((error: unknown) => {
-      if (problemIn(error)?.code === 'last_admin') void refresh(client, { topic: 'workspace' });
+      if (problemIn(error)?.code === 'last_admin')
+        void refreshTopic(client, { topic: 'workspace' });
       throw error;
     }),
   );

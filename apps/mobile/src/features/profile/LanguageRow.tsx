@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { LANGUAGE_NAMES, LANGUAGES, type User } from '@wayload/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner, refresh, rememberUser, useApiMutation, useUser } from '../../api';
+import { FailureBanner, refreshTopic, rememberUser, useApiMutation, useUser } from '../../api';
 import { ChoiceGroup, ListRow, Sheet } from '../../ui';
 
 export function LanguageRow(): ReactElement {
@@ -16,7 +16,7 @@ export function LanguageRow(): ReactElement {
     setOpen(false);
     void rememberUser(updated);
     // The server words these, in the reader's language.
-    void refresh(client, { topic: 'notifications' });
+    void refreshTopic(client, { topic: 'notifications' });
   }
 
   return (

@@ -40,7 +40,7 @@ export function useProofDraft(stop: Stop): ProofDraft {
   const [isPreparing, setPreparing] = useState(false);
   const hasEntries = isDirty || photos.length > 0;
 
-  const stored = usePhotoDraft(
+  const photoDraft = usePhotoDraft(
     `proof.${stop.id}`,
     hasEntries ? { values, photos } : null,
     (draft) => {
@@ -57,7 +57,7 @@ export function useProofDraft(stop: Stop): ProofDraft {
     isBusy: isPreparing || isSubmitting,
     picking: {
       photos,
-      beforePicking: stored.saveBeforePicking,
+      beforePicking: photoDraft.saveBeforePicking,
       onPreparing: setPreparing,
       onChange(chosen) {
         setPhotos(chosen);
@@ -68,7 +68,7 @@ export function useProofDraft(stop: Stop): ProofDraft {
       void form.handleSubmit(async (proof) => {
         // An unchanged form only repeats the recorded outcome, which a signed stop would refuse.
         const changedProof = isDirty ? proofUnlessBlank(proof) : undefined;
-        if (await store({ proof: changedProof, photos })) await stored.erase();
+        if (await store({ proof: changedProof, photos })) await photoDraft.erase();
       }, onInvalid)(),
   };
 }

@@ -28,20 +28,20 @@ export function LanguageSwitch(): ReactElement {
       wrap
     >
       {LANGUAGES.map((language, index) => {
-        const chosen = index === selectedIndex;
+        const isSelected = index === selectedIndex;
         return (
           <Tappable
             key={language}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             tabIndex={rovingFocus.getTabIndex(index)}
             onPress={() => i18n.changeLanguage(language)}
-            style={[styles.choice, chosen && styles.chosen]}
+            style={[styles.choice, isSelected && styles.selected]}
           >
             <Text
               variant="small"
-              weight={chosen ? 'semibold' : 'regular'}
-              color={chosen ? 'primary' : 'secondary'}
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={isSelected ? 'primary' : 'secondary'}
             >
               {LANGUAGE_NAMES[language]}
             </Text>
@@ -59,5 +59,5 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
   },
-  chosen: { backgroundColor: palette.fill },
+  selected: { backgroundColor: palette.fill },
 }));

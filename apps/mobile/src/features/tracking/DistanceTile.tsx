@@ -8,7 +8,8 @@ import { preventWrap } from '../home/summary-words';
 export function DistanceTile({ label, km }: { label: string; km: number }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const distance = preventWrap(formats.km(Math.max(1, Math.round(Number(km.toPrecision(2))))));
+  const roundedKm = Math.round(Number(km.toPrecision(2)));
+  const distance = preventWrap(formats.km(Math.max(1, roundedKm)));
   return (
     <Fact
       variant="tile"

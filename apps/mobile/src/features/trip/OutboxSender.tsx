@@ -32,11 +32,11 @@ export function OutboxSender(): null {
   const { data: trips, dataUpdatedAt } = useServerTrips();
 
   useSending({
-    onAnswer(entry, answer) {
-      if (entry.endpoint === 'sendMessage') absorbMessage(client, answer as Message);
-      if (entry.endpoint === 'reportIssue') cacheIssue(client, answer as IssueReport, member);
-      if (entry.endpoint === 'confirmFuelStop') cacheFuelStop(client, answer as FuelStop);
-      if (entry.endpoint === 'uploadPhoto') cachePhoto(client, entry, answer as Photo);
+    onAnswer(entry, response) {
+      if (entry.endpoint === 'sendMessage') absorbMessage(client, response as Message);
+      if (entry.endpoint === 'reportIssue') cacheIssue(client, response as IssueReport, member);
+      if (entry.endpoint === 'confirmFuelStop') cacheFuelStop(client, response as FuelStop);
+      if (entry.endpoint === 'uploadPhoto') cachePhoto(client, entry, response as Photo);
     },
     describeStranded: (events) =>
       [

@@ -71,7 +71,7 @@ function StopLine({
 /** Subscribes to the queue itself, so that a queue change does not render every stop again. */
 function StopSyncBadge({ stop }: { stop: Stop }): ReactElement | undefined {
   // A completed stop's photos show their own badges.
-  const unsent = useEntries()
+  const unsentEntry = useEntries()
     .filter(isTripEntry)
     .filter(isUnsent)
     .find(
@@ -80,5 +80,5 @@ function StopSyncBadge({ stop }: { stop: Stop }): ReactElement | undefined {
         entry.request.params.stopId === stop.id &&
         !(stop.doneAt && entry.photos.length),
     );
-  return unsent && <SyncBadge state={unsent.state} />;
+  return unsentEntry && <SyncBadge state={unsentEntry.state} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCacheStatus } from '../../api';
 import { Banner } from '../../ui';
 
-/** Warns that the trips on screen could not be stored, and so won't survive a restart offline. */
+/** Warns that the trips on screen could not be cached, so an offline restart would lose them. */
 export function StorageWarning(): ReactNode {
   const { t } = useTranslation();
   const { hasWriteFailed } = useCacheStatus();

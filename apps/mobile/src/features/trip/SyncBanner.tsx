@@ -26,13 +26,13 @@ export function SyncBanner(): ReactElement {
   const isHeldUp = !useIsRecent(oldest?.at, QUIET_MS) && oldest !== undefined;
   const hasRefused = refused.length > 0;
   const label = oldest ? say(t, oldest.label) : '';
-  const showsLabel = waiting.length === 1 && label.length <= MAX_LABEL_LENGTH && !isCompact;
+  const shouldShowLabel = waiting.length === 1 && label.length <= MAX_LABEL_LENGTH && !isCompact;
 
   const parts = compact([
     isOffline && t('common.offline'),
     hasRefused && t('outbox.refusedCount', { count: refused.length }),
     oldest &&
-      (showsLabel
+      (shouldShowLabel
         ? t('outbox.pendingNamed', { label })
         : t('outbox.pendingCount', { count: waiting.length })),
     unsent.length === 0 && t('outbox.carryOn'),

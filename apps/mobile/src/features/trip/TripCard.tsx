@@ -100,8 +100,10 @@ export function TripCard({ trip, group, now, hasUnread }: TripCardProps): ReactE
 
 /** Subscribes to the queue itself, so that a queue change does not render the whole card. */
 function TripSyncBadge({ shipmentId }: { shipmentId: string }): ReactElement | undefined {
-  const unsent = useEntries().find((entry) => entry.shipmentId === shipmentId && isUnsent(entry));
-  return unsent && <SyncBadge state={unsent.state} />;
+  const unsentEntry = useEntries().find(
+    (entry) => entry.shipmentId === shipmentId && isUnsent(entry),
+  );
+  return unsentEntry && <SyncBadge state={unsentEntry.state} />;
 }
 
 /** The next stop and the last, and what is carried between them. */

@@ -69,7 +69,7 @@ function UnsentCard({ entry }: { entry: Entry }): ReactElement {
           <SyncBadge state={entry.state} />
         </Row>
       </Stack>
-      {/* An upload can fail for ever without a refusal, if a proxy resets its connection. */}
+      {/* An upload can fail indefinitely without a refusal, if a proxy resets its connection. */}
       {!entry.reason && entry.endpoint === 'uploadPhoto' && (
         <Button
           variant="outline"

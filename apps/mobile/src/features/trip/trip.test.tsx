@@ -207,7 +207,7 @@ test('a signature draft survives a restart, and is sent with the next tap on Loa
   );
 });
 
-describe('a synced record stays in view when the refetch after it gets no answer', () => {
+describe('a synced record stays visible when the following refetch gets no response', () => {
   async function openTripWithStalledReads() {
     const { api } = await driving('in_transit');
     await screen.findByRole('button', { name: 'Arrived' });
@@ -263,15 +263,14 @@ test('Trips lists running, overdue, today’s, coming and ended trips in that or
       aDelivery(),
     ],
   });
-  const expectedIds = [
-    shipmentIn(api, 'delivered'),
-    shipmentIn(api, 'assigned', createTerms(2, 2)),
-    shipmentIn(api, 'assigned', createTerms(-1, 1)),
-    shipmentIn(api, 'assigned', createTerms(-2, -2)),
-    shipmentIn(api, 'in_transit'),
-  ]
-    .map(({ id }) => `trips-card-${id}`)
-    .reverse();
+  const ended = shipmentIn(api, 'delivered');
+  const upcoming = shipmentIn(api, 'assigned', createTerms(2, 2));
+  const today = shipmentIn(api, 'assigned', createTerms(-1, 1));
+  const overdue = shipmentIn(api, 'assigned', createTerms(-2, -2));
+  const running = shipmentIn(api, 'in_transit');
+  const expectedIds = [running, overdue, today, upcoming, ended].map(
+    ({ id }) => `trips-card-${id}`,
+  );
   await openApp(api, api.carrier.driver);
 
   const cards = await screen.findAllByTestId(/^trips-card-/);

@@ -9,7 +9,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTripEntry, useEntries, useOutbox, type Action } from '../../outbox';
 import { confirm } from '../../ui';
-import { getStandingPosition } from '../location/location-stream';
+import { getStationaryPosition } from '../location/location-stream';
 import type { Evidence } from '../proof/use-proof-draft';
 import { DOUBLE_TAP_MS, useIsRecent } from './use-is-recent';
 
@@ -78,5 +78,5 @@ export function useTripSteps(): TripSteps {
 
 /** Only a pin needs correcting, and proof for a finished stop may be added from anywhere. */
 function getSitePosition({ approximate, status }: Stop): Coordinates | undefined {
-  return approximate && status !== 'done' ? getStandingPosition() : undefined;
+  return approximate && status !== 'done' ? getStationaryPosition() : undefined;
 }

@@ -6,7 +6,7 @@ import { useApiList, useMember } from '../../api';
 import { Banner } from '../../ui';
 import { LARGE_PAGES } from './large-pages';
 
-/** Links to the Workspace screen while the viewer has a partner request or an invitation to answer. */
+/** Links to the Workspace screen while a partner request or an invitation is pending. */
 export function PendingRequestBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

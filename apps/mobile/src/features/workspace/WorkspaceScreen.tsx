@@ -3,7 +3,7 @@ import { awaitsAnswerFrom, worksIn } from '@wayload/core';
 import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, OfflineBanner, refresh, useApiList, useMember } from '../../api';
+import { Loaded, OfflineBanner, refreshTopic, useApiList, useMember } from '../../api';
 import { Button, PillTabs, Screen, useIsDesk } from '../../ui';
 import { useSectionBack } from '../sections/use-section-back';
 import { CompanyCard } from './CompanyCard';
@@ -26,7 +26,7 @@ export function WorkspaceScreen(): ReactElement {
   const [inviting, setInviting] = useState(false);
   const members = useApiList('listMembers', LARGE_PAGES, { whole: true });
   const partnerships = useApiList('listPartnerships', LARGE_PAGES, { whole: true });
-  const reload = useMutation({ mutationFn: () => refresh(client, { topic: 'workspace' }) });
+  const reload = useMutation({ mutationFn: () => refreshTopic(client, { topic: 'workspace' }) });
 
   const isAdmin = worksIn('admin', viewer);
   const [requests, ours] = partition(partnerships.data ?? [], (partnership) =>

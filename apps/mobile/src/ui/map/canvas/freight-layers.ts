@@ -6,9 +6,9 @@ import type {
 import type { MapColors } from '../map-tokens';
 
 const IS_SELECTED: ExpressionSpecification = ['get', 'selected'];
-const CROWDED_TRUCK_COUNT = 60;
+const DENSE_TRUCK_COUNT = 60;
 /** Below zoom 6, every truck but the selected one is a dot. */
-const CROWDED_TRUCK_IMAGE: ExpressionSpecification = [
+const DENSE_TRUCK_IMAGE: ExpressionSpecification = [
   'step',
   ['zoom'],
   ['case', IS_SELECTED, ['get', 'image'], ['get', 'dotImage']],
@@ -52,18 +52,18 @@ function markers(source: string, layout?: SymbolLayerSpecification['layout']): L
 }
 
 export function createMarkerLayers(truckCount: number): LayerSpecification[] {
-  const isCrowded = truckCount > CROWDED_TRUCK_COUNT;
-  /** Below zoom 7, the markers of a crowded map shrink to reduce overlap. */
+  const isDense = truckCount > DENSE_TRUCK_COUNT;
+  /** Below zoom 7, the markers of a dense map shrink to reduce overlap. */
   const interpolateTruckSize = (
-    size: Record<'crowded' | 'normal' | 'selected', number>,
+    size: Record<'dense' | 'normal' | 'selected', number>,
   ): ExpressionSpecification => [
     'interpolate',
     ['linear'],
     ['zoom'],
     2,
-    ['case', IS_SELECTED, size.selected, isCrowded ? size.crowded / 3 : size.normal],
+    ['case', IS_SELECTED, size.selected, isDense ? size.dense / 3 : size.normal],
     4,
-    ['case', IS_SELECTED, size.selected, isCrowded ? size.crowded : size.normal],
+    ['case', IS_SELECTED, size.selected, isDense ? size.dense : size.normal],
     7,
     ['case', IS_SELECTED, size.selected, size.normal],
   ];
@@ -75,13 +75,13 @@ export function createMarkerLayers(truckCount: number): LayerSpecification[] {
       paint: {
         'circle-color': ['get', 'color'],
         'circle-opacity': ['case', IS_SELECTED, 0.35, 0.2],
-        'circle-radius': interpolateTruckSize({ crowded: 0, normal: 21, selected: 28 }),
+        'circle-radius': interpolateTruckSize({ dense: 0, normal: 21, selected: 28 }),
       },
     },
     markers('stops'),
     markers('trucks', {
-      ...(isCrowded && { 'icon-image': CROWDED_TRUCK_IMAGE }),
-      'icon-size': interpolateTruckSize({ crowded: 0.5, normal: 1, selected: 1.25 }),
+      ...(isDense && { 'icon-image': DENSE_TRUCK_IMAGE }),
+      'icon-size': interpolateTruckSize({ dense: 0.5, normal: 1, selected: 1.25 }),
     }),
     markers('pin', { 'icon-anchor': 'bottom' }),
   ];

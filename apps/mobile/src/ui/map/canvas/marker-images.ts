@@ -77,7 +77,7 @@ function drawTruck(context: CanvasRenderingContext2D, tone: TruckTone): void {
   strokePath(context, new Path2D(EXCLAMATION_MARK), 1.6, markerColors.late);
 }
 
-/** A truck on a crowded map, where its glyph would be illegible. `late` is a diamond. */
+/** A truck on a dense map, where its glyph would be illegible. `late` is a diamond. */
 function drawDot(context: CanvasRenderingContext2D, tone: TruckTone): void {
   const outline = tone === 'late' ? new Path2D(DIAMOND) : circle(10);
   fill(context, outline, markerColors[tone]);

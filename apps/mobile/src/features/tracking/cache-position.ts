@@ -20,14 +20,14 @@ type Listing<Item> = Page<Item> | InfiniteData<Page<Item>>;
 
 const listeners = new Set<(event: PositionEvent) => void>();
 
-/** Calls `listener` for every position event, so that it can batch them. Returns an unsubscribe function. */
+/** Calls `listener` for every position event. Returns an unsubscribe function. */
 export function subscribeToPositions(listener: (event: PositionEvent) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-/** Applies `event` to every cached position, trail and ETA without a request, and notifies listeners. */
-export function absorbPosition(client: QueryClient, event: PositionEvent): void {
+/** Applies `event` to every cached position, trail and ETA, and notifies the listeners. */
+export function cachePosition(client: QueryClient, event: PositionEvent): void {
   const { id, position } = event;
   const cache = client.getQueryCache();
   const findQuery = (key: QueryKey): Query | undefined => cache.get(hashKey(key));

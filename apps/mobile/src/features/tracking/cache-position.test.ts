@@ -1,6 +1,6 @@
 import { at, pingAt } from '@wayload/test/straight-road';
 import { createQueryClient, queryKeyOf } from '../../api';
-import { absorbPosition } from './absorb-position';
+import { cachePosition } from './cache-position';
 
 const id = 'trip';
 const DETAIL = queryKeyOf('getShipment', { params: { id } });
@@ -29,7 +29,7 @@ test('a position moves the truck, the trail and the ETAs, and leaves a stale cop
   const client = cacheOf('in_transit');
   await client.invalidateQueries();
   const [position, eta] = [pingAt(1, '10:20'), at('12:19')];
-  absorbPosition(client, eventOf(position, eta));
+  cachePosition(client, eventOf(position, eta));
 
   expect(client.getQueryState(DETAIL)).toMatchObject({
     isInvalidated: true,
@@ -48,7 +48,7 @@ test.each([
 ])('%s untouched', (_, status, clock, eta, key) => {
   const client = cacheOf(status);
   const before = client.getQueryData(key);
-  absorbPosition(client, eventOf(pingAt(1, clock), at(eta)));
+  cachePosition(client, eventOf(pingAt(1, clock), at(eta)));
 
   expect(client.getQueryData(key)).toBe(before);
 });
