@@ -2,8 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { startSession } from '@wayload/server/accounts/sessions';
 import { aBooking, STAFF } from './freight';
 
-/** Companies, people and shipments of a test's own, on a running server. */
-export function worldOn({ url, db, headers: defaultHeaders = {}, clock = () => new Date() }) {
+/** Returns factories for companies, users and shipments on the server at `url`. */
+export function createFixtures({
+  url,
+  db,
+  headers: defaultHeaders = {},
+  clock = () => new Date(),
+}) {
   /** Calls the API over HTTP, as an outside program would. */
   function caller(token?: string) {
     const send =

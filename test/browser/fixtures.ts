@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { ok, worldOn } from '../world';
+import { ok, createFixtures } from '../world';
 import { startProductionStack } from './production-stack';
 
 export { expect };
@@ -17,7 +17,7 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  world: ({ stack }, use) => use(worldOn(stack)),
+  world: ({ stack }, use) => use(createFixtures(stack)),
 
   /** Opens a path in a browser of its own, signed in as `person` if there is one. */
   async open({ browser, stack }, use) {

@@ -38,7 +38,7 @@ export const sessionExpired = problem('unauthenticated');
  * The app's real queue and client, with the phone's storage in memory. It starts without signal.
  * Each request takes the next of `fates`, and is delivered once they have run out.
  */
-export function phoneOf(driver, server) {
+export function createPhone(driver, server) {
   const disk = new Map();
   const photoFolder = new Map();
   const cacheFolder = new Map();

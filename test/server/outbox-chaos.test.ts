@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aDelivery, aPickup } from '../freight';
 import { ok } from '../world';
-import { FATES, phoneOf } from './driver-phone';
+import { FATES, createPhone } from './driver-phone';
 import { testServer } from './test-server';
 
 // No two requests share a millisecond, so the server's records tell the order that they came in.
@@ -35,7 +35,7 @@ test('through lost requests, lost replies, 5xx answers and restarts, every actio
   const property = fc.asyncProperty(aDay, async ({ deliveries, asides, fates }) => {
     const stops = [aPickup(), ...Array.from({ length: deliveries }, () => aDelivery())];
     const trip = await shipment('assigned', { stops });
-    const phone = phoneOf(carrier.driver, server);
+    const phone = createPhone(carrier.driver, server);
     const taps = phone.on(trip);
     const batteryDies = (config) => FATES.delivered(config).finally(phone.restart);
     phone.fates = fates.map((fate) => FATES[fate] ?? batteryDies);

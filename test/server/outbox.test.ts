@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { ROTTERDAM } from '../freight';
 import { ok } from '../world';
-import { FATES, phoneOf, proxyResponse, sessionExpired } from './driver-phone';
+import { FATES, createPhone, proxyResponse, sessionExpired } from './driver-phone';
 import { testServer } from './test-server';
 
 const server = await testServer();
@@ -30,7 +30,7 @@ async function office(who, trip, action, body) {
 
 async function offlineOn(status) {
   const trip = await shipment(status);
-  const phone = phoneOf(driver, server);
+  const phone = createPhone(driver, server);
   return { trip, phone, taps: phone.on(trip) };
 }
 
@@ -74,7 +74,7 @@ test('a fifth 500 sets an action aside until the driver retries it', async () =>
 test('after a timeout or a Wi-Fi portal’s page, an action is still pending and goes unprompted', async () => {
   const trip = await shipment('in_transit');
   for (const fate of [FATES.timeout, FATES.hotelPortal]) {
-    const phone = Object.assign(phoneOf(driver, server), { hasSignal: true, fates: [fate] });
+    const phone = Object.assign(createPhone(driver, server), { hasSignal: true, fates: [fate] });
     await phone.on(trip).refuel(300);
   }
   await expect.poll(() => litresOf(trip)).toEqual([300, 300]);
@@ -90,13 +90,13 @@ describe('two queued photos behind a proxy', () => {
     return phone.unsent();
   }
 
-  test('a 413 sets the first aside, and the second is sent', async () => {
+  test('a 413 marks the first as refused, and the second is sent', async () => {
     expect(await syncPhotos([proxyResponse(413)])).toMatchObject([
       { state: 'refused', reason: { key: 'problems.too_large' } },
     ]);
   });
 
-  test('a fifth 403 sets the first aside if the health check passes', async () => {
+  test('a fifth 403 marks the first as refused if the health check passes', async () => {
     const fates = range(5).flatMap(() => [proxyResponse(403), FATES.delivered]);
     expect(await syncPhotos(fates)).toMatchObject([
       { state: 'refused', reason: { key: 'outbox.blocked' } },
@@ -173,7 +173,7 @@ describe('storage that fills up after actions were queued', () => {
   });
 });
 
-test('an action does not overtake one whose photo is still being copied', async () => {
+test('actions stay in order while the photo of the first is being copied', async () => {
   const { trip, phone, taps } = await offlineOn('in_transit');
   const receipt = await phone.takePhoto();
   await Promise.all([taps.refuel(100, [receipt]), taps.refuel(200)]);
@@ -182,7 +182,7 @@ test('an action does not overtake one whose photo is still being copied', async 
   expect(await litresOf(trip)).toEqual([100, 200]);
 });
 
-test('positions are sent once a second start succeeds, although the first was set aside', async () => {
+test('positions are sent once a second start succeeds, although the first failed', async () => {
   const { trip, phone, taps } = await offlineOn('assigned');
   await taps.start(minutesAgo(10));
   await taps.start(minutesAgo(5));
@@ -193,35 +193,46 @@ test('positions are sent once a second start succeeds, although the first was se
   expect(JSON.parse(phone.requests.at(-1).data)).toEqual({ pings: [pingAt(1)] });
 });
 
-test('a stored record is sent if it has format 1, and otherwise left in storage', async () => {
-  const { trip, phone } = await offlineOn('in_transit');
-  const getKey = (id) => `wayload.outbox.${driver.id}.${id}`;
-  for (const format of [1, 2]) {
-    const item = {
-      id: `format-${format}`,
-      serial: format,
-      at: minutesAgo(1),
-      state: 'waiting',
-      serverErrors: 0,
-      endpoint: 'confirmFuelStop',
-      request: { input: { shipmentId: trip.id, litres: format * 100 } },
-      shipmentId: trip.id,
-      label: { key: 'fuel.title' },
-      photos: [],
-    };
-    phone.disk.set(getKey(item.id), JSON.stringify({ format, item }));
+describe('stored records', () => {
+  /** Syncs one record in format 1, one in format 2, and one that is truncated. */
+  async function syncStoredRecords() {
+    const { trip, phone } = await offlineOn('in_transit');
+    const getKey = (id) => `wayload.outbox.${driver.id}.${id}`;
+    for (const format of [1, 2]) {
+      const item = {
+        id: `format-${format}`,
+        serial: format,
+        at: minutesAgo(1),
+        state: 'waiting',
+        serverErrors: 0,
+        endpoint: 'confirmFuelStop',
+        request: { input: { shipmentId: trip.id, litres: format * 100 } },
+        shipmentId: trip.id,
+        label: { key: 'fuel.title' },
+        photos: [],
+      };
+      phone.disk.set(getKey(item.id), JSON.stringify({ format, item }));
+    }
+    phone.disk.set(getKey('truncated'), '{"format":1,"it');
+    phone.restart();
+    await phone.sync();
+    return { trip, phone, getKey };
   }
-  phone.disk.set(getKey('truncated'), '{"format":1,"it');
-  phone.restart();
-  await phone.sync();
 
-  expect(await litresOf(trip)).toEqual([100]);
-  expect([...phone.disk.keys()]).toEqual([getKey('format-2'), getKey('truncated')]);
+  test('are sent only if they have format 1', async () => {
+    const { trip } = await syncStoredRecords();
+    expect(await litresOf(trip)).toEqual([100]);
+  });
+
+  test('stay in storage if they are truncated or have an unknown format', async () => {
+    const { phone, getKey } = await syncStoredRecords();
+    expect([...phone.disk.keys()]).toEqual([getKey('format-2'), getKey('truncated')]);
+  });
 });
 
 test('two tabs that send the same queue send it once', async () => {
   const { trip, phone, taps } = await offlineOn('in_transit');
-  const otherTab = phoneOf(driver, server);
+  const otherTab = createPhone(driver, server);
   for (const litres of [100, 200, 300]) await taps.refuel(litres);
   phone.disk.forEach((value, key) => otherTab.outbox.entries.mirror(key, value));
   expect(otherTab.unsent()).toHaveLength(3);

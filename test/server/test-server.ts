@@ -1,13 +1,13 @@
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { JOBS } from '@wayload/server/jobs';
-import { contextOf } from '@wayload/server/platform/context';
+import { createContext } from '@wayload/server/platform/context';
 import { createSmtpMailer } from '@wayload/server/platform/mail';
 import { startServer } from '@wayload/server/server';
 import { once } from 'es-toolkit';
 import { pino } from 'pino';
 import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { createDatabase } from '../databases';
-import { worldOn } from '../world';
+import { createFixtures } from '../world';
 
 /**
  * The real server for one test file, on a database and an SMTP mailbox of its own:
@@ -40,7 +40,7 @@ export async function testServer(overrides = {}) {
   });
 
   return {
-    ...worldOn({ url, ...services }),
+    ...createFixtures({ url, ...services }),
     url,
     options,
     db: services.db,
@@ -54,8 +54,8 @@ export async function testServer(overrides = {}) {
       const stopOnce = once(other.stop);
       onTestFinished(() => stopOnce());
       const otherUrl = `http://127.0.0.1:${other.port}`;
-      return { ...worldOn({ url: otherUrl, ...services }), url: otherUrl, stop: stopOnce };
+      return { ...createFixtures({ url: otherUrl, ...services }), url: otherUrl, stop: stopOnce };
     },
-    runJob: (job, payload?) => job.run(contextOf(services), payload),
+    runJob: (job, payload?) => job.run(createContext(services), payload),
   };
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { once } from 'es-toolkit';
-import { createHttpsGate } from './platform/https-gate';
+import { createHttpsMiddleware } from './platform/https-middleware';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mail';
 import { readSettings } from './platform/settings';
@@ -21,7 +21,7 @@ async function main(): Promise<void> {
     port: settings.PORT,
     tls: cert ? { cert, key } : undefined,
     trustProxy: settings.TRUST_PROXY,
-    gates: [createHttpsGate(settings.PUBLIC_URL, settings.EXPO_PUBLIC_SENTRY_DSN)],
+    middleware: [createHttpsMiddleware(settings.PUBLIC_URL, settings.EXPO_PUBLIC_SENTRY_DSN)],
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     webRoot: join(import.meta.dirname, '../../mobile/dist'),
   });

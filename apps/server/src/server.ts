@@ -27,8 +27,8 @@ export interface ServerOptions
   statementTimeoutMs?: number;
   requestsPerMinute?: number;
   trustProxy?: boolean | number | string;
-  /** Every request passes these first. */
-  gates?: RequestHandler[];
+  /** Runs before the routes, for every request. */
+  middleware?: RequestHandler[];
   /** The browser build's folder. */
   webRoot?: string;
   clock?: Services['clock'];
@@ -51,7 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     log,
     publicUrl,
     clock = () => new Date(),
-    gates = [],
+    middleware = [],
     jobs = JOBS,
     heartbeatMs = HEARTBEAT_MS,
     statementTimeoutMs = DEFAULT_STATEMENT_TIMEOUT_MS,
@@ -69,7 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', options.trustProxy ?? false);
-  for (const gate of gates) app.use(gate);
+  for (const handler of middleware) app.use(handler);
   const rateLimiter = createRateLimiter(requestsPerMinute);
   app.use('/api', createApiRouter(services, routes, { authenticate, rateLimiter }));
   if (options.webRoot) app.use(webApp(options.webRoot));

@@ -22,7 +22,7 @@ export async function prepareDemoDatabase({ afresh = false } = {}): Promise<void
   if (state === 'demo' && !afresh) return;
 
   if (state !== 'empty') await recreate(name);
-  console.log('Making the demo data…');
+  console.log('Seeding the demo data…');
   await inDatabase((db) => db.rows('create table demo_seed as select false as finished'));
   await seedDemo(DATABASE_URL);
   await inDatabase((db) => db.rows('update demo_seed set finished = true'));

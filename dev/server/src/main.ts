@@ -26,7 +26,7 @@ async function main(flags: string[]): Promise<void> {
     publicUrl: appUrl,
     host: takesPhones ? '0.0.0.0' : '127.0.0.1',
     port: apiPort,
-    gates: [appCors(appPort), mailboxPage(mailbox, appUrl)],
+    middleware: [appCors(appPort), mailboxPage(mailbox, appUrl)],
   });
   const stopTraffic = await startTraffic(DATABASE_URL);
 

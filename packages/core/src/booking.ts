@@ -4,7 +4,7 @@ export * from './imports/conventions';
 export * from './imports/headings';
 export {
   groupLoads,
-  mapRow,
+  mapSheetRow,
   type CellNote,
   type LoadRow,
   type LoadRows,

@@ -45,12 +45,12 @@ test('a dump restored into an empty database serves the same shipments and photo
     `/photos/${photo.id}/thumbnail`,
     '/notifications',
   ];
-  const readAll = (user) => Promise.all(paths.map((path) => ok(user.get(path))));
+  const fetchAllPaths = (user) => Promise.all(paths.map((path) => ok(user.get(path))));
 
   await dumpAndRestore(source.databaseUrl, target.databaseUrl);
   const restoredBooker = (await target.startProcess()).caller(shipper.booker.token);
 
-  expect(await readAll(restoredBooker)).toEqual(await readAll(shipper.booker));
+  expect(await fetchAllPaths(restoredBooker)).toEqual(await fetchAllPaths(shipper.booker));
   const nextBooking = await ok(restoredBooker.post('/shipments', aBooking(carrier.id)));
   expect(nextBooking.ref).toBe((await shipment()).ref);
 });

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { expect, inject, onTestFinished } from 'vitest';
 import { createDatabase } from '../../databases';
 import { startServerProcess } from '../../server-process';
-import { worldOn } from '../../world';
+import { createFixtures } from '../../world';
 
 const SERVER_ENTRY = join(import.meta.dirname, '../../../apps/server/src/main.ts');
 /** The tests act as the reverse proxy that terminates TLS. */
@@ -34,7 +34,7 @@ export async function createDeployment(template = inject('templateDatabase')) {
         ...settings,
       });
       const address = { url, headers: PROXY_HEADERS };
-      return { ...worldOn({ ...address, db }), ...address, ...controls };
+      return { ...createFixtures({ ...address, db }), ...address, ...controls };
     },
 
     /** Holds the locks that `sql` takes until the returned function is called. */

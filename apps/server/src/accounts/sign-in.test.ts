@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wayload/core';
 import { openMailbox } from '@wayload/dev-server/mailbox';
 import { testServer } from '@wayload/test/server/test-server';
-import { ok, worldOn } from '@wayload/test/world';
+import { ok, createFixtures } from '@wayload/test/world';
 import { countBy, range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSmtpMailer } from '../platform/mail';
@@ -141,7 +141,7 @@ test("while SMTP is down sign-in says so, and uses up none of the address's code
   const { port, stop } = await startServer({ ...server.options, mailer });
   onTestFinished(() => stop());
   await closed.close();
-  const cutOff = worldOn({ url: `http://127.0.0.1:${port}`, db: server.db }).anonymous;
+  const cutOff = createFixtures({ url: `http://127.0.0.1:${port}`, db: server.db }).anonymous;
 
   const email = anAddress();
   for (let tries = 0; tries < 6; tries++) {

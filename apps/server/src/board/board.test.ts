@@ -77,21 +77,29 @@ test('a running trip has its position, and the ETA of each pending stop', async 
   });
 });
 
-test('an amendment shows, without its values, until the carrier answers it', async () => {
+async function createAmendedShipment() {
   const booked = await shipment('requested', { container: aContainer() });
   const container = aContainer({ grossKg: 23_000, releaseRef: 'PIN-990011' });
-  const { id, version } = await ok(
-    shipper.booker.put(`/shipments/${booked.id}`, { ...booked, container }),
-  );
+  return ok(shipper.booker.put(`/shipments/${booked.id}`, { ...booked, container }));
+}
 
-  expect((await fetchEntry(carrier.dispatcher, booked)).amendedPaths.sort()).toEqual([
+test('an entry lists the amended paths', async () => {
+  const amended = await createAmendedShipment();
+  expect((await fetchEntry(carrier.dispatcher, amended)).amendedPaths.sort()).toEqual([
     'container.grossKg',
     'container.releaseRef',
   ]);
-  expect(JSON.stringify(await ok(carrier.dispatcher.get('/board')))).not.toContain('PIN-');
+});
 
+test('the board omits the amended values', async () => {
+  await createAmendedShipment();
+  expect(JSON.stringify(await ok(carrier.dispatcher.get('/board')))).not.toContain('PIN-');
+});
+
+test('accepting a shipment clears its amended paths', async () => {
+  const { id, version } = await createAmendedShipment();
   await ok(carrier.dispatcher.post(`/shipments/${id}/accept`, { version }));
-  expect((await fetchEntry(carrier.dispatcher, booked)).amendedPaths).toEqual([]);
+  expect((await fetchEntry(carrier.dispatcher, { id })).amendedPaths).toEqual([]);
 });
 
 test('an issue keeps a delivered shipment on both boards until it is resolved', async () => {

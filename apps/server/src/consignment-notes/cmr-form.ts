@@ -14,7 +14,7 @@ import {
 import { invariant } from 'es-toolkit';
 import type { Box, Form, Line, Row } from './form';
 import { goodsOf } from './goods';
-import { findingAt, placeOf, signatureAt, buildStopList } from './stops';
+import { findingAt, buildPlaceBox, signatureAt, buildStopList } from './stops';
 import { numbered, type Wording } from './wording';
 
 export interface CompanyAddresses {
@@ -26,8 +26,8 @@ type Consignment = Shipment & CompanyAddresses;
 
 const BLANK: Box = { lines: [] };
 
-/** The classic form's 24 boxes. Those that a booking says nothing about are left for a pen. */
-export function cmrFormOf(
+/** Builds the CMR form's 24 boxes. A box without booking data stays blank. */
+export function buildCmrForm(
   consignment: Consignment,
   { language, now }: { language: Language; now: string },
 ): Form {
@@ -47,8 +47,8 @@ export function cmrFormOf(
       { lead: 'CMR', lines: [t('consignmentNote.statement')] },
     ],
     [box(2, partyOf(consignment.consignee)), box(16, buildCarrierBox(consignment, wording))],
-    [box(3, placeOf(last, wording, seeList)), box(17, BLANK)],
-    [box(4, placeOf(first, wording)), box(5, BLANK)],
+    [box(3, buildPlaceBox(last, wording, seeList)), box(17, BLANK)],
+    [box(4, buildPlaceBox(first, wording)), box(5, BLANK)],
   ];
   const closing: Row[] = [
     [box(13, { lines: notes.split('\n') })],

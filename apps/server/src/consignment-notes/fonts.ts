@@ -18,11 +18,11 @@ declare global {
  * decoding a font's layout tables takes longer than typesetting a page.
  */
 export const getFonts = once(() => ({
-  regular: openInter('400Regular'),
-  bold: openInter('600SemiBold'),
+  regular: loadInterFont('400Regular'),
+  bold: loadInterFont('600SemiBold'),
 }));
 
-function openInter(weight: string): Font {
+function loadInterFont(weight: string): Font {
   const path = createRequire(import.meta.url).resolve(
     `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
   );

@@ -45,17 +45,13 @@ export function goodsOf({ cargo, container }: Shipment, t: Translate, formats: F
   });
   if (cargo.length > 1)
     rows.push(COLUMNS.map(({ number, ...column }) => ({ ...column, lead: total[number] })));
-  if (container) rows.push(containerRow(container, t, formats));
+  if (container) rows.push(buildContainerRow(container, t, formats));
 
   return { heading: COLUMNS.map(({ number, span }) => numbered(t)(number, { span })), rows };
 }
 
-/** The note passes through many hands, so it never holds the release reference. */
-function containerRow(
-  container: ContainerTerms,
-  t: Translate,
-  formats: Formats,
-): Row {
+/** Omits `releaseRef`, because third parties read the consignment note. */
+function buildContainerRow(container: ContainerTerms, t: Translate, formats: Formats): Row {
   const fact = (term: keyof typeof container, value: string | null): Line =>
     value && `${t(`shipment.term.${term}`)}: ${value}`;
   return [

@@ -1,7 +1,7 @@
 import { consignmentNoteFileName, type consignmentNoteEndpoints } from '@wayload/core';
 import type { Reply, Routes } from '../platform/call';
 import { readShipment } from '../shipments/read-shipment';
-import { cmrFormOf, type CompanyAddresses } from './cmr-form';
+import { buildCmrForm, type CompanyAddresses } from './cmr-form';
 import { printForm } from './print-form';
 
 export const consignmentNoteRoutes: Routes<typeof consignmentNoteEndpoints> = {
@@ -12,7 +12,7 @@ export const consignmentNoteRoutes: Routes<typeof consignmentNoteEndpoints> = {
               (select address from workspaces where id = $2) as "carrierAddress"`,
       [shipment.ownerWorkspaceId, shipment.carrierWorkspaceId],
     );
-    const pdf = await printForm(cmrFormOf({ ...shipment, ...addresses }, call));
+    const pdf = await printForm(buildCmrForm({ ...shipment, ...addresses }, call));
     return (response) => response.attachment(consignmentNoteFileName(shipment)).send(pdf);
   },
 };

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { Box, FormPart, Line } from './form';
 import type { Wording } from './wording';
 
-export function placeOf(stop: Stop, wording: Wording, ...more: Line[]): Box {
+export function buildPlaceBox(stop: Stop, wording: Wording, ...more: Line[]): Box {
   return {
     lead: stop.siteName,
     lines: [...addressOf(stop), ...formatStopTimes(stop, wording), ...more],

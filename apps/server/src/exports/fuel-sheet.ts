@@ -27,7 +27,7 @@ const OLDEST_FIRST = `
   from ${FUEL_STOPS_IN_PERIOD} f
   where (at, serial) > ($5, $6) order by at, serial limit $7`;
 
-export function fuelSheet(context: MemberContext, period: Period): Spreadsheet<Filling> {
+export function buildFuelSheet(context: MemberContext, period: Period): Spreadsheet<Filling> {
   const { language } = context.viewer;
   const t = translatorFor(language);
   return {

@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { SHEET_FORMATS } from '@wayload/core';
 import express from 'express';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { sheetReply } from './sheet-reply';
+import { createSheetReply } from './sheet-reply';
 
 describe.each(SHEET_FORMATS)('a download as %s', (format) => {
   async function serve(rows) {
     const columns = [{ heading: 'Notes', value: (row) => row }];
-    const reply = vi.fn(sheetReply(format, { name: 'Łódź', language: 'en', columns, rows }));
+    const reply = vi.fn(createSheetReply(format, { name: 'Łódź', language: 'en', columns, rows }));
     const server = express()
       .use((_, response) => reply(response).catch(() => undefined))
       .listen(0, '127.0.0.1');

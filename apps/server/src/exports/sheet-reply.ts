@@ -24,8 +24,8 @@ export interface Spreadsheet<Row> {
   rows: Iterable<Row> | AsyncIterable<Row>;
 }
 
-/** Takes rows only as fast as the caller downloads them, and no more once the caller has gone. */
-export function sheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
+/** Streams `sheet` with backpressure, and stops reading its rows when the client disconnects. */
+export function createSheetReply<Row>(format: SheetFormat, sheet: Spreadsheet<Row>): Reply {
   return async (response) => {
     response.attachment(`${sheet.name}.${format}`).type(SHEET_MEDIA_TYPES[format]);
     const file = format === 'xlsx' ? writeWorkbook(sheet) : writeCsv(sheet);

@@ -136,7 +136,7 @@ describe('what a file leaves open', () => {
     expect(weightOf(await preview(workbookOf(gridOf([aRow({ Weight: 24.125 })]))))).toBe(24.125);
   });
 
-  test("is not settled by a workbook's number cells", async () => {
+  test("is not determined by a workbook's number cells", async () => {
     const file = workbookOf(gridOf([aRow({ Weight: '24.000' }), aRow({ Weight: 300.5 })]));
     expect((await preview(file)).questions.decimalMark).toBe('24.000');
   });
@@ -247,7 +247,7 @@ describe("a workbook's formatting", () => {
     expect(load.flaws).toMatchObject([{ message: expect.stringContaining('in kg') }]);
   });
 
-  test('tells a window that closes at midnight from a plain date', async () => {
+  test('distinguishes a window that closes at midnight from a plain date', async () => {
     const midnight = new Date(`${YEAR}-04-16T00:00Z`);
     const load = await previewFormattedCell('Delivery until', midnight, 'dd.mm.yyyy hh:mm');
     expect(load.ready.booking.stops[1].windowTo).toBe(`${YEAR}-04-15T22:00:00.000Z`);
@@ -268,7 +268,7 @@ describe("a workbook's formatting", () => {
     expect(load.ready.booking.cargo).toEqual(ready.booking.cargo);
   });
 
-  test('leaves a hidden row unbooked, and says so', async () => {
+  test('makes a hidden row an error', async () => {
     const rowDefs = new Map([[2, { hidden: true }]]);
     expect(await previewLoads([aRow(), aRow()], { rowDefs })).toMatchObject([
       { ready },

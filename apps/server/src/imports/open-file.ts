@@ -1,5 +1,5 @@
 import { invalidField, MAX_IMPORT_ROWS, missingAmong, type ImportPreview } from '@wayload/core';
-import { tableOf, type ColumnMapping, type LoadTable } from '@wayload/core/booking';
+import { buildLoadTable, type ColumnMapping, type LoadTable } from '@wayload/core/booking';
 import { minBy, range } from 'es-toolkit';
 import { readCsv } from './read-csv';
 import { listTabs, type Tab } from './read-workbook';
@@ -24,7 +24,7 @@ export async function openFile(
   for (const tab of chosenTab === undefined ? range(TABS_SEARCHED) : [chosenTab]) {
     const rows = await tabs[tab]?.read();
     if (!rows) break;
-    const table = tableOf(rows, mapping);
+    const table = buildLoadTable(rows, mapping);
     const missing = missingAmong(table.columns.map(({ field }) => field));
     opened.push({ ...table, missing, tab, tabs: tabs.map(({ name }) => name) });
     if (missing.length === 0) break;

@@ -11,11 +11,11 @@ import {
   type SheetRow,
 } from '@wayload/core';
 import {
-  dateOrderIn,
+  findDateOrder,
   findDecimalMark,
   groupCarriersByName,
   groupLoads,
-  mapRow,
+  mapSheetRow,
   readLoad,
   type CellNote,
   type ImportSetting,
@@ -44,9 +44,11 @@ export async function previewImport(
 
   const { rows, ...sheet } = await openFile(file, mapping, tab);
   const readableRows = sheet.missing.length > 0 ? [] : rows;
-  const loads = groupLoads(await mapInBatches(readableRows, (row) => mapRow(row, sheet.columns)));
+  const loads = groupLoads(
+    await mapInBatches(readableRows, (row) => mapSheetRow(row, sheet.columns)),
+  );
   const places = await placesNamedIn(context, loads.flat());
-  const dates = dateOrderIn(loads.flat());
+  const dates = findDateOrder(loads.flat());
   const numbers = findDecimalMark(loads.flat());
 
   const readings = await readLoads(loads, rows, {
@@ -127,7 +129,7 @@ async function addImportHistory(
     const sourceMatch = bookedBySource.get(sourceKey);
     const isUnclaimed = sourceMatch && !booked.has(sourceMatch.key);
     const bookedAs = booked.get(key) ?? (isUnclaimed ? sourceMatch : null);
-    const allWarnings = [...warnings, ...supersessionOf(rows, superseded.get(customerRef))];
+    const allWarnings = [...warnings, ...buildSupersessionNotes(rows, superseded.get(customerRef))];
     return {
       rows,
       route,
@@ -140,7 +142,7 @@ async function addImportHistory(
   });
 }
 
-function supersessionOf([row]: number[], ref: string | undefined): CellNote[] {
+function buildSupersessionNotes([row]: number[], ref: string | undefined): CellNote[] {
   if (!row || !ref) return [];
   const phrase = { key: 'importing.warning.sameReference', values: { ref } } as const;
   return [{ row, field: 'customerRef', phrase }];

@@ -1,5 +1,5 @@
 import type { importEndpoints } from '@wayload/core';
-import { sheetReply } from '../exports/sheet-reply';
+import { createSheetReply } from '../exports/sheet-reply';
 import type { Routes } from '../platform/call';
 import { rememberMapping } from './column-mapping';
 import { bookLoads } from './imported-loads';
@@ -9,8 +9,9 @@ import { importTemplate } from './template';
 // Both writes are safe to repeat as they are, so neither needs an idempotency key.
 export const importRoutes: Routes<typeof importEndpoints> = {
   getImportTemplateXlsx: async (call) =>
-    sheetReply('xlsx', importTemplate(call.language, call.now)),
-  getImportTemplateCsv: async (call) => sheetReply('csv', importTemplate(call.language, call.now)),
+    createSheetReply('xlsx', importTemplate(call.language, call.now)),
+  getImportTemplateCsv: async (call) =>
+    createSheetReply('csv', importTemplate(call.language, call.now)),
   previewImport: (call) => previewImport(call, call.file, call.input),
   mapImportColumns: (call) => rememberMapping(call, call.input.columns),
   bookImportedLoads: async (call) => ({ loads: await bookLoads(call, call.input.loads) }),

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { eventStream } from './event-stream';
+import { createEventStream } from './event-stream';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -8,7 +8,7 @@ afterEach(() => void vi.useRealTimers());
 function openStreamWithPosition() {
   const writes = [];
   const response = { write: (chunk) => writes.push(chunk.match(/(?<=data: ).+/g)) };
-  const stream = eventStream(response, async () => true);
+  const stream = createEventStream(response, async () => true);
   stream.hear({ topic: 'position' }, 'first');
   vi.advanceTimersByTime(1);
   return { stream, writes };

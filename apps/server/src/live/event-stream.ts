@@ -8,16 +8,16 @@ const MAX_BACKLOG_BYTES = 256 * 1024;
 /** A large fleet sends hundreds of positions a second, and each write is a system call. */
 const POSITION_FLUSH_INTERVAL_MS = 150;
 
-const frameOf = (json: string): string => `data: ${json}\n\n`;
+const formatFrame = (json: string): string => `data: ${json}\n\n`;
 const HEARTBEAT = ':\n\n';
-const ACCOUNT_CHANGED = frameOf(JSON.stringify({ topic: 'account' } satisfies ChangeEvent));
+const ACCOUNT_CHANGED = formatFrame(JSON.stringify({ topic: 'account' } satisfies ChangeEvent));
 
-/** Writes server-sent events for as long as the reader keeps up, and is entitled to them. */
-export function eventStream(
+/** Writes server-sent events until `MAX_BACKLOG_BYTES` is exceeded or `isStillEntitled` is false. */
+export function createEventStream(
   response: ServerResponse,
   isStillEntitled: () => Promise<boolean>,
 ): Subscriber {
-  let unsent = '';
+  let bufferedFrames = '';
   let openChecks = 0;
 
   // Deferred, so that events that arrive together share one write.
@@ -25,13 +25,13 @@ export function eventStream(
   const scheduleThrottledFlush = throttle(scheduleFlush, POSITION_FLUSH_INTERVAL_MS);
 
   function flush(): void {
-    if (!unsent || openChecks > 0 || response.writableEnded) return;
+    if (!bufferedFrames || openChecks > 0 || response.writableEnded) return;
     if (response.writableLength > MAX_BACKLOG_BYTES) return end();
-    response.write(unsent);
-    unsent = '';
+    response.write(bufferedFrames);
+    bufferedFrames = '';
   }
 
-  /** Nothing is written until the answer is known. */
+  /** Suspends writes until `isStillEntitled` resolves. */
   async function checkReader(): Promise<void> {
     openChecks++;
     if (!(await isStillEntitled())) return end(ACCOUNT_CHANGED);
@@ -39,7 +39,7 @@ export function eventStream(
     flush();
   }
 
-  /** A reader who is behind isn't waited for. */
+  /** Destroys a `response` that has a backlog instead of draining it. */
   function end(lastFrame?: string): void {
     if (response.writableEnded) return;
     if (response.writableLength > 0) response.destroy();
@@ -48,13 +48,13 @@ export function eventStream(
 
   return {
     hear({ topic }, json) {
-      unsent += frameOf(json);
+      bufferedFrames += formatFrame(json);
       if (topic === 'position' || topic === 'positions') scheduleThrottledFlush();
       else scheduleFlush();
       if (topic === 'account') void checkReader();
     },
     heartbeat() {
-      unsent += HEARTBEAT;
+      bufferedFrames += HEARTBEAT;
       void checkReader();
     },
     end,

@@ -3,7 +3,7 @@ import { audienceOf, type liveEndpoints } from '@wayload/core';
 import { authenticate } from '../accounts/sessions';
 import { bearerTokenOf, type Reply, type Routes } from '../platform/call';
 import type { MemberContext } from '../platform/context';
-import { eventStream } from './event-stream';
+import { createEventStream } from './event-stream';
 
 export const MAX_STREAMS_PER_USER = 20;
 
@@ -28,7 +28,7 @@ function streamEvents(context: MemberContext, token: string): Reply {
     );
 
   return (response) => {
-    const stream = eventStream(response, isStillEntitled);
+    const stream = createEventStream(response, isStillEntitled);
     finished(response, switchboard.subscribe([viewer.id, audienceOf(viewer)], stream));
     // The body ends with the connection, so chunked encoding would only add work to each write.
     response.removeHeader('Transfer-Encoding');

@@ -1,7 +1,7 @@
 import {
   digestOf,
   isWorthMailing,
-  noticeOfChange,
+  buildChangeNotice,
   type Digest,
   type Notice,
   type Shipment,
@@ -81,7 +81,7 @@ export async function notifyOfChange(
   before: Shipment | null,
   after: Shipment,
 ): Promise<void> {
-  const notice = noticeOfChange(before, after);
+  const notice = buildChangeNotice(before, after);
   if (!notice) return;
 
   const setTerms = before === null || notice.type === 'amendment';

@@ -54,11 +54,15 @@ export const mailUnread: Job<UnreadBatch> = {
       selectReadableFacts('id = any($4) and not read'),
       [...readableBy(recipient), notificationIds, notificationIds.length],
     );
-    if (unread.length > 0) await mailer.send(mailAbout(unread, recipient, publicUrl));
+    if (unread.length > 0) await mailer.send(buildUnreadMail(unread, recipient, publicUrl));
   },
 };
 
-function mailAbout(unread: NotificationFacts[], recipient: Recipient, publicUrl: string): Mail {
+function buildUnreadMail(
+  unread: NotificationFacts[],
+  recipient: Recipient,
+  publicUrl: string,
+): Mail {
   const t = translatorFor(recipient.language);
   // A typed reason stays out, since it may quote a release reference.
   const listed = unread.slice(0, MAX_LISTED).map((facts) => ({

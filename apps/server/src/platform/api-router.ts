@@ -20,7 +20,7 @@ import {
   type Response,
 } from 'express';
 import { bearerTokenOf, type Reply, type Routes } from './call';
-import { contextOf, type Context, type Services, type Viewer } from './context';
+import { createContext, type Context, type Services, type Viewer } from './context';
 import { answerWithProblem } from './problem-reply';
 import type { RateLimiter } from './rate-limit';
 import { readRequest } from './request-input';
@@ -61,7 +61,7 @@ export function createApiRouter(
   function serve(endpoint: Endpoint, route: (call: never) => Promise<unknown>): RequestHandler {
     return async (request, response) => {
       const began = performance.now();
-      const context = contextOf(services);
+      const context = createContext(services);
       let viewer: Viewer | null = null;
       try {
         viewer = await admitRequest(endpoint, context, request);

@@ -37,7 +37,7 @@ export interface MemberContext extends Context {
   clockLagMs?: number;
 }
 
-export function contextOf(services: Services): Context {
+export function createContext(services: Services): Context {
   // With the spread first, V8 would create a new hidden class for every context.
   return { now: services.clock().toISOString(), ...services };
 }

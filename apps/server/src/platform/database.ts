@@ -47,7 +47,7 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
 }
 
 // PostgreSQL's defaults assume spinning disks, so it would scan small tables once per result row.
-// JIT compilation outlasts every query here, and reports and search bitmaps need the memory.
+// JIT compilation takes longer than any query here. Reports and search bitmaps need the work_mem.
 export const SESSION_OPTIONS = '-c random_page_cost=1.1 -c jit=off -c work_mem=32MB';
 
 export function openDatabase(config: pg.PoolConfig): Database & { close(): Promise<void> } {
@@ -106,9 +106,12 @@ async function runTransaction<Result>(
     isOpen = false;
     const [, { command }] = await Promise.all([
       Promise.all(finalStatements.map(([sql, values]) => runStatement(client, sql, values))),
-      client.query('commit').catch(explainFailure),
+      client.query('commit').catch(rethrowQueryError),
     ]);
-    invariant(command === 'COMMIT', 'A failed statement went unnoticed');
+    invariant(
+      command === 'COMMIT',
+      `Expected COMMIT, got ${command}: a statement error was ignored`,
+    );
     return result;
   } catch (error) {
     isOpen = false;
@@ -140,7 +143,7 @@ async function runStatement<Row extends object>(
   corkUntilNextTick(client.connection.stream);
   const result = await client
     .query<Row>({ name: statementName(text), text, values })
-    .catch(explainFailure);
+    .catch(rethrowQueryError);
   return result.rows;
 }
 
@@ -153,7 +156,7 @@ function corkUntilNextTick(socket: Writable): void {
 // Retryable SQLSTATEs: lost connection, read-only standby, deadlock, no resources, timeout, shutdown.
 const RETRYABLE_SQLSTATE = /^(08|25006|25P03|40|53|57)/;
 
-function explainFailure(error: unknown): never {
+function rethrowQueryError(error: unknown): never {
   if (error instanceof pg.DatabaseError && !RETRYABLE_SQLSTATE.test(error.code ?? '')) throw error;
   refuseAsUnavailable(error);
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@wayload/core';
 import { Logger, parseCronItems, type Task } from 'graphile-worker';
 import type pg from 'pg';
-import { contextOf, type Context, type Services } from './context';
+import { createContext, type Context, type Services } from './context';
 import { createPool, openDatabase, addTimeouts, type Database } from './database';
 import { startJobRunner } from './job-runner';
 
@@ -37,7 +37,7 @@ export async function startJobs(
   const db = openDatabase(config);
   const createTaskEntry = (job: Job): [string, Task] => [
     job.name,
-    (payload) => job.run(contextOf({ ...services, db }), payload),
+    (payload) => job.run(createContext({ ...services, db }), payload),
   ];
   const pgPool = createPool(config);
   const stopRunner = await startJobRunner(services.log, {

@@ -39,7 +39,7 @@ export function createRateLimiter(requestsPerMinute: number): RateLimiter {
   };
 }
 
-/** An office or a mobile network shares one IP address, so that is the key of last resort. */
+/** An office or a mobile network shares one IP address, so it is only the fallback key. */
 function getCallerKey(request: Request, userId: string | undefined): string {
   if (userId) return userId;
   const trackerSecret = request.params.secret;

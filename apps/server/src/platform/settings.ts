@@ -94,7 +94,8 @@ const settingsSchema = z
   })
   .superRefine(
     ({ TLS_CERT_FILE: cert, TLS_KEY_FILE: key, TRUST_PROXY: proxies }, context) => {
-      if (!cert !== !key) context.addIssue('Set TLS_CERT_FILE and TLS_KEY_FILE together');
+      if (Boolean(cert) !== Boolean(key))
+        context.addIssue('Set TLS_CERT_FILE and TLS_KEY_FILE together');
       else if (cert && key && !new X509Certificate(cert).checkPrivateKey(createPrivateKey(key)))
         context.addIssue('TLS_KEY_FILE is not the key of the first certificate in TLS_CERT_FILE');
       else if (!cert && !proxies)

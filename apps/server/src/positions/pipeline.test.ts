@@ -1,7 +1,7 @@
 import { HOUR_MS, isoOf } from '@wayload/core';
 import { roadTrip } from '@wayload/test/server/road-trip';
 import { testServer } from '@wayload/test/server/test-server';
-import { ok, worldOn } from '@wayload/test/world';
+import { ok, createFixtures } from '@wayload/test/world';
 import { range } from 'es-toolkit';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -49,7 +49,7 @@ describe('which positions count', () => {
     ]);
   });
 
-  test('a wrong first fix leaves the trail once the next two contradict it', async () => {
+  test('a wrong first fix is deleted from the trail once the next two contradict it', async () => {
     const trip = await roadTrip(server);
     await trip.send([[500, 1]]);
     await trip.send([[0, 2]]);
@@ -194,7 +194,7 @@ describe('at once', () => {
   test('positions through two servers and a stop event leave the newest position and plan', async () => {
     const second = await startServer(server.options);
     onTestFinished(second.stop);
-    const { caller } = worldOn({ url: `http://127.0.0.1:${second.port}`, db: server.db });
+    const { caller } = createFixtures({ url: `http://127.0.0.1:${second.port}`, db: server.db });
 
     await Promise.all(
       range(4).map(async () => {

@@ -3,7 +3,8 @@ import DataLoader from 'dataloader';
 import { delay, invariant, memoize, Semaphore } from 'es-toolkit';
 import type { Context } from '../platform/context';
 import type { Database } from '../platform/database';
-import { runPipeline, type PingReport } from './pipeline';
+import type { PingReport } from './ping-report';
+import { runPipeline } from './pipeline';
 import { lockIdleTracks, lockTracks } from './tracks';
 
 interface QueuedReport {

@@ -30,11 +30,11 @@ export const lockTracks: LockTracks = (db, shipmentIds) => db.rows(LOCK, [shipme
 /** Leaves out the tracks that someone else holds. */
 export const lockIdleTracks: LockTracks = (db, shipmentIds) => db.rows(LOCK_IDLE, [shipmentIds]);
 
-/** Saves each track's last estimate. A forecast is large and seldom new, so it goes only if it is. */
-export function saveEstimates(db: Transaction, locked: Track[], estimates: Estimate[]): void {
-  const stored = new Set(locked.map(({ forecast }) => forecast));
-  const last = new Map(estimates.map((estimate) => [estimate.track.shipmentId, estimate]));
-  const rows = [...last.values()].map((estimate) => {
+/** Saves each track's last estimate. A forecast is large, so only a changed one is written. */
+export function saveEstimates(db: Transaction, lockedTracks: Track[], estimates: Estimate[]): void {
+  const storedForecasts = new Set(lockedTracks.map(({ forecast }) => forecast));
+  const lastEstimates = new Map(estimates.map((estimate) => [estimate.track.shipmentId, estimate]));
+  const rows = [...lastEstimates.values()].map((estimate) => {
     const { id, position, eta, stopEtas } = positionEventOf(estimate);
     const { doubted, forecast } = estimate.track;
     return {
@@ -43,8 +43,8 @@ export function saveEstimates(db: Transaction, locked: Track[], estimates: Estim
       doubted,
       eta,
       stopEtas,
-      forecast: stored.has(forecast) ? null : forecast,
+      forecast: storedForecasts.has(forecast) ? null : forecast,
     };
   });
-  db.runAtCommit(SAVE, [[...last.keys()], JSON.stringify(rows)]);
+  db.runAtCommit(SAVE, [[...lastEstimates.keys()], JSON.stringify(rows)]);
 }

@@ -7,7 +7,7 @@ import {
 } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
 import { erasePositionsAfter } from './erase-positions';
-import { notifyOfSlips } from './pipeline';
+import { notifyEtaSlips } from './notify-eta-slips';
 import { lockTracks } from './tracks';
 
 const SAVE = `
@@ -24,7 +24,7 @@ export async function updateTrack(context: MemberContext, shipment: Shipment): P
   const estimate = estimateAtChange(shipment, trip, before);
   await Promise.all([
     db.rows(SAVE, [shipment.id, trip, estimate.track.forecast, estimate.eta, estimate.stopEtas]),
-    notifyOfSlips(context, [estimate], viewer.id),
+    notifyEtaSlips(context, [estimate], viewer.id),
   ]);
 
   // A delivery that is reported late must not show where the truck went afterwards.

@@ -13,13 +13,15 @@ const MIN_CHUNK_LENGTH = 32_000;
 export function personalDataReply(context: UserContext): Reply {
   return async (response) => {
     response.attachment(PERSONAL_DATA_FILE_NAME);
-    await pipeline(documentOf(context), response).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-    });
+    await pipeline(serializePersonalData(context), response).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+      },
+    );
   };
 }
 
-async function* documentOf(context: UserContext): AsyncIterable<string> {
+async function* serializePersonalData(context: UserContext): AsyncIterable<string> {
   const { db, viewer, now } = context;
   const [user, since] = await Promise.all([
     readUser(db, viewer.id),

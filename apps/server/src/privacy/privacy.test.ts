@@ -258,7 +258,7 @@ describe('closing a workspace', () => {
     expect(user).toMatchObject({ id: company.driver.id, workspaceId: null });
   });
 
-  test('erases vehicles and invalidates their tracker addresses', async () => {
+  async function closeCarrierWithFleet() {
     const { shipper, carrier, shipment } = await server.partners();
     const addVehicle = (terms) => ok(carrier.admin.post('/vehicles', terms));
     const usedVehicle = await addVehicle({ plate: 'PO 8801A', trailerPlate: 'PO 8802T' });
@@ -277,9 +277,21 @@ describe('closing a workspace', () => {
     expect((await sendPosition()).status).toBe(200);
 
     await ok(close(carrier));
+    return { shipper, shipmentId: id, usedVehicle, unusedVehicle, sendPosition };
+  }
 
+  test('erases vehicles that no shipment references', async () => {
+    const { unusedVehicle } = await closeCarrierWithFleet();
     expect(await tablesHolding(unusedVehicle.plate, unusedVehicle.trailerPlate)).toEqual([]);
+  });
+
+  test('invalidates tracker addresses', async () => {
+    const { sendPosition } = await closeCarrierWithFleet();
     expect((await sendPosition()).status).toBe(404);
+  });
+
+  test("keeps the plates in a partner's timeline", async () => {
+    const { shipper, shipmentId: id, usedVehicle } = await closeCarrierWithFleet();
     expect((await read(shipper.admin, { id })).timeline).toContainEqual(
       expect.objectContaining({
         vehiclePlate: usedVehicle.plate,

@@ -117,7 +117,8 @@ function buildConditions(viewer: Member, query: ListQuery): SqlFragment {
 
 /** Appends `value` to `values` and returns its placeholder. */
 function bindValue(values: unknown[], value: unknown): string {
-  return `$${values.push(value)}`;
+  values.push(value);
+  return `$${values.length}`;
 }
 
 /** `searchTermsOf` has removed LIKE's wildcards and its escape character. */

@@ -3,7 +3,7 @@ import { uniq, windowed } from 'es-toolkit';
 /** Must equal the key length in the SQL function `extract_search_keys`. */
 const KEY_LENGTH = 5;
 
-/** A shorter term is the prefix of so many keys that it is looked up only for lack of another. */
+/** A shorter term matches many keys, so it is looked up only if the query has no longer term. */
 const MIN_SELECTIVE_LENGTH = 3;
 
 /** Returns a `tsquery` that matches at least the rows that contain all `terms`. */

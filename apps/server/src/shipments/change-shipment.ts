@@ -1,4 +1,4 @@
-import { audiencesOf, shipmentAsSeenBy, type Shipment } from '@wayload/core';
+import { audiencesOf, redactShipment, type Shipment } from '@wayload/core';
 import { notifyOfChange } from '../notifications/notify';
 import { announce } from '../platform/announce';
 import type { MemberContext } from '../platform/context';
@@ -24,7 +24,7 @@ export function changeShipment(
 
     const after = await decide(before, context);
     if (after !== before) await recordChange(context, before, after);
-    return shipmentAsSeenBy(context.viewer, await loadShipment(db, id));
+    return redactShipment(context.viewer, await loadShipment(db, id));
   });
 }
 

@@ -1,4 +1,4 @@
-import { found, shipmentAsSeenBy, type Shipment } from '@wayload/core';
+import { found, redactShipment, type Shipment } from '@wayload/core';
 import type { MemberContext } from '../platform/context';
 import type { Database } from '../platform/database';
 import { SHIPMENT_COLUMNS, SHIPMENT_JOINS } from './shipment-sql';
@@ -9,7 +9,7 @@ const ANY_BY_ID = `select ${SHIPMENT_COLUMNS} from shipments s ${SHIPMENT_JOINS}
 
 /** The shipment as the viewer may see it. */
 export async function readShipment(context: MemberContext, id: string): Promise<Shipment> {
-  return shipmentAsSeenBy(context.viewer, await findShipment(context, id));
+  return redactShipment(context.viewer, await findShipment(context, id));
 }
 
 /** The whole record of a shipment that is visible to the viewer. It is for rules, not for replies. */

@@ -1,7 +1,7 @@
 import {
   isDrivenBy,
   RECENT_TRIP_DAYS,
-  shipmentAsSeenBy,
+  redactShipment,
   type Page,
   type Shipment,
 } from '@wayload/core';
@@ -40,5 +40,5 @@ export async function listTrips({ db, viewer, now }: MemberContext): Promise<Pag
     room -= JSON.stringify(trip).length;
     return room >= 0 || isDrivenBy(viewer.id, trip);
   });
-  return { items: fitting.map((trip) => shipmentAsSeenBy(viewer, trip)), nextCursor: null };
+  return { items: fitting.map((trip) => redactShipment(viewer, trip)), nextCursor: null };
 }

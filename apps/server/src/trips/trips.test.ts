@@ -48,11 +48,11 @@ test('ended trips give way when their signatures would keep a phone from storing
 });
 
 const GATE = { lat: 51.88012, lng: 4.45021 };
-const FAR_AWAY = { lat: FRANKFURT.lat, lng: FRANKFURT.lng };
+const DISTANT_POSITION = { lat: FRANKFURT.lat, lng: FRANKFURT.lng };
 
 test.each([
   ['by the driver near a pin', 'driver', true, GATE, GATE],
-  ['by the driver far from a pin', 'driver', true, FAR_AWAY, null],
+  ['by the driver far from a pin', 'driver', true, DISTANT_POSITION, null],
   ['by the driver at an exact position', 'driver', false, GATE, null],
   ['by the dispatcher', 'dispatcher', true, GATE, null],
 ])(

@@ -13,8 +13,8 @@ const APPROACH_KM = 25;
 const KM_TO_PUMP = 70;
 const MESSAGE_INTERVAL_MS = 3 * MINUTE_MS;
 
-/** From the booking up to the status that the load is to reach. */
-export async function* storyOf(stage: Stage, load: Load, pickupAt: number): Story {
+/** Simulates `load` from its booking until it reaches `load.status`. */
+export async function* simulateLoad(stage: Stage, load: Load, pickupAt: number): Story {
   const shipment = yield* bookAndDispatch(stage, load, pickupAt);
   if (load.status === 'in_transit' || load.status === 'delivered')
     yield* driveTrip(stage, load, shipment, pickupAt);

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@wayload/core';
 import { pickupTimeOf } from './booking';
 import { COMPANIES, holderOf, PARTNERSHIPS, PEOPLE, staffOf, type Company } from './companies';
-import { storyOf } from './load-story';
+import { simulateLoad } from './load-story';
 import { LOADS } from './loads';
 import { openStage, type Stage, type Story } from './stage';
 
@@ -15,15 +15,15 @@ export async function seedDemo(databaseUrl: string): Promise<void> {
   const stage = await openStage(databaseUrl);
   const now = Date.now();
   try {
-    await stage.play([founding(stage, now - FOUNDED_AGO_MS)], isPast);
-    const loads = LOADS.map((load) => storyOf(stage, load, pickupTimeOf(load, now)));
+    await stage.play([seedCompanies(stage, now - FOUNDED_AGO_MS)], isPast);
+    const loads = LOADS.map((load) => simulateLoad(stage, load, pickupTimeOf(load, now)));
     await stage.play([...loads, readingInboxes(stage, now - INBOXES_READ_AGO_MS)], isPast);
   } finally {
     await stage.close();
   }
 }
 
-async function* founding(stage: Stage, moment: number): Story {
+async function* seedCompanies(stage: Stage, moment: number): Story {
   yield moment;
   for (const person of Object.values(PEOPLE)) {
     const newcomer = await stage.as(person);

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@wayload/core';
 import { pickupTimeOf } from './booking';
 import type { Caller } from './caller';
 import type { DrivenLoad } from './load';
-import { storyOf } from './load-story';
+import { simulateLoad } from './load-story';
 import { RUNNING } from './loads';
 import { openStage, type Stage, type Story } from './stage';
 import { getTimeScale, Truck } from './truck';
@@ -15,7 +15,7 @@ export async function startTraffic(databaseUrl: string): Promise<() => Promise<v
   const waitFor = (moment: number): Promise<boolean> =>
     setTimeout(Math.max(0, moment - Date.now()), true, { signal: halt.signal }).catch(() => false);
   const playing = stage.play(
-    RUNNING.map((load) => shuttle(stage, load)),
+    RUNNING.map((load) => repeatTrip(stage, load)),
     waitFor,
   );
 
@@ -26,8 +26,8 @@ export async function startTraffic(databaseUrl: string): Promise<() => Promise<v
   };
 }
 
-/** Finishes the driver's trip, however long ago it was left, and then has the load booked anew. */
-async function* shuttle(stage: Stage, load: DrivenLoad): Story {
+/** Resumes the driver's running trip, if any, and then books `load` again. */
+async function* repeatTrip(stage: Stage, load: DrivenLoad): Story {
   let freeAt = 0;
   for (;;) {
     try {
@@ -35,7 +35,11 @@ async function* shuttle(stage: Stage, load: DrivenLoad): Story {
       const [trip] = (await driver('listShipments', { status: 'in_transit' })).items;
       if (trip) yield* resumeTrip(driver, trip.id, getTimeScale(load));
       else
-        yield* storyOf(stage, load, Math.max(pickupTimeOf(load, Date.now()), freeAt + HOUR_MS / 2));
+        yield* simulateLoad(
+          stage,
+          load,
+          Math.max(pickupTimeOf(load, Date.now()), freeAt + HOUR_MS / 2),
+        );
       freeAt = stage.time();
     } catch (error) {
       // Whoever tries the demo may end a trip, hand it over or remove its driver.

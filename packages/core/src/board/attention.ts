@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { IssueCategory } from '../issues/issue-report';
-import { changesLoad } from '../shipments/load-changes';
+import { isLoadPath } from '../shipments/load-changes';
 import { delayOf } from '../shipments/summary';
 import { isSilent } from '../tracking/silence';
 import { minutesLate } from '../tracking/windows';
@@ -60,7 +60,7 @@ function getMaxDelay(entry: BoardEntry, now: string): number | 'overdue' {
 }
 
 function getAmendedPart({ amendedPaths }: BoardEntry): AmendedPart | undefined {
-  const paths = amendedPaths.filter((path) => changesLoad({ [path]: { from: null, to: null } }));
+  const paths = amendedPaths.filter(isLoadPath);
   const stopPaths = paths.filter((path) => path.startsWith('stops'));
 
   if (paths.length === 0) return undefined;

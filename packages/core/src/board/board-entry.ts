@@ -72,8 +72,11 @@ export function applyPositionEvent(
   return { ...entry, position, pendingStops };
 }
 
-type Positioned = Pick<BoardEntry, 'position'>;
+type PositionHolder = Pick<BoardEntry, 'position'>;
 
-export function hasNewerPosition(candidate: Positioned, current: Positioned | undefined): boolean {
+export function hasNewerPosition(
+  candidate: PositionHolder,
+  current: PositionHolder | undefined,
+): boolean {
   return (candidate.position?.at ?? '') > (current?.position?.at ?? '');
 }

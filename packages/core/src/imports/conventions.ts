@@ -11,8 +11,8 @@ interface Convention<Answer> {
   question: string | null;
 }
 
-/** 13/04/2027 anywhere in a file settles its 03/04/2027. */
-export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
+/** An unambiguous date in `rows`, such as 13/04/2027, determines how 03/04/2027 is parsed. */
+export function findDateOrder(rows: readonly LoadRow[]): Convention<DateOrder> {
   const fields = STOP_KINDS.flatMap(
     (kind) => [`${kind}.day`, `${kind}.windowFrom`, `${kind}.windowTo`] as const,
   );
@@ -25,8 +25,8 @@ export function dateOrderIn(rows: readonly LoadRow[]): Convention<DateOrder> {
 }
 
 /**
- * The text 300,5 settles 24.000. Coordinates and a workbook's number cells settle nothing, because
- * their decimal point doesn't come from the file's author.
+ * An unambiguous number in `rows`, such as 300,5, determines how 24.000 is parsed. Coordinates and
+ * `numericFields` are ignored, because their decimal point doesn't come from the file's author.
  */
 export function findDecimalMark(rows: readonly LoadRow[]): Convention<DecimalMark> {
   const typedNumbers = rows.flatMap((row) =>

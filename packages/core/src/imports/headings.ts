@@ -25,7 +25,7 @@ const CERTAINTY = { none: 0, synonym: 1, stopSynonym: 2, template: 3, chosen: 4 
 const FEWEST_HEADINGS = 3;
 const SHOWN_LENGTH = 80;
 
-export function tableOf(rows: readonly SheetRow[], mapping: ColumnMapping): LoadTable {
+export function buildLoadTable(rows: readonly SheetRow[], mapping: ColumnMapping): LoadTable {
   const headingRow = headingRowAmong(rows.slice(0, HEADING_ROW_RANGE), mapping);
   if (!headingRow) return { columns: [], rows: [] };
 

@@ -79,7 +79,7 @@ export function collectTexts(rows: readonly LoadRow[], fields: readonly ImportFi
   return texts;
 }
 
-export function mapRow(
+export function mapSheetRow(
   { number, cells, mergedCells = {}, isHidden = false }: SheetRow,
   columns: LoadTable['columns'],
 ): LoadRow {

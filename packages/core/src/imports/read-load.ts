@@ -15,7 +15,7 @@ import {
   type Objection,
 } from './load-rows';
 import { statedSiteIn } from './row-site';
-import { layoutOf, typedLoadOf, type ImportSetting, type LoadLayout } from './typed-load';
+import { buildLoadLayout, buildTypedLoad, type ImportSetting, type LoadLayout } from './typed-load';
 
 export interface LoadReading {
   rows: number[];
@@ -33,8 +33,8 @@ const MAX_ROWS_OF_A_LOAD = MAX_STOPS + MAX_CARGO_LINES;
 
 /** Puts a load's rows through the booking form's rules, and traces each flaw back to its cell. */
 export function readLoad(rows: LoadRows, setting: ImportSetting): LoadReading {
-  const rowFlaw = findRowFlaw(rows);
-  if (rowFlaw) return rejectLoad(rows, rowFlaw);
+  const rowError = findRowError(rows);
+  if (rowError) return rejectLoad(rows, rowError);
 
   const flaws: CellNote[] = [];
   const unread = new Set<string>();
@@ -43,9 +43,9 @@ export function readLoad(rows: LoadRows, setting: ImportSetting): LoadReading {
     unread.add(subjectOf({ row, field }));
   };
 
-  const layout = layoutOf(rows);
+  const layout = buildLoadLayout(rows);
   checkCells(rows, setting, object);
-  const typed = typedLoadOf(layout, setting, object);
+  const typed = buildTypedLoad(layout, setting, object);
   const reading = readBooking(typed, setting);
   const notesOn = (phrases: Record<string, Phrase>): CellNote[] =>
     Object.entries(phrases)
@@ -95,7 +95,7 @@ function identityOf(booking: Booking, { rows, stops }: LoadLayout): string {
 }
 
 /** Finds a reason not to read `rows` at all, which replaces the errors of their single cells. */
-function findRowFlaw(rows: LoadRows): CellNote | undefined {
+function findRowError(rows: LoadRows): CellNote | undefined {
   if (rows.length > MAX_ROWS_OF_A_LOAD) {
     const values = { limit: MAX_ROWS_OF_A_LOAD };
     return createRowNote(rows[0], { key: 'importing.flaw.overlong', values });

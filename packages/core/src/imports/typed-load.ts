@@ -39,7 +39,7 @@ const CONTAINER_NAMES: [ContainerType, RegExp][] = [
 ];
 
 /** Pickups come before deliveries. A stop that is repeated beside more cargo is one stop. */
-export function layoutOf(rows: LoadRows): LoadLayout {
+export function buildLoadLayout(rows: LoadRows): LoadLayout {
   function rowsWith(fields: readonly ImportField[]): LoadRow[] {
     const filled = rows.filter(({ cells }) => fields.some((field) => cells[field]));
     return filled.length > 0 ? filled : [rows[0]];
@@ -54,7 +54,7 @@ export function layoutOf(rows: LoadRows): LoadLayout {
 }
 
 /** Fills in the booking form from a load's rows. */
-export function typedLoadOf(
+export function buildTypedLoad(
   layout: LoadLayout,
   setting: ImportSetting,
   object: Objection,

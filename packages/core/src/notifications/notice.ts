@@ -37,8 +37,8 @@ const TYPE_OF_EVENT: Partial<Record<ChangeNotice['event'], ChangeNotice['type']>
   released: 'assignment',
 };
 
-/** One action makes one notice, about the last thing that it added to the timeline. */
-export function noticeOfChange(before: Shipment | null, after: Shipment): ChangeNotice | null {
+/** Builds at most one notice, for the last timeline entry that `after` adds to `before`. */
+export function buildChangeNotice(before: Shipment | null, after: Shipment): ChangeNotice | null {
   const event = findNotifiableEvent(before, after);
   if (!event) return null;
 

@@ -5,7 +5,7 @@ import { layOutStops, type BookingAct } from './book';
 import { stopTermsSchema, type AmendedBooking } from './booking';
 import { UNMANNED } from './dispatch';
 import { statusAfter } from './lifecycle';
-import { changesLoad } from './load-changes';
+import { hasLoadChange } from './load-changes';
 import type { Amendment, Shipment } from './shipment';
 import type { Stop } from './stop';
 
@@ -17,10 +17,15 @@ export function amend(
   { version, ...booking }: AmendedBooking,
   act: BookingAct,
 ): Shipment {
-  const amended = { ...shipment, ...booking, stops: layOutStops(shipment, booking.stops, act), container: booking.container && { ...booking.container, shipmentId: shipment.id } };
+  const amended = {
+    ...shipment,
+    ...booking,
+    stops: layOutStops(shipment, booking.stops, act),
+    container: booking.container && { ...booking.container, shipmentId: shipment.id },
+  };
   const changes = changesBetween(shipment, amended);
   const status = statusAfter(
-    changesLoad(changes) ? 'amendLoad' : 'amend',
+    hasLoadChange(changes) ? 'amendLoad' : 'amend',
     act.viewer,
     shipment,
     version,

@@ -4,8 +4,8 @@ import type { Amendment, Shipment, TimelineEntry } from './shipment';
 
 const RELEASE_REF = 'container.releaseRef';
 
-/** The shipment less what this viewer may not see. Everything that leaves the server passes here. */
-export function shipmentAsSeenBy(viewer: Member, shipment: Shipment): Shipment {
+/** Removes the fields of `shipment` that `viewer` may not see. Applied before it is sent to a client. */
+export function redactShipment(viewer: Member, shipment: Shipment): Shipment {
   const people = shipment.people.map((person) =>
     person.workspaceId === viewer.workspaceId
       ? person

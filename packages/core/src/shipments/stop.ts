@@ -30,7 +30,7 @@ export const stopEventSchema = z.object({
   type: z.enum(['arrived', 'done']),
   at: instantField.optional(),
   proof: proofSchema.optional(),
-  /** Where the truck stands. It corrects the saved place of a stop with an approximate pin. */
+  /** The truck's position. It corrects the saved place of a stop with an approximate pin. */
   position: z
     .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
     .optional(),

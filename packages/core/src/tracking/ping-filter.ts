@@ -31,7 +31,7 @@ export interface FilteredPings extends PingMemory {
   /** For the trail, oldest first. One from before `latest` may repeat an earlier batch's. */
   kept: Ping[];
   rejected: { ping: Ping; reason: PingRejection }[];
-  /** The previous `latest`, if the next two pings contradict it. It leaves the trail. */
+  /** The previous `latest`, if the next two pings contradict it. It is deleted from the trail. */
   retracted: Ping | null;
 }
 
@@ -45,8 +45,10 @@ const FIX_ERROR_KM = 2;
 /** Sorts a batch, in any order and however late, into the trail and the rejected. */
 export function filterPings(pings: readonly Ping[], trip: PingedTrip, now: Instant): FilteredPings {
   const { latest, doubted } = trip;
-  const { sound: valid, rejected } = screen(pings, trip, epochMsOf(now));
-  const sorted = (doubted ? [doubted, ...valid] : valid).sort((a, b) => timeOf(a) - timeOf(b));
+  const { validPings, rejected } = validatePings(pings, trip, epochMsOf(now));
+  const sorted = (doubted ? [doubted, ...validPings] : validPings).sort(
+    (a, b) => timeOf(a) - timeOf(b),
+  );
 
   // Both halves are checked outwards from `latest`, the only stored ping that is known here.
   const [older, newer] = partition(sorted, (ping) => !!latest && timeOf(ping) < timeOf(latest));
@@ -55,7 +57,7 @@ export function filterPings(pings: readonly Ping[], trip: PingedTrip, now: Insta
   const kept = [...past.track.reverse(), ...onward.track];
 
   const keptPings = new Set(kept);
-  for (const ping of valid) {
+  for (const ping of validPings) {
     if (!keptPings.has(ping)) rejected.push({ ping, reason: 'impossible_jump' });
   }
 
@@ -70,7 +72,7 @@ export function filterPings(pings: readonly Ping[], trip: PingedTrip, now: Insta
 }
 
 /** The checks that need no neighbouring ping. */
-function screen(pings: readonly Ping[], trip: PingedTrip, now: number) {
+function validatePings(pings: readonly Ping[], trip: PingedTrip, now: number) {
   const startedAt = epochMsOf(trip.startedAt);
   const deliveredAt = epochMsOf(trip.deliveredAt ?? Infinity);
   const seen = new Set([trip.latest, trip.doubted].map((ping) => ping && timeOf(ping)));
@@ -83,7 +85,7 @@ function screen(pings: readonly Ping[], trip: PingedTrip, now: number) {
     return seen.has(at) ? 'duplicate' : undefined;
   }
 
-  const sound: Ping[] = [];
+  const validPings: Ping[] = [];
   const rejected: FilteredPings['rejected'] = [];
   for (const ping of pings) {
     const at = timeOf(ping);
@@ -91,14 +93,14 @@ function screen(pings: readonly Ping[], trip: PingedTrip, now: number) {
     if (reason) {
       rejected.push({ ping, reason });
     } else {
-      sound.push(ping);
+      validPings.push(ping);
       seen.add(at);
     }
   }
-  return { sound, rejected };
+  return { validPings, rejected };
 }
 
-/** Keeps each ping within reach of the one before. Two that agree outvote one that doesn't. */
+/** Keeps each ping reachable from its predecessor. Two consistent pings override an outlier. */
 function removeOutliers(pings: Ping[], from: Ping | null): { track: Ping[]; doubted: Ping | null } {
   const track: Ping[] = [];
   let doubted: Ping | null = null;

@@ -1,8 +1,8 @@
 import { clamp, maxBy } from 'es-toolkit';
 import type { Coordinates } from '../values/geo';
 
-/** A run of points drawn as one straight line, and the point that this wrongs most. */
-interface Stretch {
+/** A range of points approximated by one line, and the index of the point farthest from it. */
+interface Segment {
   from: number;
   to: number;
   farthest: number;
@@ -19,33 +19,33 @@ export function thinTrail<Point extends Coordinates>(
 ): Point[] {
   if (points.length <= max) return [...points];
 
-  const stretches = [stretchOf(points, 0, points.length - 1)];
-  while (stretches.length + 1 < max) {
-    const worst = maxBy(stretches, ({ deviation }) => deviation);
+  const segments = [measureSegment(points, 0, points.length - 1)];
+  while (segments.length + 1 < max) {
+    const worst = maxBy(segments, ({ deviation }) => deviation);
     if (!worst?.deviation) break;
-    stretches.splice(
-      stretches.indexOf(worst),
+    segments.splice(
+      segments.indexOf(worst),
       1,
-      stretchOf(points, worst.from, worst.farthest),
-      stretchOf(points, worst.farthest, worst.to),
+      measureSegment(points, worst.from, worst.farthest),
+      measureSegment(points, worst.farthest, worst.to),
     );
   }
-  return [0, ...stretches.map(({ to }) => to)].flatMap((index) => points[index] ?? []);
+  return [0, ...segments.map(({ to }) => to)].flatMap((index) => points[index] ?? []);
 }
 
-function stretchOf(points: readonly Coordinates[], from: number, to: number): Stretch {
-  const stretch = { from, to, farthest: from, deviation: 0 };
+function measureSegment(points: readonly Coordinates[], from: number, to: number): Segment {
+  const segment = { from, to, farthest: from, deviation: 0 };
   const [start, end] = [points[from], points[to]];
-  if (!start || !end) return stretch;
+  if (!start || !end) return segment;
 
-  const deviationOf = createDeviationFunction(start, end);
+  const computeDeviation = createDeviationFunction(start, end);
   points.slice(from + 1, to).forEach((point, offset) => {
-    const deviation = deviationOf(point);
-    if (deviation <= stretch.deviation) return;
-    stretch.deviation = deviation;
-    stretch.farthest = from + 1 + offset;
+    const deviation = computeDeviation(point);
+    if (deviation <= segment.deviation) return;
+    segment.deviation = deviation;
+    segment.farthest = from + 1 + offset;
   });
-  return stretch;
+  return segment;
 }
 
 /**

@@ -20,6 +20,7 @@ const DEGREES_MINUTES_SECONDS = /^([\d.]+)(?:°|[°: ]([\d.]+)(?:'|[': ]([\d.]+)
 export function parseCoordinatePair(typed: string): Coordinates | undefined {
   if (typed.length > LONGEST_PAIR) return undefined;
   const [, lat, lngSign, lng] = DECIMAL_PAIR.exec(typed) ?? [];
+  // Subtracting from 0 parses "-0.0" as 0, where negation would give -0.
   if (lat && lng) return { lat: Number(lat), lng: lngSign ? 0 - Number(lng) : Number(lng) };
 
   const text = normalizeNotation(typed);

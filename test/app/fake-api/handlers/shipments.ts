@@ -8,7 +8,7 @@ import {
   hasRight,
   recordStopEvent,
   reject,
-  shipmentAsSeenBy,
+  redactShipment,
   startTrip,
 } from '@wayload/core';
 import { amend, book } from '@wayload/core/booking';
@@ -23,7 +23,7 @@ export function handlersFor({ shipments, users }) {
     const shipment = find(call);
     const changed = rule(shipment, call.input, { ...call, newId });
     shipments[shipments.indexOf(shipment)] = changed;
-    return shipmentAsSeenBy(call.viewer, changed);
+    return redactShipment(call.viewer, changed);
   };
 
   return {
@@ -38,7 +38,7 @@ export function handlersFor({ shipments, users }) {
       shipments.push(book(call.input, registration, { ...call, newId }));
       return shipments.at(-1);
     },
-    getShipment: (call) => shipmentAsSeenBy(call.viewer, find(call)),
+    getShipment: (call) => redactShipment(call.viewer, find(call)),
     amendShipment: decidedBy(amend),
     acceptShipment: decidedBy(accept),
     rejectShipment: decidedBy(reject),

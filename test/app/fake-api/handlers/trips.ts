@@ -1,10 +1,10 @@
-import { shipmentAsSeenBy } from '@wayload/core';
+import { redactShipment } from '@wayload/core';
 
 export const handlersFor = ({ shipments }) => ({
   listTrips: ({ viewer }) => ({
     items: shipments
       .filter(({ driverId }) => driverId === viewer.id)
-      .map((trip) => shipmentAsSeenBy(viewer, trip)),
+      .map((trip) => redactShipment(viewer, trip)),
     nextCursor: null,
   }),
 });

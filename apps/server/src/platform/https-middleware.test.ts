@@ -1,17 +1,20 @@
 import { API_HEADER } from '@wayload/core';
 import { testServer } from '@wayload/test/server/test-server';
 import { expect, test } from 'vitest';
-import { createHttpsGate } from './https-gate';
+import { createHttpsMiddleware } from './https-middleware';
 
 const PUBLIC_URL = 'https://wayload.example';
 const HTTPS_HEADERS = { 'X-Forwarded-Proto': 'https' };
 
-const server = await testServer({ gates: [createHttpsGate(PUBLIC_URL)], trustProxy: 'loopback' });
+const server = await testServer({
+  middleware: [createHttpsMiddleware(PUBLIC_URL)],
+  trustProxy: 'loopback',
+});
 
 async function fetchPageHeaders(sentryDsn?) {
   const sendPage = (_request, response) => response.send('A page');
-  const gates = [createHttpsGate(PUBLIC_URL, sentryDsn), sendPage];
-  const { url } = await server.startSecondServer({ gates });
+  const middleware = [createHttpsMiddleware(PUBLIC_URL, sentryDsn), sendPage];
+  const { url } = await server.startSecondServer({ middleware });
   return (await fetch(url, { headers: HTTPS_HEADERS, redirect: 'manual' })).headers;
 }
 
@@ -47,9 +50,13 @@ test('an API response has the HSTS and nosniff headers', async () => {
   expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
 });
 
-test('a page has HSTS and a policy that allows no other origin', async () => {
+test('a page has the HSTS header', async () => {
   const headers = await fetchPageHeaders();
   expect(headers.get('Strict-Transport-Security')).toContain('max-age=31536000');
+});
+
+test("a page's Content-Security-Policy allows no other origin", async () => {
+  const headers = await fetchPageHeaders();
   expect(headers.get('Content-Security-Policy')).toContain("default-src 'none';script-src 'self';");
   expect(headers.get('Content-Security-Policy')).not.toMatch(/http|\*/);
 });

@@ -19,7 +19,7 @@ const setApiSecurityHeaders = helmet({
 });
 
 function createPageHeaderMiddleware(sentryDsn: string | undefined): RequestHandler {
-  const sentry = sentryDsn ? [new URL(sentryDsn).origin] : [];
+  const sentryOrigins = sentryDsn ? [new URL(sentryDsn).origin] : [];
   return helmet({
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -34,7 +34,7 @@ function createPageHeaderMiddleware(sentryDsn: string | undefined): RequestHandl
         // Photos and the map's worker are blobs.
         imgSrc: ["'self'", 'blob:', 'data:'],
         workerSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'blob:', ...sentry],
+        connectSrc: ["'self'", 'blob:', ...sentryOrigins],
         baseUri: ["'none'"],
         formAction: ["'none'"],
         frameAncestors: ["'none'"],
@@ -44,18 +44,14 @@ function createPageHeaderMiddleware(sentryDsn: string | undefined): RequestHandl
 }
 
 /** Requires HTTPS and sets security headers. Load balancers may call the health check over HTTP. */
-export function createHttpsGate(publicUrl: string, sentryDsn?: string): RequestHandler {
+export function createHttpsMiddleware(publicUrl: string, sentryDsn?: string): RequestHandler {
   const setPageSecurityHeaders = createPageHeaderMiddleware(sentryDsn);
 
   return (request, response, next) => {
     const { path, url, secure } = request;
     const isApiRequest = API_PATH.test(path);
-    if (secure)
-      return (isApiRequest ? setApiSecurityHeaders : setPageSecurityHeaders)(
-        request,
-        response,
-        next,
-      );
+    if (secure && isApiRequest) return setApiSecurityHeaders(request, response, next);
+    if (secure) return setPageSecurityHeaders(request, response, next);
     if (path === HEALTH_PATH) return next();
     // A redirect would hide from an API client that it has sent its token unencrypted.
     if (isApiRequest) return next(new Refusal('https_required'));
