@@ -12,7 +12,7 @@ export {
 export * from './imports/read-load';
 export { groupCarriersByName, type NamedCarrier } from './imports/row-carrier';
 export { placeNameIn, placesByName, type PlacesByName } from './imports/row-site';
-export { typedDayIn } from './imports/typed-day';
+export { parseTypedDay } from './imports/typed-day';
 export type { ImportSetting } from './imports/typed-load';
 export * from './shipments/amend';
 export * from './shipments/book';

@@ -2,7 +2,7 @@ import {
   foldText,
   formatsFor,
   getTrailerPlate,
-  nameOn,
+  getPersonName,
   shownStatusOf,
   summaryOf,
   townOf,
@@ -103,7 +103,7 @@ function buildCarrierBox(consignment: Consignment, { t }: Wording): Box {
       carrierAddress,
       plate && t('consignmentNote.vehicle', { plate }),
       trailerPlate && t('consignmentNote.trailer', { plate: trailerPlate }),
-      driverId && t('consignmentNote.driver', { name: nameOn(consignment, driverId, t) }),
+      driverId && t('consignmentNote.driver', { name: getPersonName(consignment, driverId, t) }),
     ],
   };
 }

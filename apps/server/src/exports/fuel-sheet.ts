@@ -1,7 +1,7 @@
 import {
   formatMemberName,
   translatorFor,
-  wallClockOf,
+  toWallClock,
   type FuelStop,
   type Period,
 } from '@wayload/core';
@@ -62,5 +62,5 @@ export function buildFuelSheet(context: MemberContext, period: Period): Spreadsh
 }
 
 function timeAtThePump({ at, lat, lng, tripTimeZone }: Filling): string {
-  return wallClockOf(at, lat === null || lng === null ? tripTimeZone : timeZoneAt({ lat, lng }));
+  return toWallClock(at, lat === null || lng === null ? tripTimeZone : timeZoneAt({ lat, lng }));
 }

@@ -2,7 +2,7 @@ import {
   canSeeReleaseRef,
   formatMemberName,
   shownStatusOf,
-  wallClockOf,
+  toWallClock,
   type Member,
   type Stop,
   type TextKey,
@@ -92,7 +92,7 @@ function buildRouteEndColumns(end: Stop['kind'], t: Translate): Columns {
         const stop = shipment[end];
         // Such a stop was closed by the office, and nothing was loaded or unloaded then.
         if (field === 'doneAt' && stop.outcome === 'not_carried_out') return null;
-        return stop[field] === null ? null : wallClockOf(stop[field], stop.timeZone);
+        return stop[field] === null ? null : toWallClock(stop[field], stop.timeZone);
       },
     }),
   );

@@ -1,6 +1,6 @@
 import {
   found,
-  notificationFor,
+  buildNotification,
   type Notification,
   type NotificationFacts,
   type Page,
@@ -20,7 +20,7 @@ export async function listNotifications(
     ...pageBounds(query),
   ]);
   const { items, nextCursor } = toPage<NotificationFacts>(rows, query);
-  return { items: items.map((facts) => notificationFor(viewer, facts)), nextCursor };
+  return { items: items.map((facts) => buildNotification(viewer, facts)), nextCursor };
 }
 
 export function countUnread({ db, viewer }: MemberContext): Promise<{ count: number }> {

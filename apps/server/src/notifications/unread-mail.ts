@@ -1,4 +1,9 @@
-import { notificationFor, translatorFor, type NotificationFacts, type Reader } from '@wayload/core';
+import {
+  buildNotification,
+  translatorFor,
+  type NotificationFacts,
+  type Reader,
+} from '@wayload/core';
 import { compact } from 'es-toolkit';
 import { enqueue, type Job } from '../platform/jobs';
 import type { Mail } from '../platform/mail';
@@ -66,7 +71,7 @@ function buildUnreadMail(
   const t = translatorFor(recipient.language);
   // A typed reason stays out, since it may quote a release reference.
   const listed = unread.slice(0, MAX_LISTED).map((facts) => ({
-    ...notificationFor(recipient, { ...facts, reason: null }),
+    ...buildNotification(recipient, { ...facts, reason: null }),
     ref: facts.ref,
   }));
   const more = unread.length - listed.length;

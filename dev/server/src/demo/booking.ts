@@ -2,7 +2,7 @@ import {
   addDays,
   DAY_MS,
   HOUR_MS,
-  instantOf,
+  parseLocalTime,
   isoOf,
   localDayOf,
   MINUTE_MS,
@@ -23,7 +23,7 @@ const [FIRST_SLOT_HOUR, LAST_SLOT_HOUR] = [6, 17];
 
 function onSiteClock(reference: number, days: number, hour: number): number {
   const day = addDays(localDayOf(reference, SITE_ZONE), days);
-  const reading = instantOf(`${day}T${String(hour).padStart(2, '0')}:00`, SITE_ZONE);
+  const reading = parseLocalTime(`${day}T${String(hour).padStart(2, '0')}:00`, SITE_ZONE);
   invariant('value' in reading, 'Clocks change outside working hours');
   return Date.parse(reading.value);
 }

@@ -3,7 +3,7 @@ import { STOP_KINDS } from '../shipments/booking';
 import { isAmbiguousNumber, readNumber, type DecimalMark } from '../values/typed-number';
 import { QUANTITY_FIELDS, collectTexts, type LoadRow } from './load-rows';
 import type { DateOrder } from './preview';
-import { isAmbiguousDay, typedDayIn } from './typed-day';
+import { isAmbiguousDay, parseTypedDay } from './typed-day';
 
 /** How a file writes something: settled by its own cells, or else asked with one as the example. */
 interface Convention<Answer> {
@@ -17,7 +17,7 @@ export function findDateOrder(rows: readonly LoadRow[]): Convention<DateOrder> {
     (kind) => [`${kind}.day`, `${kind}.windowFrom`, `${kind}.windowTo`] as const,
   );
   return conventionAmong(collectTexts(rows, fields), (text) => {
-    const day = typedDayIn(text);
+    const day = parseTypedDay(text);
     if (!day || day.meanings.dayFirst === day.meanings.monthFirst) return undefined;
     if (isAmbiguousDay(day)) return 'either';
     return day.meanings.dayFirst ? 'dayFirst' : 'monthFirst';

@@ -1,7 +1,7 @@
 import { compact, pick, uniqBy } from 'es-toolkit';
 import type { Phrase } from '../i18n/translations';
 import { MAX_CARGO_LINES, MAX_STOPS, type Booking } from '../shipments/booking';
-import { bookingWarnings } from '../shipments/booking-warnings';
+import { findBookingWarnings } from '../shipments/booking-warnings';
 import { readBooking } from '../shipments/read-booking';
 import { foldText } from '../values/fold-text';
 import { checkCells, lightWeightsIn } from './cell-checks';
@@ -65,7 +65,7 @@ export function readLoad(rows: LoadRows, setting: ImportSetting): LoadReading {
       ({ row, field }) => `${row} ${field}`,
     ),
     warnings: [
-      ...notesOn(bookingWarnings(typed, setting, setting.now)),
+      ...notesOn(findBookingWarnings(typed, setting, setting.now)),
       ...lightWeightsIn(rows, setting),
     ],
   };

@@ -6,7 +6,7 @@ import { addDays, isOnCalendar } from '../values/local-time';
 import type { ImportField } from './import-fields';
 import type { LoadRow, Objection } from './load-rows';
 import type { DateOrder } from './preview';
-import { isAmbiguousDay, typedDayIn } from './typed-day';
+import { isAmbiguousDay, parseTypedDay } from './typed-day';
 import { readTimes } from './typed-times';
 
 type TypedWindow = Pick<TypedStop, 'windowFrom' | 'windowTo'>;
@@ -60,7 +60,7 @@ function parseDateCell(
   object: Objection,
 ): DateCell | undefined {
   const text = row.cells[field] ?? '';
-  const typed = typedDayIn(text);
+  const typed = parseTypedDay(text);
   const { meanings = {}, rest = foldText(text) } = typed ?? {};
   const day = meanings[dateOrder ?? 'dayFirst'] ?? meanings.dayFirst ?? meanings.monthFirst;
   const times = readTimes(rest);

@@ -23,8 +23,8 @@ const SPELLINGS = [
   /^(?<month>[a-z]{3,})\.? (?<day>\d\d?)(?:st|nd|rd|th)?,? (?<year>\d{4})/,
 ];
 
-/** The day that a cell starts with. Whether the calendar has it is checked with the booking. */
-export function typedDayIn(cell: string): TypedDay | undefined {
+/** Parses the date at the start of `cell`, without checking that it exists in the calendar. */
+export function parseTypedDay(cell: string): TypedDay | undefined {
   if (cell.length < MIN_TEXT_LENGTH || cell.length > MAX_TEXT_LENGTH) return undefined;
   const text = foldText(cell);
   return dayAtStartOf(text) ?? dayAtStartOf(text.replace(WEEKDAY, ''));

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../i18n/translations';
-import { notificationFor } from './wording';
+import { buildNotification } from './wording';
 
 const booker = { id: 'bram', role: 'booker', workspaceId: 'maasdal', language: 'en' };
 const driver = { id: 'piotr', role: 'driver', workspaceId: 'warta', language: 'en' };
@@ -69,18 +69,18 @@ test.each([
   ],
   ['New message', 'Lisbon → Poznań', { type: 'message' }],
 ])('%s', (headline, words, notice) => {
-  expect(notificationFor(booker, factsOf(notice))).toMatchObject({
+  expect(buildNotification(booker, factsOf(notice))).toMatchObject({
     title: headline,
     body: expect.stringContaining(words),
   });
   for (const language of LANGUAGES) {
-    const { title, body } = notificationFor({ ...booker, language }, factsOf(notice));
+    const { title, body } = buildNotification({ ...booker, language }, factsOf(notice));
     expect(title + body).not.toMatch(/{{|notifications\./);
   }
 });
 
 test("an issue leads the office to the shipment's issues, and the driver to the trip", () => {
   const facts = factsOf({ type: 'issue', category: 'damage', status: 'resolved' });
-  expect(notificationFor(booker, facts).link).toBe('/shipments/42?tab=issues');
-  expect(notificationFor(driver, facts).link).toBe('/trips/42');
+  expect(buildNotification(booker, facts).link).toBe('/shipments/42?tab=issues');
+  expect(buildNotification(driver, facts).link).toBe('/trips/42');
 });

@@ -33,7 +33,7 @@ const TAB_OF_TYPE: Partial<Record<Notice['type'], string>> = {
   message: 'messages',
 };
 
-export function notificationFor(reader: Reader, facts: NotificationFacts): Notification {
+export function buildNotification(reader: Reader, facts: NotificationFacts): Notification {
   const t = translatorFor(reader.language);
   const { notice, digest, ref, reason } = facts;
   const story = storyOf(notice, digest, reader.id);
@@ -46,7 +46,7 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
     title: t(`notifications.story.${story}.title`, { replace }),
     body: compact([
       `${ref} · ${formatRoute(digest)}`,
-      quoteFor(reader, facts, t) ?? t(`notifications.story.${story}.body`, { replace }),
+      formatMessageQuote(reader, facts, t) ?? t(`notifications.story.${story}.body`, { replace }),
       reason && t('notifications.reason', { reason }),
     ]).join('\n'),
     setback: isSetback(story),
@@ -54,8 +54,8 @@ export function notificationFor(reader: Reader, facts: NotificationFacts): Notif
   };
 }
 
-/** A driver who has lost the trip has lost its messages too. */
-function quoteFor(
+/** Returns null if `reader` can no longer see the shipment, such as a replaced driver. */
+function formatMessageQuote(
   reader: Member,
   { message, ...sides }: NotificationFacts,
   t: Translate,

@@ -2,14 +2,14 @@ import type { Language } from '../i18n/translations';
 import { DAY_MS } from '../values/instant';
 import { addDays, localDayOf } from '../values/local-time';
 import type { Shipment } from './shipment';
-import { typedBookingOf, type TypedBooking, type TypedStop } from './typed-booking';
+import { toTypedBooking, type TypedBooking, type TypedStop } from './typed-booking';
 
 /**
  * A new booking like this shipment, from tomorrow if its pickup has passed. A rejected or cancelled
  * load still has to go, so it keeps its references. After any other, they belong to the old trip.
  */
 export function repeatOf(shipment: Shipment, language: Language, now: string): TypedBooking {
-  const typed = typedBookingOf(shipment, language);
+  const typed = toTypedBooking(shipment, language);
   const [pickup] = shipment.stops;
   const stops = typed.stops.map(({ origin, storedWindow, ...stop }) => stop);
   const hasPassed = pickup && pickup.windowTo < now;

@@ -19,8 +19,8 @@ const USUAL_RATING_KG: Partial<Record<string, number>> = {
   reefer: 32_500,
 } satisfies Record<ContainerType, number>;
 
-/** What is allowed but probably a slip, by the path of its field. The booking may be unfinished. */
-export function bookingWarnings(
+/** Finds values that are valid but probably mistakes, by field path. `typed` may be incomplete. */
+export function findBookingWarnings(
   typed: TypedBooking,
   notation: Notation,
   now: string,

@@ -4,7 +4,7 @@ import { happenedAt } from '../api/device-clock';
 import { instantField } from '../api/fields';
 import { found, Refusal } from '../api/problems';
 import { validate } from '../api/validation';
-import { instantOf, wallClockOf } from '../values/local-time';
+import { parseLocalTime, toWallClock } from '../values/local-time';
 import type { Reading } from '../values/reading';
 import { withEntry, type Act } from './act';
 import { statusAfter } from './lifecycle';
@@ -82,14 +82,14 @@ export function readStopTime(
   { timeline }: Pick<Shipment, 'timeline'>,
   now: string,
 ): Reading<string> {
-  const typed = instantOf(wallClock, timeZone);
+  const typed = parseLocalTime(wallClock, timeZone);
   if ('flaw' in typed) return typed;
   if (typed.value > now) return { flaw: { key: 'shipment.record.inFuture' } };
 
   const earliest = arrivedAt ?? timeline.find(({ type }) => type === 'started')?.at;
   if (!earliest || typed.value >= earliest) return typed;
   // A typed time has no seconds.
-  if (wallClockOf(earliest, timeZone) === wallClock) return { value: earliest };
+  if (toWallClock(earliest, timeZone) === wallClock) return { value: earliest };
   return { flaw: { key: `shipment.record.${arrivedAt ? 'beforeArrival' : 'beforeStart'}` } };
 }
 

@@ -1,7 +1,7 @@
 import { round, sumBy } from 'es-toolkit';
 import type { Language } from '../i18n/translations';
 import type { StopWindow } from '../tracking/route-stop';
-import { instantOf, wallClockOf } from '../values/local-time';
+import { parseLocalTime, toWallClock } from '../values/local-time';
 import type { Reading } from '../values/reading';
 import { timeZoneAt } from '../values/time-zone';
 import { readNumber, type DecimalMark, type NumberUnit } from '../values/typed-number';
@@ -92,8 +92,8 @@ function readStop(stop: TypedStop, language: Language) {
 
   function readEdge(edge: 'windowFrom' | 'windowTo'): Reading<string> {
     const stored = stop.storedWindow?.[edge];
-    if (stored && wallClockOf(stored, timeZone) === stop[edge]) return { value: stored };
-    return stop[edge] ? instantOf(stop[edge], timeZone) : BLANK;
+    if (stored && toWallClock(stored, timeZone) === stop[edge]) return { value: stored };
+    return stop[edge] ? parseLocalTime(stop[edge], timeZone) : BLANK;
   }
 
   return { position, timeZone, windowFrom: readEdge('windowFrom'), windowTo: readEdge('windowTo') };

@@ -100,6 +100,10 @@ export type Amendment = z.output<typeof amendmentSchema>;
 export type Shipment = z.output<typeof shipmentSchema>;
 export type ContainerTerms = Omit<NonNullable<Shipment['container']>, 'shipmentId'>;
 
-export function nameOn({ people }: Pick<Shipment, 'people'>, userId: string, t: Translate): string {
+export function getPersonName(
+  { people }: Pick<Shipment, 'people'>,
+  userId: string,
+  t: Translate,
+): string {
   return formatMemberName(people.find((person) => person.id === userId)?.name, t);
 }

@@ -11,9 +11,9 @@ import {
   mergeEdits,
   movedToDay,
   repeatOf,
-  typedBookingOf,
+  toTypedBooking,
 } from '.';
-import { amend, book, bookingWarnings, readBooking } from '../booking';
+import { amend, book, findBookingWarnings, readBooking } from '../booking';
 
 const now = '2027-01-07T12:00:00.000Z';
 const viewer = { id: newId(), role: 'booker', workspaceId: newId() };
@@ -28,7 +28,7 @@ const shipmentWith = (terms = {}) =>
   book(bookingSchema.parse(aBooking(viewer.workspaceId, { stops, ...terms })), {}, act);
 
 function typed(edits = {}, shipment = shipmentWith()) {
-  const booking = typedBookingOf(shipment, 'en');
+  const booking = toTypedBooking(shipment, 'en');
   for (const [path, text] of Object.entries(edits)) set(booking, path, text);
   return booking;
 }
@@ -107,7 +107,7 @@ describe('reading a typed booking', () => {
       cargo: [{ description: 'Saffron', pieces: 1200, weightKg: 24.125 }],
       container: aContainer(),
     });
-    const booking = { ...typedBookingOf(shipment, language), notes: 'Ring first' };
+    const booking = { ...toTypedBooking(shipment, language), notes: 'Ring first' };
     expect(changesOf(shipment, booking, { language })).toEqual([
       { notes: { from: '', to: 'Ring first' } },
     ]);
@@ -134,7 +134,7 @@ test.each([
   ],
 ])('%o warns of %o and does not block', (edits, expected) => {
   const booking = typed(edits, shipmentWith({ container: aContainer() }));
-  const warnings = Object.entries(bookingWarnings(booking, en, now));
+  const warnings = Object.entries(findBookingWarnings(booking, en, now));
 
   expect(warnings.map(([path, { key }]) => [path, key])).toEqual(Object.entries(expected));
   expect(readBooking(booking, en)).toHaveProperty('value');

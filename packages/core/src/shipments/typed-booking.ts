@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import type { Language } from '../i18n/translations';
 import { typedSiteOf, type TypedSite } from '../places/typed-site';
 import { formatContainerNumber } from '../values/container-number';
-import { wallClockOf } from '../values/local-time';
+import { toWallClock } from '../values/local-time';
 import { writeNumber } from '../values/typed-number';
 import type { Booking, CargoLine, Party, ShipmentType } from './booking';
 import type { Shipment } from './shipment';
@@ -77,7 +77,7 @@ export function blankBooking(type: ShipmentType): TypedBooking {
 }
 
 /** The text that `readBooking` reads back as exactly this shipment's terms. */
-export function typedBookingOf(shipment: Shipment, language: Language): TypedBooking {
+export function toTypedBooking(shipment: Shipment, language: Language): TypedBooking {
   const { container } = shipment;
   return {
     type: shipment.type,
@@ -109,8 +109,8 @@ function toTypedStop(stop: Stop): TypedStop {
     kind: stop.kind,
     ...site,
     copiedLocation: { address: site.address, position: site.position },
-    windowFrom: wallClockOf(windowFrom, timeZone),
-    windowTo: wallClockOf(windowTo, timeZone),
+    windowFrom: toWallClock(windowFrom, timeZone),
+    windowTo: toWallClock(windowTo, timeZone),
     gateRef: stop.gateRef ?? '',
     origin: stop.id,
     storedWindow: { windowFrom, windowTo },

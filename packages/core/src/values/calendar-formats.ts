@@ -1,6 +1,6 @@
 import type { Translate } from '../i18n/translations';
 import { DAY_MS, type Instant } from './instant';
-import { localDayOf, wallClockOf } from './local-time';
+import { localDayOf, toWallClock } from './local-time';
 
 export interface ZonedWindow {
   windowFrom: Instant;
@@ -32,7 +32,7 @@ export function calendarFormats(locale: string, t: Translate, readerZone: string
   const withYear = new Intl.DateTimeFormat(locale, { ...DATE_PARTS, year: 'numeric' });
 
   function time(instant: Instant, timeZone = readerZone): string {
-    return wallClockOf(instant, timeZone).slice(-'HH:MM'.length);
+    return toWallClock(instant, timeZone).slice(-'HH:MM'.length);
   }
 
   function nameDay(instant: Instant, now: Instant | undefined, timeZone: string) {
@@ -56,7 +56,7 @@ export function calendarFormats(locale: string, t: Translate, readerZone: string
   function labelled(text: string, instants: Instant[], timeZone: string): string {
     const isReadersClock =
       timeZone === readerZone ||
-      instants.every((at) => wallClockOf(at, timeZone) === wallClockOf(at, readerZone));
+      instants.every((at) => toWallClock(at, timeZone) === toWallClock(at, readerZone));
     return isReadersClock ? text : t('format.time.local', { time: text });
   }
 

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { wallClockOf } from './local-time';
+import { toWallClock } from './local-time';
 
 const { DateTimeFormat } = Intl;
 const INSTANT = '2027-01-11T22:30:00.000Z';
@@ -23,10 +23,10 @@ test.each([
     if (options.timeZone === timeZone) throw new RangeError('Invalid timezone name');
     return options;
   });
-  expect(wallClockOf(INSTANT, timeZone)).toBe(expected);
+  expect(toWallClock(INSTANT, timeZone)).toBe(expected);
 });
 
 test('an engine that formats midnight as hour 24 still yields hour 00', () => {
   mockDateTimeFormat((options) => ({ ...options, hourCycle: 'h24' }));
-  expect(wallClockOf(INSTANT, 'Europe/Riga')).toBe('2027-01-12T00:30');
+  expect(toWallClock(INSTANT, 'Europe/Riga')).toBe('2027-01-12T00:30');
 });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from './instant';
-import { addDays, instantOf, localDayOf, wallClockOf } from './local-time';
+import { addDays, parseLocalTime, localDayOf, toWallClock } from './local-time';
 
 test.each([
   ['2027-01-11T08:00', 'Europe/Lisbon', '2027-01-11T08:00'],
@@ -14,8 +14,8 @@ test.each([
   ['2027-11-07T01:30', 'America/Chicago', '2027-11-07T06:30'],
   ['2028-02-29T12:00', 'Asia/Kathmandu', '2028-02-29T06:15'],
 ])('%s in %s is %s UTC, and back', (wallClock, timeZone, utc) => {
-  expect(instantOf(wallClock, timeZone)).toEqual({ value: `${utc}:00.000Z` });
-  expect(wallClockOf(`${utc}:00.000Z`, timeZone)).toBe(wallClock);
+  expect(parseLocalTime(wallClock, timeZone)).toEqual({ value: `${utc}:00.000Z` });
+  expect(toWallClock(`${utc}:00.000Z`, timeZone)).toBe(wallClock);
 });
 
 test.each([
@@ -31,13 +31,13 @@ test.each([
     30 * MINUTE_MS,
   );
 
-  expect(instants.map((instant) => wallClockOf(instant, timeZone))).toEqual(
+  expect(instants.map((instant) => toWallClock(instant, timeZone))).toEqual(
     instants.map((instant) => intl.format(instant).replace(' ', 'T')),
   );
 });
 
 test('the hour that spring skips is a flaw', () => {
-  expect(instantOf('2027-03-28T02:30', 'Europe/Warsaw')).toEqual({
+  expect(parseLocalTime('2027-03-28T02:30', 'Europe/Warsaw')).toEqual({
     flaw: { key: 'format.time.skipped', values: { time: '02:30' } },
   });
 });
@@ -51,7 +51,7 @@ test.each([
   '2027-01-11T25:00',
   '0027-01-11T08:00',
 ])('%j is on no calendar', (wallClock) => {
-  expect(instantOf(wallClock, 'Europe/Warsaw').flaw.key).toBe('format.time.impossible');
+  expect(parseLocalTime(wallClock, 'Europe/Warsaw').flaw.key).toBe('format.time.impossible');
 });
 
 test('the day depends on the zone', () => {

@@ -40,8 +40,8 @@ const getClockFormat = memoize((timeZone: string) => {
 
 const getMidnightOffsets = memoize((_timeZone: string) => new Map<number, number>());
 
-/** What a clock in that zone shows: "2027-01-11T08:00". */
-export function wallClockOf(instant: Instant, timeZone: string): string {
+/** Returns `instant` as a local time in `timeZone`, such as "2027-01-11T08:00". */
+export function toWallClock(instant: Instant, timeZone: string): string {
   const epochMs = epochMsOf(instant);
   const offsetMs = findConstantOffsetMs(epochMs, timeZone);
   return offsetMs === undefined
@@ -62,11 +62,11 @@ function formatWithIntl(epochMs: number, timeZone: string): string {
 
 /** The calendar day in that zone: "2027-01-11". */
 export function localDayOf(instant: Instant, timeZone: string): string {
-  return wallClockOf(instant, timeZone).slice(0, DAY_LENGTH);
+  return toWallClock(instant, timeZone).slice(0, DAY_LENGTH);
 }
 
-/** When a clock in that zone shows this. In the hour that autumn repeats, the first time. */
-export function instantOf(wallClock: string, timeZone: string): Reading<string> {
+/** Converts `wallClock` in `timeZone` to an instant: the earlier one if DST makes it ambiguous. */
+export function parseLocalTime(wallClock: string, timeZone: string): Reading<string> {
   if (!isOnCalendar(wallClock)) return { flaw: { key: 'format.time.impossible' } };
 
   // The offsets a day before and a day after lie either side of any clock change.
@@ -76,7 +76,7 @@ export function instantOf(wallClock: string, timeZone: string): Reading<string> 
   if (offsetBefore === offsetAfter) return { value: isoOf(asUtc - offsetBefore) };
 
   const instant = [asUtc - offsetBefore, asUtc - offsetAfter].find(
-    (candidate) => wallClockOf(candidate, timeZone) === wallClock,
+    (candidate) => toWallClock(candidate, timeZone) === wallClock,
   );
 
   return instant === undefined

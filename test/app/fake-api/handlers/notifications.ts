@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { digestOf, found, buildChangeNotice, notificationFor } from '@wayload/core';
+import { digestOf, found, buildChangeNotice, buildNotification } from '@wayload/core';
 
 /** Who is told is the server's business, so a test says it: `api.notify(reader, shipment)`. */
 export function handlersFor(api) {
@@ -8,7 +8,7 @@ export function handlersFor(api) {
   const inboxOf = ({ viewer }) => notifications.filter(({ userId }) => userId === viewer.id);
 
   api.notify = (reader, shipment, notice = buildChangeNotice(null, shipment)) => {
-    const notification = notificationFor(reader, {
+    const notification = buildNotification(reader, {
       ...shipment,
       id: randomUUID(),
       shipmentId: shipment.id,

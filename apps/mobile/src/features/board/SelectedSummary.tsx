@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { nameOn, summaryOf, type BoardRow, type Shipment } from '@wayload/core';
+import { getPersonName, summaryOf, type BoardRow, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
@@ -32,7 +32,7 @@ export function SelectedSummary({
     .filter(({ kind }) => kind !== 'late')
     .map((concern) => formatConcern(concern, row, context));
   const driver = joinDetails(
-    shipment && row.driverId && nameOn(shipment, row.driverId, t),
+    shipment && row.driverId && getPersonName(shipment, row.driverId, t),
     row.driverPhone,
   );
 

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import {
   may,
   mergeEdits,
-  typedBookingOf,
+  toTypedBooking,
   type Booking,
   type Shipment,
   type TypedBooking,
@@ -48,10 +48,10 @@ export function AmendForm({ shipment, draft }: AmendFormProps): ReactElement {
     fresh: Shipment,
     edits: AmendDraft | null,
   ): AmendDraft & { earlier?: Shipment } {
-    const theirs = typedBookingOf(fresh, language);
+    const theirs = toTypedBooking(fresh, language);
     if (!edits) return { opened: fresh, typed: theirs };
     const merged = mergeEdits({
-      base: typedBookingOf(edits.opened, language),
+      base: toTypedBooking(edits.opened, language),
       mine: edits.typed,
       theirs,
     });

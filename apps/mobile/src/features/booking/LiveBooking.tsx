@@ -1,5 +1,5 @@
 import { blankBooking, say, type TypedBooking } from '@wayload/core';
-import { bookingWarnings } from '@wayload/core/booking';
+import { findBookingWarnings } from '@wayload/core/booking';
 import { cloneDeep, debounce, isEqual, mapValues } from 'es-toolkit';
 import {
   createContext,
@@ -35,7 +35,7 @@ export function LiveBooking({ children }: { children: ReactNode }): ReactElement
   const language = useLanguage();
   const now = useNow();
   const current = useMemo(
-    () => mapValues(bookingWarnings(typed, { language }, now), (warning) => say(t, warning)),
+    () => mapValues(findBookingWarnings(typed, { language }, now), (warning) => say(t, warning)),
     [typed, language, now, t],
   );
   // Every stop reads the warnings, so they stay one object until they differ.

@@ -1,4 +1,4 @@
-import { hasRight, nameOn, type Shipment } from '@wayload/core';
+import { hasRight, getPersonName, type Shipment } from '@wayload/core';
 import { compact, differenceBy, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export function FuelStopList({ shipment }: { shipment: Shipment }): ReactNode {
           <FuelStopRow
             key={filling.id}
             filling={filling}
-            driver={nameOn(shipment, filling.driverId, t)}
+            driver={getPersonName(shipment, filling.driverId, t)}
             receipts={upload?.photos ?? compact([filling.receiptUrl])}
             sync={upload?.state}
           />

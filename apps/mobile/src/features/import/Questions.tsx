@@ -7,7 +7,7 @@ import {
   type ImportPreview,
   type Translate,
 } from '@wayload/core';
-import { typedDayIn } from '@wayload/core/booking';
+import { parseTypedDay } from '@wayload/core/booking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -82,7 +82,7 @@ export function Questions({ preview, choices, onAnswer }: QuestionsProps): React
 
 function daysMeantBy(text: string, t: Translate, formats: Formats): Choice<DateOrder>[] {
   return (['dayFirst', 'monthFirst'] as const).flatMap((value) => {
-    const day = typedDayIn(text)?.meanings[value];
+    const day = parseTypedDay(text)?.meanings[value];
     return day ? { value, label: formats.day(day), description: t(`importing.ask.${value}`) } : [];
   });
 }

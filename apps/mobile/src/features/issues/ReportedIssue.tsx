@@ -1,7 +1,7 @@
 import {
   hasRight,
   ISSUE_STEPS,
-  nameOn,
+  getPersonName,
   type IssueReport,
   type IssueStep,
   type Shipment,
@@ -34,7 +34,7 @@ export function ReportedIssue({ shipment, issue }: ReportedIssueProps): ReactEle
   return (
     <IssueCard
       {...issue}
-      reporter={nameOn(shipment, issue.reporterId, t)}
+      reporter={getPersonName(shipment, issue.reporterId, t)}
       photos={[...issue.photoUrls, ...uploads.flatMap(({ photos }) => photos)]}
       badge={<Badge tone={tone} label={t(`issues.status.${issue.status}`)} />}
       tone={issue.status === 'open' ? tone : undefined}
@@ -55,7 +55,7 @@ function StepTaken({ shipment, issue, step }: ReportedIssueProps & { step: Issue
   const taken = issue[step];
   if (!taken) return null;
 
-  const by = t(`issues.${step}.by`, { name: nameOn(shipment, taken.userId, t) });
+  const by = t(`issues.${step}.by`, { name: getPersonName(shipment, taken.userId, t) });
   return (
     <Card variant="filled" padding="md" gap="xxs">
       <Text variant="caption" color="secondary">

@@ -1,4 +1,4 @@
-import { nameOn, type Shipment } from '@wayload/core';
+import { getPersonName, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '../../ui';
@@ -9,7 +9,7 @@ export function Byline({ shipment }: { shipment: Shipment }): ReactElement {
   return (
     <Row justify="between" wrap>
       <Text variant="small" color="secondary">
-        {t('shipment.bookedBy', { name: nameOn(shipment, shipment.createdBy, t) })}
+        {t('shipment.bookedBy', { name: getPersonName(shipment, shipment.createdBy, t) })}
       </Text>
       <FollowButton shipment={shipment} />
     </Row>

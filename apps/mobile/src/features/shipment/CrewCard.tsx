@@ -1,4 +1,4 @@
-import { nameOn, type Shipment } from '@wayload/core';
+import { getPersonName, type Shipment } from '@wayload/core';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { TitledCard } from './TitledCard';
 export function CrewCard({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation();
   const { driverId, vehiclePlate, carrierName, people } = shipment;
-  const name = driverId && nameOn(shipment, driverId, t);
+  const name = driverId && getPersonName(shipment, driverId, t);
   const phone = people.find(({ id }) => id === driverId)?.phone;
 
   return (

@@ -1,4 +1,4 @@
-import { actsAs, nameOn, type Shipment } from '@wayload/core';
+import { actsAs, getPersonName, type Shipment } from '@wayload/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../api';
@@ -19,7 +19,7 @@ export function Notices({ shipment }: { shipment: Shipment }): ReactNode {
       <Banner
         tone={ending.type === 'cancelled' ? 'neutral' : 'danger'}
         icon="slash"
-        title={joinDetails(titleOf(ending, shipment, t), nameOn(shipment, ending.userId, t))}
+        title={joinDetails(titleOf(ending, shipment, t), getPersonName(shipment, ending.userId, t))}
         message={ending.reason}
       />
     );

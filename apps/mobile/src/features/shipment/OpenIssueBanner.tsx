@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { nameOn, type Shipment } from '@wayload/core';
+import { getPersonName, type Shipment } from '@wayload/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../device/locale';
@@ -22,7 +22,10 @@ export function OpenIssueBanner({ shipment, now }: { shipment: Shipment; now: st
       tone="warning"
       icon={CATEGORY_ICONS[issue.category]}
       title={t(`board.issue.${issue.category}`)}
-      message={joinDetails(nameOn(shipment, issue.reporterId, t), formats.moment(issue.at, now))}
+      message={joinDetails(
+        getPersonName(shipment, issue.reporterId, t),
+        formats.moment(issue.at, now),
+      )}
       action={{
         label: t('shipment.viewIssue'),
         onPress: () => navigate('Shipment', { id: shipment.id, tab: 'issues' }),

@@ -5,7 +5,7 @@ import {
   readStopTime,
   say,
   siteNameOf,
-  wallClockOf,
+  toWallClock,
   type Shipment,
   type Stop,
   type StopEvent,
@@ -41,7 +41,7 @@ export function StopEventSheet({
   const recording = useApiMutation('recordStopEvent');
   const form = useSchemaForm(typedEventSchema, {
     defaultValues: {
-      wallClock: wallClockOf(new Date(), stop.timeZone),
+      wallClock: toWallClock(new Date(), stop.timeZone),
       outcome: 'complete',
       remarks: '',
     },

@@ -1,5 +1,5 @@
 import {
-  nameOn,
+  getPersonName,
   siteNameOf,
   type Shipment,
   type TimelineEntry,
@@ -15,7 +15,7 @@ export function titleOf(entry: TimelineEntry, shipment: Shipment, t: Translate):
     const deed = stop?.outcome === 'refused' ? 'refused' : (stop?.kind ?? 'delivery');
     return t(`shipment.event.${deed}`, { place });
   }
-  const driver = entry.driverId && nameOn(shipment, entry.driverId, t);
+  const driver = entry.driverId && getPersonName(shipment, entry.driverId, t);
   const event = entry.type === 'assigned' ? kindOfAssignment(entry, shipment) : entry.type;
   return t(`shipment.event.${event}`, { place, driver });
 }
@@ -36,10 +36,10 @@ export function bylineOf(
   shipment: Shipment,
   t: Translate,
 ): string {
-  const name = nameOn(shipment, userId, t);
+  const name = getPersonName(shipment, userId, t);
   if (!driverId) return name;
 
-  const driver = nameOn(shipment, driverId, t);
+  const driver = getPersonName(shipment, driverId, t);
   if (stopId) return t('shipment.event.forDriver', { name, driver });
   return joinDetails(
     name,

@@ -1,4 +1,4 @@
-import { nameOn, type Shipment } from '@wayload/core';
+import { getPersonName, type Shipment } from '@wayload/core';
 import { amend, readBooking } from '@wayload/core/booking';
 import { randomUUID } from 'expo-crypto';
 import { use, type ReactNode } from 'react';
@@ -27,7 +27,9 @@ export function AmendmentPreview({ shipment }: { shipment: Shipment }): ReactNod
       {shipment.driverId && !amended.driverId ? (
         <Banner
           tone="warning"
-          title={t('booking.amend.releases', { driver: nameOn(shipment, shipment.driverId, t) })}
+          title={t('booking.amend.releases', {
+            driver: getPersonName(shipment, shipment.driverId, t),
+          })}
           message={t('booking.amend.releasesHint', { carrier: shipment.carrierName })}
         />
       ) : null}

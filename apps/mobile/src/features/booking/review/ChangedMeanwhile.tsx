@@ -1,4 +1,4 @@
-import { nameOn, type Shipment } from '@wayload/core';
+import { getPersonName, type Shipment } from '@wayload/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui';
@@ -29,7 +29,7 @@ export function ChangedMeanwhile({
       {shipment.amendments.slice(earlier.amendments.length).map((amendment) => (
         <TitledCard
           key={amendment.id}
-          title={t('booking.amend.theirs', { name: nameOn(shipment, amendment.userId, t) })}
+          title={t('booking.amend.theirs', { name: getPersonName(shipment, amendment.userId, t) })}
         >
           <AmendmentChanges amendment={amendment} shipment={shipment} />
         </TitledCard>
