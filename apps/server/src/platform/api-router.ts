@@ -22,7 +22,7 @@ import {
 import { bearerTokenOf, type Reply, type Routes } from './call';
 import { createContext, type Context, type Services, type Viewer } from './context';
 import { answerWithProblem } from './problem-reply';
-import type { RateLimiter } from './rate-limit';
+import { getNetworkKey, getTrackerKey, type RateLimiter } from './rate-limit';
 import { readRequest } from './request-input';
 
 interface AccessControl {
@@ -45,16 +45,16 @@ export function createApiRouter(
     // A 429 would make a load balancer take a healthy process out of service.
     if (endpoint === endpoints.checkHealth) return null;
     if (endpoint.access === 'public') {
-      rateLimiter.countRequest(request);
+      rateLimiter.countRequest(getTrackerKey(request) ?? getNetworkKey(request));
       return null;
     }
 
     const viewer = await authenticate(context, bearerTokenOf(request)).catch((error: unknown) => {
       if (error instanceof Refusal && error.code === 'unauthenticated')
-        rateLimiter.countRequest(request);
+        rateLimiter.countRequest(getNetworkKey(request));
       throw error;
     });
-    rateLimiter.countRequest(request, viewer.id);
+    rateLimiter.countRequest(viewer.id);
     return viewer;
   }
 
@@ -75,7 +75,12 @@ export function createApiRouter(
           request,
         };
         // The checks above came from the same table entry that types this route's call.
-        const answer = await route(call as never);
+        const answer = await route(call as never).catch((error: unknown) => {
+          // Like an unknown token, an unknown tracker secret counts against its network.
+          if (error instanceof Refusal && error.code === 'not_found' && getTrackerKey(request))
+            rateLimiter.countRequest(getNetworkKey(request));
+          throw error;
+        });
 
         if (typeof answer === 'function') await (answer as Reply)(response);
         else if (endpoint.output) response.status(endpoint.creates ? 201 : 200).json(answer);

@@ -87,6 +87,15 @@ describe('with a limit of one request a minute', () => {
     expect((await fetch(url + secondPath)).status).toBe(200);
   });
 
+  test('unknown tracker secrets at one IP address are counted together', async () => {
+    const trackerPath = await createTrackerPath('PO 3T');
+    const { url } = await startLimitedServer();
+    const fetchWithSecret = (secret) => fetch(url + trackerPath.replace(/\w+$/, secret));
+
+    expect((await fetchWithSecret('a'.repeat(32))).status).toBe(404);
+    expect((await fetchWithSecret('b'.repeat(32))).status).toBe(429);
+  });
+
   test.each([
     ['192.0.2.1', '192.0.2.2', 401],
     ['192.0.2.1', '192.0.2.1', 429],

@@ -6,7 +6,7 @@ test('a caller is refused until the one-minute window ends', () => {
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
   const limiter = createRateLimiter(1);
-  const sendRequest = () => limiter.countRequest({}, 'user-id');
+  const sendRequest = () => limiter.countRequest('user-id');
   sendRequest();
 
   vi.advanceTimersByTime(MINUTE_MS - 1);

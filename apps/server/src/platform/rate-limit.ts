@@ -7,7 +7,7 @@ export const DEFAULT_REQUESTS_PER_MINUTE = 12_000;
 
 export interface RateLimiter {
   /** Throws `rate_limited` once the caller has exceeded the limit. */
-  countRequest(request: Request, userId?: string): void;
+  countRequest(callerKey: string): void;
 }
 
 /**
@@ -19,16 +19,15 @@ export function createRateLimiter(requestsPerMinute: number): RateLimiter {
   let windowEndMs = 0;
 
   return {
-    countRequest(request, userId) {
+    countRequest(callerKey) {
       const nowMs = performance.now();
       if (nowMs >= windowEndMs) {
         requestCounts.clear();
         windowEndMs = nowMs + MINUTE_MS;
       }
 
-      const key = getCallerKey(request, userId);
-      const requestCount = (requestCounts.get(key) ?? 0) + 1;
-      requestCounts.set(key, requestCount);
+      const requestCount = (requestCounts.get(callerKey) ?? 0) + 1;
+      requestCounts.set(callerKey, requestCount);
       if (requestCount > requestsPerMinute) {
         throw new Refusal('rate_limited', {
           reason: { key: 'problems.tooManyRequests', values: { limit: requestsPerMinute } },
@@ -39,10 +38,13 @@ export function createRateLimiter(requestsPerMinute: number): RateLimiter {
   };
 }
 
+/** Returns undefined unless the request's path holds a tracker secret. */
+export function getTrackerKey(request: Request): string | undefined {
+  const { secret } = request.params;
+  return secret ? `tracker:${hash('sha256', String(secret), 'base64url')}` : undefined;
+}
+
 /** An office or a mobile network shares one IP address, so it is only the fallback key. */
-function getCallerKey(request: Request, userId: string | undefined): string {
-  if (userId) return userId;
-  const trackerSecret = request.params.secret;
-  if (trackerSecret) return `tracker:${hash('sha256', String(trackerSecret), 'base64url')}`;
+export function getNetworkKey(request: Request): string {
   return `network:${networkOf(request.ip ?? '')}`;
 }
