@@ -12,7 +12,7 @@ import {
   type Progress,
 } from './entry';
 import { bufferPing, type PingBatch } from './ping-buffer';
-import { openShelf, type KeyValueStorage, type Shelf } from './shelf';
+import { createRecordStore, type KeyValueStorage, type RecordStore } from './record-store';
 
 const KEEP_SENT_MS = 3 * DAY_MS;
 
@@ -31,8 +31,8 @@ interface StopPhotos {
 
 /** One user's unsent actions, photos and positions. `startSending` delivers them. */
 export interface Outbox {
-  entries: Shelf<Entry>;
-  pings: Shelf<PingBatch>;
+  entries: RecordStore<Entry>;
+  pings: RecordStore<PingBatch>;
   photoStore: PhotoStore;
   /** Resolves once the action is safely stored, and rejects if it could not be. */
   submit(action: Action): Promise<void>;
@@ -61,8 +61,8 @@ export function inOrder(entries: Entry[]): Entry[] {
 const idsOf = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 
 export function openOutbox({ userId, storage, photoStore, newId }: OutboxOptions): Outbox {
-  const entries = openShelf<Entry>(storage, `wayload.outbox.${userId}.`);
-  const pings = openShelf<PingBatch>(storage, `wayload.pings.${userId}.`);
+  const entries = createRecordStore<Entry>(storage, `wayload.outbox.${userId}.`);
+  const pings = createRecordStore<PingBatch>(storage, `wayload.pings.${userId}.`);
   const enqueueMutex = new Mutex();
   const photosInUse = (): string[] => entries.all().flatMap(({ photos }) => photos);
   const unsentAmong = (ids: string[]): Entry[] =>

@@ -1,6 +1,6 @@
 import type { Ping } from '@wayload/core';
 import { sortBy } from 'es-toolkit';
-import type { Shelf } from './shelf';
+import type { RecordStore } from './record-store';
 
 const BATCH_SIZE = 200;
 // Two weeks of one trip, in under 2 MB. The rest of the storage is for the driver's actions.
@@ -17,27 +17,27 @@ export function oldestFirst(batches: PingBatch[]): PingBatch[] {
 }
 
 export async function bufferPing(
-  shelf: Shelf<PingBatch>,
+  batchStore: RecordStore<PingBatch>,
   shipmentIds: string[],
   ping: Ping,
   newId: () => string,
 ): Promise<void> {
-  await shelf.put(
+  await batchStore.put(
     shipmentIds.map((shipmentId) => {
-      const open = shelf
+      const open = batchStore
         .all()
         .find((batch) => batch.shipmentId === shipmentId && batch.pings.length < BATCH_SIZE);
       return { id: open?.id ?? newId(), shipmentId, pings: [...(open?.pings ?? []), ping] };
     }),
   );
-  const surplus = oldestFirst(shelf.all()).slice(0, -MAX_BATCHES);
-  await shelf.drop(surplus.map(({ id }) => id));
+  const surplus = oldestFirst(batchStore.all()).slice(0, -MAX_BATCHES);
+  await batchStore.drop(surplus.map(({ id }) => id));
 }
 
-/** Takes out only what was sent, since the batch may have grown meanwhile. */
-export function removePings(shelf: Shelf<PingBatch>, sent: PingBatch): Promise<void> {
+/** Removes only the pings in `sent`, since the batch may have grown meanwhile. */
+export function removePings(batchStore: RecordStore<PingBatch>, sent: PingBatch): Promise<void> {
   const sentTimes = new Set(sent.pings.map(({ at }) => at));
-  const batch = shelf.all().find(({ id }) => id === sent.id);
+  const batch = batchStore.all().find(({ id }) => id === sent.id);
   const pings = batch?.pings.filter(({ at }) => !sentTimes.has(at)) ?? [];
-  return pings.length > 0 ? shelf.put([{ ...sent, pings }]) : shelf.drop([sent.id]);
+  return pings.length > 0 ? batchStore.put([{ ...sent, pings }]) : batchStore.drop([sent.id]);
 }

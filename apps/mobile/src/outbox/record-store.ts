@@ -1,10 +1,10 @@
 import { unionBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Raise this when a stored shape changes, and convert the older records in `parse`. */
+/** Raise this when a stored shape changes, and convert the older records in `parseRecord`. */
 const FORMAT = 1;
 
-/** The part of AsyncStorage that a shelf needs. */
+/** The part of AsyncStorage that a record store uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
@@ -12,18 +12,18 @@ export interface KeyValueStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
-interface ShelfState<Item> {
+interface RecordStoreState<Item> {
   items: Item[];
   loaded: boolean;
   loadError: Error | null;
 }
 
-export interface Shelf<Item> {
-  store: StoreApi<ShelfState<Item>>;
+export interface RecordStore<Item> {
+  store: StoreApi<RecordStoreState<Item>>;
   /** Reads the stored records once. After a failure, the next call reads them again. */
   load(): Promise<void>;
   all(): Item[];
-  /** Shows the items at once, and takes them back if they cannot be stored. */
+  /** Updates memory first, and rolls it back if the storage write fails. */
   put(items: Item[]): Promise<void>;
   /** For changes that a restart can safely lose. */
   putInMemory(items: Item[]): void;
@@ -31,7 +31,7 @@ export interface Shelf<Item> {
   putBestEffort(items: Item[]): Promise<void>;
   drop(ids: string[]): Promise<void>;
   isBeingStored(item: Item): boolean;
-  /** Takes in a write that another browser tab made. */
+  /** Applies a storage write from another browser tab. */
   mirror(key: string, value: string | null): void;
 }
 
@@ -39,11 +39,11 @@ export interface Shelf<Item> {
  * Records in memory and in storage. Each has a key of its own, so no stored value grows large and
  * two browser tabs never overwrite each other's records.
  */
-export function openShelf<Item extends { id: string }>(
+export function createRecordStore<Item extends { id: string }>(
   storage: KeyValueStorage,
   prefix: string,
-): Shelf<Item> {
-  const store = createStore<ShelfState<Item>>(() => ({
+): RecordStore<Item> {
+  const store = createStore<RecordStoreState<Item>>(() => ({
     items: [],
     loaded: false,
     loadError: null,
@@ -52,13 +52,13 @@ export function openShelf<Item extends { id: string }>(
   const beingStored = new Set<Item>();
   const all = (): Item[] => store.getState().items;
 
-  function replace(ids: string[], items: Item[]): void {
+  function replaceItems(ids: string[], items: Item[]): void {
     store.setState({ items: [...all().filter(({ id }) => !ids.includes(id)), ...items] });
   }
 
   async function readRecords(): Promise<void> {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const stored = (await storage.multiGet(keys)).flatMap(([, value]) => parse<Item>(value));
+    const stored = (await storage.multiGet(keys)).flatMap(([, value]) => parseRecord<Item>(value));
     store.setState({
       items: unionBy(all(), stored, ({ id }) => id),
       loaded: true,
@@ -66,7 +66,7 @@ export function openShelf<Item extends { id: string }>(
     });
   }
 
-  const shelf: Shelf<Item> = {
+  const recordStore: RecordStore<Item> = {
     store,
     all,
     isBeingStored: (item) => beingStored.has(item),
@@ -83,46 +83,47 @@ export function openShelf<Item extends { id: string }>(
     async put(items) {
       if (items.length === 0) return;
       const ids = items.map(({ id }) => id);
-      let outcome = all().filter(({ id }) => ids.includes(id));
+      let storedItems = all().filter(({ id }) => ids.includes(id));
       items.forEach((item) => beingStored.add(item));
-      replace(ids, items);
+      replaceItems(ids, items);
       try {
         await storage.multiSet(
           items.map((item) => [prefix + item.id, JSON.stringify({ format: FORMAT, item })]),
         );
-        outcome = items;
+        storedItems = items;
       } finally {
         items.forEach((item) => beingStored.delete(item));
-        const untouched = items.filter((item) => all().includes(item)).map(({ id }) => id);
-        replace(
-          untouched,
-          outcome.filter(({ id }) => untouched.includes(id)),
+        const unchangedIds = items.filter((item) => all().includes(item)).map(({ id }) => id);
+        replaceItems(
+          unchangedIds,
+          storedItems.filter(({ id }) => unchangedIds.includes(id)),
         );
       }
     },
 
     putInMemory: (items) =>
-      replace(
+      replaceItems(
         items.map(({ id }) => id),
         items,
       ),
-    putBestEffort: (items) => shelf.put(items).catch(() => shelf.putInMemory(items)),
+    putBestEffort: (items) => recordStore.put(items).catch(() => recordStore.putInMemory(items)),
 
     async drop(ids) {
       if (ids.length === 0) return;
-      replace(ids, []);
+      replaceItems(ids, []);
       await storage.multiRemove(ids.map((id) => prefix + id));
     },
 
     mirror(key, value) {
-      if (key.startsWith(prefix)) replace([key.slice(prefix.length)], parse<Item>(value));
+      if (key.startsWith(prefix))
+        replaceItems([key.slice(prefix.length)], parseRecord<Item>(value));
     },
   };
-  return shelf;
+  return recordStore;
 }
 
 /** A record that cannot be read stays in storage, and doesn't keep the others from being sent. */
-function parse<Item>(value: string | null): Item[] {
+function parseRecord<Item>(value: string | null): Item[] {
   try {
     const { format, item } = JSON.parse(value ?? '{}') as { format?: number; item: Item };
     return format === FORMAT ? [item] : [];

@@ -18,7 +18,7 @@ const MIN_WIDTH_WITH_STATUS = 1020;
 const COLUMNS = [
   { key: 'shipment', flex: 4 },
   { key: 'status', width: 132 },
-  { key: 'attention', flex: 3 },
+  { key: 'attention', flex: 4 },
   { key: 'action', width: 148, align: 'end', interactive: true },
 ] as const;
 

@@ -38,7 +38,7 @@ export function formatConcern(concern: Concern, entry: BoardEntry, context: Labe
     case 'to_accept':
       return carrier
         ? t('board.note.waitingFor', { carrier })
-        : joinDetails(formatWaitingTime(entry, context), entry.partnerName);
+        : joinDetails(entry.partnerName ?? t('common.ownFleet'), formats.age(entry.createdAt, now));
     case 'needs_driver':
       if (isRunning) return t(carrier ? 'board.note.awaitsHandover' : 'board.note.driverLeft');
       return t(carrier ? 'board.note.noDriverYet' : 'board.note.needsDriver');
@@ -73,13 +73,6 @@ export function formatScheduleNote(
   return minutes > 0
     ? t('board.note.pickupIn', { duration: formats.duration(roundDuration(minutes)) })
     : t('board.note.pickupDue');
-}
-
-function formatWaitingTime({ createdAt }: BoardEntry, { now, t, formats }: LabelContext): string {
-  const minutes = minutesLate(now, createdAt);
-  return minutes > 0
-    ? t('board.note.waiting', { duration: formats.duration(roundDuration(minutes)) })
-    : t('board.note.justBooked');
 }
 
 /** Rounds `minutes` down to whole hours from 120 minutes on. */

@@ -256,8 +256,17 @@ async function openBrokenDownTrip() {
   const { id } = shipmentIn(api, 'in_transit');
   const input = { shipmentId: id, category: 'vehicle_breakdown', description: 'Gearbox' };
   api.as(api.carrier.driver, 'reportIssue', { input });
+  for (const stop of api.shipments[0].stops) stop.eta = stop.windowTo;
   await openApp(api, api.carrier.dispatcher, { path: `/shipments/${id}` });
 }
+
+test('during a breakdown, an ETA within the window shows as at risk', async () => {
+  await openBrokenDownTrip();
+
+  const trackingCard = await screen.findByLabelText('Tracking');
+  expect(trackingCard).toHaveTextContent(/At risk/);
+  expect(trackingCard).not.toHaveTextContent(/On time/);
+});
 
 test('the overview links to an unresolved breakdown', async () => {
   await openBrokenDownTrip();

@@ -9,24 +9,40 @@ type FactProps = ComponentProps<typeof Fact>;
 interface ArrivalFactProps extends Pick<FactProps, 'label' | 'variant' | 'grow'> {
   stop: Stop;
   now: string;
+  /** If true, an ETA within the window is shown as at risk. */
+  hasBreakdown?: boolean;
 }
 
 /** When the truck reached a stop, or will, against the stop's window. */
-export function ArrivalFact({ stop, now, ...fact }: ArrivalFactProps): ReactElement | null {
+export function ArrivalFact({
+  stop,
+  now,
+  hasBreakdown,
+  ...fact
+}: ArrivalFactProps): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
   const arrival = stop.arrivedAt ?? stop.eta;
   if (!arrival) return null;
 
-  function verdictOn(at: string): Pick<FactProps, 'note' | 'noteColor'> {
+  function getPunctualityNote(at: string): Pick<FactProps, 'note' | 'noteColor'> {
     const delay = stop.arrivedAt ? minutesLate(at, stop.windowTo) : delayOf(at, stop.windowTo, now);
     if (delay === 'overdue') return { note: t('tracking.overdue'), noteColor: 'danger' };
-    return delay > 0
-      ? { note: t('tracking.late', { duration: formats.duration(delay) }), noteColor: 'danger' }
+    if (delay > 0)
+      return {
+        note: t('tracking.late', { duration: formats.duration(delay) }),
+        noteColor: 'danger',
+      };
+    return hasBreakdown && !stop.arrivedAt
+      ? { note: t('tracking.atRisk'), noteColor: 'warning' }
       : { note: t('tracking.onTime'), noteColor: 'success' };
   }
 
   return (
-    <Fact {...fact} {...verdictOn(arrival)} value={formats.moment(arrival, now, stop.timeZone)} />
+    <Fact
+      {...fact}
+      {...getPunctualityNote(arrival)}
+      value={formats.moment(arrival, now, stop.timeZone)}
+    />
   );
 }

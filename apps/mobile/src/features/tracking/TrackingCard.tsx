@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { useFormats } from '../../device/locale';
 import { useNow } from '../../device/use-now';
 import { Card, Fact, radius, Row, Stack, Text } from '../../ui';
+import { isBrokenDown } from '../shipment/history';
 import { ArrivalFact } from './ArrivalFact';
 import { DistanceTile } from './DistanceTile';
 import { TripMap } from './TripMap';
@@ -42,13 +43,11 @@ export function TrackingCard({ shipment }: { shipment: Shipment }): ReactElement
   );
 }
 
-function Progress({
-  shipment: { stops, position },
-  stop,
-  now,
-}: TripProps & { stop: Stop }): ReactElement {
+function Progress({ shipment, stop, now }: TripProps & { stop: Stop }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { stops, position } = shipment;
+  const hasBreakdown = isBrokenDown(shipment);
   const isOnSite = stop.status === 'arrived';
   const lastStop = stops.filter(({ status }) => status === 'pending').at(-1);
   return (
@@ -63,6 +62,7 @@ function Progress({
       </Stack>
       <Row wrap>
         <ArrivalFact
+          hasBreakdown={hasBreakdown}
           variant="tile"
           grow
           label={t(isOnSite ? 'tracking.arrived' : 'tracking.eta')}
@@ -79,6 +79,7 @@ function Progress({
       <Fact label={t('tracking.window')} value={formats.window(stop, now)} />
       {lastStop && lastStop !== stop && (
         <ArrivalFact
+          hasBreakdown={hasBreakdown}
           label={t('tracking.etaAt', { town: townOf(lastStop) })}
           stop={lastStop}
           now={now}
