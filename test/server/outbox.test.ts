@@ -197,10 +197,12 @@ describe('stored records', () => {
   /** Syncs one record in format 1, one in format 2, and one that is truncated. */
   async function syncStoredRecords() {
     const { trip, phone } = await offlineOn('in_transit');
-    const getKey = (id) => `wayload.outbox.${driver.id}.${id}`;
+    // An item's id is its idempotency key, so it must differ between tests.
+    const getItemId = (name) => `${trip.id}-${name}`;
+    const getKey = (name) => `wayload.outbox.${driver.id}.${getItemId(name)}`;
     for (const format of [1, 2]) {
       const item = {
-        id: `format-${format}`,
+        id: getItemId(`format-${format}`),
         serial: format,
         at: minutesAgo(1),
         state: 'waiting',
@@ -211,7 +213,7 @@ describe('stored records', () => {
         label: { key: 'fuel.title' },
         photos: [],
       };
-      phone.disk.set(getKey(item.id), JSON.stringify({ format, item }));
+      phone.disk.set(getKey(`format-${format}`), JSON.stringify({ format, item }));
     }
     phone.disk.set(getKey('truncated'), '{"format":1,"it');
     phone.restart();

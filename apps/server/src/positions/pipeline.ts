@@ -5,7 +5,6 @@ import {
   mayReportPositions,
   positionEventOf,
   receiptFor,
-  type Estimate,
   type LiveEvent,
   type PingReceipt,
   type Track,
