@@ -79,8 +79,22 @@ const MINIMAL_BOOKING = {
   shipper: { name: 'Maasdal Foods' },
   consignee: { name: 'Mainmarkt' },
   stops: [
-    { kind: 'pickup', address: 'Rotterdam', lat: 51.92, lng: 4.48, windowFrom: '2027-01-11T07:00:00Z', windowTo: '2027-01-11T09:00:00Z' },
-    { kind: 'delivery', address: 'Frankfurt', lat: 50.11, lng: 8.68, windowFrom: '2027-01-12T07:00:00Z', windowTo: '2027-01-12T11:00:00Z' },
+    {
+      kind: 'pickup',
+      address: 'Rotterdam',
+      lat: 51.92,
+      lng: 4.48,
+      windowFrom: '2027-01-11T07:00:00Z',
+      windowTo: '2027-01-11T09:00:00Z',
+    },
+    {
+      kind: 'delivery',
+      address: 'Frankfurt',
+      lat: 50.11,
+      lng: 8.68,
+      windowFrom: '2027-01-12T07:00:00Z',
+      windowTo: '2027-01-12T11:00:00Z',
+    },
   ],
   cargo: [{ description: 'Cheese', pieces: 24, weightKg: 18400 }],
   notes: '',
@@ -121,7 +135,13 @@ describe('accounts', () => {
 
   test('PATCH /me changes what GET /me returns', async () => {
     const client = await signIn();
-    const profile = { name: 'Ewa Lis', phone: '+48 601 234 567', language: 'pl', notifyPrefs: { amendment: false }, pushToken: 'device-1' };
+    const profile = {
+      name: 'Ewa Lis',
+      phone: '+48 601 234 567',
+      language: 'pl',
+      notifyPrefs: { amendment: false },
+      pushToken: 'device-1',
+    };
     expect(await ok(client.patch('/me', profile))).toMatchObject(profile);
     expect(await ok(client.get('/me'))).toMatchObject(profile);
   });
@@ -215,13 +235,19 @@ describe('shipments', () => {
     const [older, newer] = [await bookShipment(), await bookShipment()];
     const firstPage = await ok(shipper.get('/shipments?limit=1'));
     const secondPage = await ok(shipper.get(`/shipments?limit=1&cursor=${firstPage.nextCursor}`));
-    expect([...firstPage.items, ...secondPage.items]).toMatchObject([{ id: newer.id }, { id: older.id }]);
+    expect([...firstPage.items, ...secondPage.items]).toMatchObject([
+      { id: newer.id },
+      { id: older.id },
+    ]);
   });
 
   test('GET /shipments filters by status and q', async () => {
     const { id, ref } = await bookShipment();
     const searchByStatus = (status) => ok(shipper.get(`/shipments?status=${status}&q=${ref}`));
-    expect(await searchByStatus('requested')).toMatchObject({ items: [{ id, ref }], nextCursor: null });
+    expect(await searchByStatus('requested')).toMatchObject({
+      items: [{ id, ref }],
+      nextCursor: null,
+    });
     expect(await searchByStatus('delivered')).toEqual({ items: [], nextCursor: null });
   });
 
@@ -239,7 +265,11 @@ describe('shipments', () => {
   });
 
   test('assign takes a version, a driverId and a vehiclePlate', async () => {
-    expect(await createAssignedShipment()).toMatchObject({ status: 'assigned', driverId: driver.user.id, vehiclePlate: 'PO 4471K' });
+    expect(await createAssignedShipment()).toMatchObject({
+      status: 'assigned',
+      driverId: driver.user.id,
+      vehiclePlate: 'PO 4471K',
+    });
   });
 });
 
@@ -253,7 +283,10 @@ describe('trips', () => {
         shipment = await ok(driver.post(path, { type, at: server.now() }));
       }
     }
-    expect(shipment).toMatchObject({ status: 'delivered', stops: [{ status: 'done' }, { status: 'done' }] });
+    expect(shipment).toMatchObject({
+      status: 'delivered',
+      stops: [{ status: 'done' }, { status: 'done' }],
+    });
   });
 
   test("a posted ping is listed, and sets the shipment's position and eta", async () => {
@@ -265,21 +298,34 @@ describe('trips', () => {
     const { items } = await ok(carrier.get(`/shipments/${id}/pings`));
     expectFields(items[0], 'ping');
     expect(items).toMatchObject([ping]);
-    expect(await ok(shipper.get(`/shipments/${id}`))).toMatchObject({ position: ping, eta: expect.any(String) });
+    expect(await ok(shipper.get(`/shipments/${id}`))).toMatchObject({
+      position: ping,
+      eta: expect.any(String),
+    });
   });
 
   test('a posted fuel stop is listed', async () => {
     const { id: shipmentId } = await createRunningShipment();
-    const fuelStop = await ok(driver.post('/fuel-stops', { shipmentId, litres: 300, at: server.now() }));
+    const fuelStop = await ok(
+      driver.post('/fuel-stops', { shipmentId, litres: 300, at: server.now() }),
+    );
     expectFields(fuelStop, 'fuelStop');
-    expect(await ok(carrier.get(`/fuel-stops?shipmentId=${shipmentId}`))).toEqual({ items: [fuelStop], nextCursor: null });
+    expect(await ok(carrier.get(`/fuel-stops?shipmentId=${shipmentId}`))).toEqual({
+      items: [fuelStop],
+      nextCursor: null,
+    });
   });
 
   test('a posted issue is listed', async () => {
     const { id: shipmentId } = await createRunningShipment();
-    const issue = await ok(driver.post('/issues', { shipmentId, category: 'damage', description: 'Wet box' }));
+    const issue = await ok(
+      driver.post('/issues', { shipmentId, category: 'damage', description: 'Wet box' }),
+    );
     expectFields(issue, 'issue');
-    expect(await ok(shipper.get(`/issues?shipmentId=${shipmentId}`))).toEqual({ items: [{ ...issue, status: 'open' }], nextCursor: null });
+    expect(await ok(shipper.get(`/issues?shipmentId=${shipmentId}`))).toEqual({
+      items: [{ ...issue, status: 'open' }],
+      nextCursor: null,
+    });
   });
 });
 
@@ -303,7 +349,12 @@ describe('errors', () => {
     const cargo = [{ ...MINIMAL_BOOKING.cargo[0], weightKg: 0 }];
     const { headers, body } = await shipper.post('/shipments', { ...MINIMAL_BOOKING, cargo });
     expect(headers.get('Content-Type')).toMatch(/^application\/problem\+json/);
-    expect(body).toMatchObject({ status: 422, code: 'invalid', title: expect.any(String), fields: { 'cargo.0.weightKg': expect.any(String) } });
+    expect(body).toMatchObject({
+      status: 422,
+      code: 'invalid',
+      title: expect.any(String),
+      fields: { 'cargo.0.weightKg': expect.any(String) },
+    });
   });
 
   test('a stale version returns 409', async () => {
@@ -320,6 +371,7 @@ describe('errors', () => {
 });
 
 test('a repeated Idempotency-Key returns the first record', async () => {
-  const postBooking = () => ok(shipper.post('/shipments', MINIMAL_BOOKING, { 'Idempotency-Key': 'order-4471' }));
+  const postBooking = () =>
+    ok(shipper.post('/shipments', MINIMAL_BOOKING, { 'Idempotency-Key': 'order-4471' }));
   expect((await postBooking()).id).toBe((await postBooking()).id);
 });

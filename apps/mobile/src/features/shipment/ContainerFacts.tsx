@@ -5,11 +5,7 @@ import { useFormats } from '../../device/locale';
 import { Fact } from '../../ui';
 import { containerFacts } from './cargo-words';
 
-export function ContainerFacts({
-  container,
-}: {
-  container: ContainerTerms;
-}): ReactNode {
+export function ContainerFacts({ container }: { container: ContainerTerms }): ReactNode {
   const { t } = useTranslation();
   return containerFacts(container, t, useFormats()).map(([field, words]) =>
     words ? <Fact key={field} label={t(`shipment.term.${field}`)} value={words} /> : null,
