@@ -11,5 +11,6 @@ const projectFor = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   maxWorkers: 2,
-  testTimeout: 60_000,
+  // With a cold cache, the first test also transforms the modules that React Native loads lazily.
+  testTimeout: 180_000,
 };
