@@ -1,41 +1,28 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { User } from '@wayload/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import {
-  createQueryClient,
-  isMember,
-  openStoredCache,
-  rememberUser,
-  useApiQuery,
-  UserContext,
-} from '../api';
-import { cancelConfirmation, Splash } from '../ui';
+import { createQueryClient, isMember, rememberUser, useApiQuery, UserContext } from '../api';
+import { cancelConfirmation } from '../ui';
 import { MemberNavigator } from './MemberNavigator';
 import { getSecondaryScreen } from './screen-loader';
+import { StoredDataLoader } from './StoredDataLoader';
 
 const WelcomeScreen = getSecondaryScreen('WelcomeScreen');
 
 /** Everything that belongs to one user in one workspace. For another, it is mounted afresh. */
 export function SignedIn({ user }: { user: User }): ReactElement {
   const [client] = useState(createQueryClient);
-  const [cacheOpen, setCacheOpen] = useState(false);
-  const { id, workspaceId } = user;
-
-  useEffect(() => {
-    const saver = new AbortController();
-    void openStoredCache(client, { id, workspaceId }, saver).finally(() => setCacheOpen(true));
-    return () => saver.abort();
-  }, [client, id, workspaceId]);
 
   // An open confirmation must not outlive the session that asked for it.
   useEffect(() => cancelConfirmation, []);
 
-  if (!cacheOpen) return <Splash />;
   return (
     <QueryClientProvider client={client}>
       <UserContext value={user}>
-        <UserRefresh />
-        {isMember(user) ? <MemberNavigator /> : <WelcomeScreen />}
+        <StoredDataLoader>
+          <UserRefresh />
+          {isMember(user) ? <MemberNavigator /> : <WelcomeScreen />}
+        </StoredDataLoader>
       </UserContext>
     </QueryClientProvider>
   );
