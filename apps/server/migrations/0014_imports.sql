@@ -10,7 +10,7 @@ create table imported_loads (
   workspace_id uuid not null references workspaces on delete cascade,
   -- A hash of the load's content, and its number among identical loads in one file.
   key text not null,
-  -- The same for its unparsed cells.
+  -- Like key, but hashed from the unparsed cells, so it is independent of the column mapping.
   source_key text,
   shipment_id uuid not null unique references shipments on delete cascade,
   customer_ref text,
